@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+const positiveIntegerSchema = z.coerce.number().int().positive();
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string().includes('@'),
+    FILES_DIRECTORY: z.string(),
+    /** The number of reverse proxies in front of the server. */
+    TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    ASSISTANT_BASE_URL: z.url({ protocol: /^https?$/ }).optional(),
+    ASSISTANT_MODEL: z.string().optional(),
+    ASSISTANT_API_KEY: z.string().optional(),
+    ASSISTANT_TIMEOUT_MS: positiveIntegerSchema.default(45_000),
+    ASSISTANT_CONTEXT_CHARACTERS: positiveIntegerSchema.min(4_000).default(48_000),
+  })
+  .refine((environment) => !environment.ASSISTANT_BASE_URL || environment.ASSISTANT_MODEL, {
+    path: ['ASSISTANT_MODEL'],
+    error: 'required when ASSISTANT_BASE_URL is set',
+  });
+
+export type Configuration = z.infer<typeof environmentSchema>;
+type Environment = Record<string, string | undefined>;
+
+export class ConfigurationError extends Error {}
+
+/** An empty variable counts as unset. Messages name variables but never their values. */
+function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
+  const definedVariables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(definedVariables, {
+    error: (issue) => (issue.input === undefined ? 'required' : undefined),
+  });
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new ConfigurationError(`Invalid environment variables:\n${problems.join('\n')}`);
+}
+
+export function parseConfiguration(environment: Environment): Configuration {
+  return parseEnvironment(environmentSchema, environment);
+}
+
+/** For commands that need the database only. */
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(z.object({ DATABASE_URL: environmentSchema.shape.DATABASE_URL }), environment)
+    .DATABASE_URL;
+}

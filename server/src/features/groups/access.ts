@@ -1,0 +1,46 @@
+import { QueryTypes } from 'sequelize';
+
+import type { DateString } from '../../domain/dates.ts';
+import type { Permission } from '../../domain/permissions.ts';
+import { hasPermission } from '../../domain/permissions.ts';
+import type { GroupType, Role } from '../../domain/records/index.ts';
+import { HttpError } from '../../http/HttpError.ts';
+import type { UserContext } from '../../http/route.ts';
+
+/** An active member acting in one group. */
+export type GroupAccess = {
+  groupId: string;
+  groupName: string;
+  groupType: GroupType;
+  syncVersion: number;
+  syncEpoch: string;
+  membershipId: string;
+  userId: string;
+  role: Role;
+  today: DateString;
+};
+
+export function requirePermission(role: Role, permission: Permission): void {
+  if (!hasPermission(role, permission)) {
+    throw new HttpError(403, 'forbidden', `Role ${role} lacks the permission ${permission}`);
+  }
+}
+
+/** Throws 403 unless the user is an active member whose role has `permission`. */
+export async function requireGroupAccess(
+  { dependencies, user, today }: Pick<UserContext, 'dependencies' | 'user' | 'today'>,
+  groupId: string,
+  permission: Permission,
+): Promise<GroupAccess> {
+  const [membership] = await dependencies.sequelize.query<Omit<GroupAccess, 'groupId' | 'userId' | 'today'>>(
+    `SELECT groups.name AS "groupName", groups.type AS "groupType", groups.sync_version AS "syncVersion",
+       groups.sync_epoch AS "syncEpoch", memberships.id AS "membershipId", memberships.role
+     FROM memberships JOIN groups ON groups.id = memberships.group_id
+     WHERE memberships.group_id = $groupId AND memberships.user_id = $userId AND memberships.status = 'active'`,
+    { bind: { groupId, userId: user.id }, type: QueryTypes.SELECT },
+  );
+  if (!membership)
+    throw new HttpError(403, 'not_a_member', `The user is not an active member of group ${groupId}`);
+  requirePermission(membership.role, permission);
+  return { ...membership, groupId, userId: user.id, today };
+}

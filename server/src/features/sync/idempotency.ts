@@ -1,0 +1,39 @@
+import { createFieldError } from '../../http/HttpError.ts';
+import type { UserContext } from '../../http/route.ts';
+import { parseInput } from '../../http/route.ts';
+import { idSchema } from '../../http/schemas.ts';
+import { hashSecret } from '../auth/hashSecret.ts';
+import { IdempotencyKeyModel } from './model.ts';
+
+const HEADER_NAME = 'Idempotency-Key';
+
+export type IdempotencyKey = { userId: string; key: string; requestHash: string };
+
+export function readIdempotencyKey({ request, user }: UserContext): IdempotencyKey | null {
+  const headerValue = request.get(HEADER_NAME);
+  if (headerValue === undefined) return null;
+  return {
+    userId: user.id,
+    key: parseInput(idSchema, headerValue, HEADER_NAME),
+    requestHash: hashSecret(JSON.stringify([request.method, request.path, request.body])),
+  };
+}
+
+export async function findStoredResult({ userId, key, requestHash }: IdempotencyKey): Promise<object | null> {
+  const storedKey = await IdempotencyKeyModel.findOne({ where: { userId, key }, raw: true });
+  if (storedKey && storedKey.requestHash !== requestHash) {
+    throw createFieldError(HEADER_NAME, `${key} was used for a different request`, 'idempotency_key_reused');
+  }
+  return storedKey?.result ?? null;
+}
+
+export async function storeResult(
+  idempotencyKey: IdempotencyKey,
+  groupId: string,
+  result: object,
+): Promise<void> {
+  await IdempotencyKeyModel.create(
+    { ...idempotencyKey, groupId, result },
+    { returning: false, validate: false },
+  );
+}

@@ -1,0 +1,91 @@
+import { Op } from 'sequelize';
+
+import { LIMITS } from '../../domain/limits.ts';
+import type { UserContext } from '../../http/route.ts';
+import { GroupModel, MembershipModel } from '../groups/model.ts';
+import { PushMessageModel } from '../push/model.ts';
+import { advanceGroupVersion } from '../sync/groupVersion.ts';
+import { UserModel } from './model.ts';
+import type { Account, OwnMembership, User, UserUpdate } from './schemas.ts';
+
+/** `sam.lee+pets@example.com` gives "Sam Lee". */
+function suggestDisplayName(email: string): string {
+  const words = email.replace(/[+@].*/, '').match(/[a-z]+/g) ?? ['member'];
+  return words
+    .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
+    .join(' ')
+    .slice(0, LIMITS.nameLength)
+    .trim();
+}
+
+export async function findOrCreateUser(email: string): Promise<UserModel> {
+  const [user] = await UserModel.findCreateFind({
+    where: { email },
+    defaults: { email, displayName: suggestDisplayName(email) },
+  });
+  return user;
+}
+
+export function presentUser(user: UserModel): User {
+  const { id, email, displayName, isOnboarded, timezone, reminderTime, weightUnit, hasAssistantConsent } =
+    user;
+  return { id, email, displayName, isOnboarded, timezone, reminderTime, weightUnit, hasAssistantConsent };
+}
+
+export function presentOwnMembership(
+  { id, role, status }: MembershipModel,
+  group: Pick<GroupModel, 'id' | 'name' | 'type'>,
+): OwnMembership {
+  return { id, role, status, groupId: group.id, groupName: group.name, groupType: group.type };
+}
+
+async function listOwnMemberships(userId: string): Promise<OwnMembership[]> {
+  const memberships = await MembershipModel.findAll({
+    where: { userId, status: { [Op.ne]: 'removed' } },
+    order: ['joinedAt', 'id'],
+  });
+  const groups = await GroupModel.findAll({ where: { id: memberships.map(({ groupId }) => groupId) } });
+  return memberships.flatMap((membership) => {
+    const group = groups.find(({ id }) => id === membership.groupId);
+    return group ? [presentOwnMembership(membership, group)] : [];
+  });
+}
+
+export async function getAccount({ user, dependencies }: UserContext): Promise<Account> {
+  const pushMessages = await PushMessageModel.findAll({
+    where: { userId: user.id, deliverAt: { [Op.gt]: dependencies.getNow() } },
+    order: ['deliverAt', 'id'],
+  });
+  return {
+    user: presentUser(user),
+    memberships: await listOwnMemberships(user.id),
+    pushMessages: pushMessages.map(({ id, title, body, deliverAt, groupId, shiftId }) => ({
+      id,
+      title,
+      body,
+      deliverAt: deliverAt.toISOString(),
+      groupId,
+      shiftId,
+    })),
+  };
+}
+
+/** Locks and advances every group of the user, in ID order to avoid deadlocks. Requires a transaction. */
+export async function advanceUserGroups({ user, dependencies }: UserContext): Promise<string[]> {
+  const memberships = await MembershipModel.findAll({ where: { userId: user.id }, order: ['groupId'] });
+  for (const { groupId } of memberships) await advanceGroupVersion(dependencies.sequelize, groupId, user.id);
+  return memberships.map(({ groupId }) => groupId);
+}
+
+export async function updateUser(context: UserContext, update: UserUpdate): Promise<void> {
+  const { user, dependencies } = context;
+  await dependencies.sequelize.transaction(async () => {
+    if (update.displayName !== undefined) {
+      // Names reach phones on membership records. Any update makes the trigger restamp them.
+      const groupIds = await advanceUserGroups(context);
+      await MembershipModel.update({ userId: user.id }, { where: { userId: user.id, groupId: groupIds } });
+      user.isOnboarded = true;
+    }
+    await user.set(update).save();
+  });
+}

@@ -1,0 +1,18 @@
+import type { RequestHandler } from 'express';
+import type { Logger } from 'pino';
+
+/** Logs the route pattern instead of the URL, which can hold a calendar token or a cursor. */
+export function createRequestLogger(logger: Logger): RequestHandler {
+  return (request, response, next) => {
+    const startTime = performance.now();
+    response.on('close', () => {
+      const route = (request.route as { path: string } | undefined)?.path;
+      const durationMs = Math.round(performance.now() - startTime);
+      logger.info(
+        { method: request.method, route, status: response.statusCode, durationMs },
+        'Request finished',
+      );
+    });
+    next();
+  };
+}

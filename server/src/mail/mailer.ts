@@ -1,0 +1,20 @@
+import { createTransport } from 'nodemailer';
+
+const SMTP_TIMEOUT_MS = 8_000;
+
+export type MailMessage = { to: string; subject: string; text: string };
+export type Mailer = { sendMail: (message: MailMessage) => Promise<void> };
+
+export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail(message) {
+      await transport.sendMail({ ...message, from: sender });
+    },
+  };
+}
