@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Children } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants';
+
+type ChipGroupProps = { children: ReactNode; layout?: 'wrap' | 'centered' | 'fill' | 'scroll' };
+
+/** The `scroll` layout extends through the screen padding, to the edges of the display. */
+export function ChipGroup({ children, layout = 'wrap' }: ChipGroupProps): ReactNode {
+  if (layout === 'fill')
+    return (
+      <View style={[styles.wrap, styles.tight]}>
+        {Children.map(children, (chip) => (
+          <View style={styles.growing}>{chip}</View>
+        ))}
+      </View>
+    );
+  if (layout !== 'scroll')
+    return <View style={[styles.wrap, layout === 'centered' && styles.centered]}>{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xxs },
+  tight: { columnGap: 6 },
+  growing: { flexGrow: 1 },
+  centered: { justifyContent: 'center' },
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.screen },
+  scrollContent: { paddingHorizontal: SPACING.screen, gap: SPACING.sm },
+});

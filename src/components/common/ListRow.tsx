@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import type { PressableProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/constants';
+import { SIZE, SPACING } from '@/constants';
+import { useIsCompact } from '@/utils/useIsCompact';
+
+import { Icon } from './Icon';
+import { StyledText } from './StyledText';
+import { Touchable } from './Touchable';
+
+type ListRowProps = Pick<
+  PressableProps,
+  'onPress' | 'onLongPress' | 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'testID'
+> & {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  leading?: ReactNode;
+  /** Shown after the text, or below it when the row is narrow. */
+  badge?: ReactNode;
+  /** Small static content, such as an icon, inside the row's touch target. */
+  trailing?: ReactNode;
+  /** A control with its own touch target, such as a checkbox. */
+  control?: ReactNode;
+  hasChevron?: boolean;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  badge,
+  trailing,
+  control,
+  hasChevron,
+  testID,
+  ...pressableProps
+}: ListRowProps): ReactNode {
+  const isCompact = useIsCompact();
+  const Content = pressableProps.onPress ? Touchable : View;
+  return (
+    <View testID={testID} style={[styles.row, Boolean(control) && styles.withControl]}>
+      <Content {...pressableProps} style={styles.content}>
+        {leading}
+        <View style={styles.text}>
+          <StyledText variant="bodyStrong" color={titleColor} numberOfLines={3}>
+            {title}
+          </StyledText>
+          {subtitle ? (
+            <StyledText variant="detail" color="textSecondary" numberOfLines={3}>
+              {subtitle}
+            </StyledText>
+          ) : null}
+          {isCompact && badge ? <View style={styles.badgeBelow}>{badge}</View> : null}
+        </View>
+        {!isCompact && badge}
+        {trailing}
+        {hasChevron && <Icon name="chevron-forward" size={18} color="checkboxBorder" />}
+      </Content>
+      {control}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 14, gap: SPACING.xs },
+  withControl: { paddingRight: 6 },
+  content: {
+    flex: 1,
+    minHeight: SIZE.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+  badgeBelow: { alignItems: 'flex-start', paddingTop: SPACING.xxs },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/constants';
+import { SIZE, SPACING } from '@/constants';
+
+import { StyledText } from './StyledText';
+import { Touchable } from './Touchable';
+
+type SectionTitleProps = {
+  title: string;
+  color?: ColorName;
+  action?: { label: string; onPress: () => void };
+};
+
+/** Includes the space above and below it. */
+export function SectionTitle({ title, color, action }: SectionTitleProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <StyledText role="heading" variant="controlStrong" color={color} style={styles.title}>
+        {title}
+      </StyledText>
+      {action && (
+        <Touchable onPress={action.onPress}>
+          <StyledText variant="controlStrong" color="action" style={styles.action}>
+            {action.label}
+          </StyledText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xxs,
+  },
+  title: { flex: 1, paddingTop: SPACING.xs },
+  action: { paddingTop: SPACING.xs, textAlign: 'right' },
+});

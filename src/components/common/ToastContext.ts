@@ -1,0 +1,13 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from '@/utils/useRequiredContext';
+
+export type ToastMessage = { message: string; action?: { label: string; onPress: () => void } };
+export type ShowToast = (toast: ToastMessage) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+/** An open sheet covers toasts, so show its errors in a `Notice` inside it. */
+export function useToast(): ShowToast {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}

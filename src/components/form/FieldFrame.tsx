@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { StyledText } from '@/components/common/StyledText';
+import { COLORS, RADIUS, SIZE, SPACING } from '@/constants';
+
+export type FieldFrameProps = {
+  label: string;
+  /** The control still uses `label` for screen readers. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Puts a label above any control, and its error or hint below. */
+export function FieldFrame({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  style,
+  children,
+}: FieldFrameProps & { children: ReactNode }): ReactNode {
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && <StyledText variant="label">{label}</StyledText>}
+      {children}
+      {error || hint ? (
+        <StyledText
+          role={error ? 'alert' : undefined}
+          variant="detail"
+          color={error ? 'danger' : 'textSecondary'}
+        >
+          {error ?? hint}
+        </StyledText>
+      ) : null}
+    </View>
+  );
+}
+
+/** Lays fields out side by side, and one below the other when the screen is too narrow. */
+export function FieldRow({ children }: { children: ReactNode[] }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {children.map((child, index) => (
+        <View key={index} style={styles.column}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export const inputBoxStyles = StyleSheet.create({
+  box: {
+    minHeight: SIZE.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+    borderColor: COLORS.inputBorder,
+    backgroundColor: COLORS.card,
+  },
+  focused: { borderColor: COLORS.action },
+  invalid: { borderColor: COLORS.danger },
+});
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  column: { flexGrow: 1, flexBasis: 150 },
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { BlankState } from '@/components/common/BlankState';
+import { ListSkeleton } from '@/components/common/ListSkeleton';
+
+import { ScreenFrame } from './ScreenFrame';
+
+export type LoadFailure = { title: string; message: string; onRetry: () => void };
+
+export function LoadingState({ failure }: { failure?: LoadFailure }): ReactNode {
+  if (!failure) return <ListSkeleton />;
+  return (
+    <BlankState
+      icon="cloud-offline-outline"
+      tone="warning"
+      title={failure.title}
+      message={failure.message}
+      action={{ label: 'Try again', onPress: failure.onRetry }}
+    />
+  );
+}
+
+/** Shown before any screen can be. */
+export function LoadingScreen({ failure }: { failure?: LoadFailure }): ReactNode {
+  return (
+    <ScreenFrame header={null} isScrollable>
+      <LoadingState failure={failure} />
+    </ScreenFrame>
+  );
+}

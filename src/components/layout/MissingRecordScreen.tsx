@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { BlankState } from '@/components/common/BlankState';
+
+import { ScreenFrame } from './ScreenFrame';
+import { StackHeader } from './StackHeader';
+
+/** Replaces a screen whose record was deleted, possibly on another phone. */
+export function MissingRecordScreen({ recordName }: { recordName: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ScreenFrame header={<StackHeader />} isScrollable>
+      <BlankState
+        icon="file-tray-outline"
+        tone="neutral"
+        title={`This ${recordName} is no longer here`}
+        message="It has been deleted from the group."
+        action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,8 @@
+import type { Context } from 'react';
+import { useContext } from 'react';
+
+export function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
+  const value = useContext(context);
+  if (value === null) throw new Error(`${contextName} has no value above this component`);
+  return value;
+}
