@@ -1,0 +1,3 @@
+export type ReminderServices = object;
+
+export const expoReminderServices: ReminderServices = {};

@@ -1,0 +1,62 @@
+import type { KeyValueStorage } from '@/services/device/storage';
+
+/** JSON values under one user's key prefix. Sign-out removes everything under it. */
+export class UserStorage {
+  private readonly prefix: string;
+  private isPurged = false;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    userId: string,
+  ) {
+    this.prefix = `user/${userId}/`;
+  }
+
+  /** A missing or corrupt value is null. */
+  async readValues<Value>(keys: string[]): Promise<(Value | null)[]> {
+    const texts = await this.storage.getItems(keys.map((key) => this.prefix + key));
+    return texts.map((text) => {
+      try {
+        return JSON.parse(text ?? 'null') as Value | null;
+      } catch {
+        return null;
+      }
+    });
+  }
+
+  async readValue<Value>(key: string): Promise<Value | null> {
+    return (await this.readValues<Value>([key]))[0] ?? null;
+  }
+
+  async writeJsonTexts(entries: [key: string, json: string][]): Promise<void> {
+    // A request that finishes after sign-out must not store anything again.
+    if (this.isPurged) return;
+    await this.storage.setItems(entries.map(([key, json]) => [this.prefix + key, json]));
+  }
+
+  writeValue(key: string, value: unknown): Promise<void> {
+    return this.writeJsonTexts([[key, JSON.stringify(value)]]);
+  }
+
+  async listKeys(keyPrefix: string): Promise<string[]> {
+    return (await this.storage.listKeys(this.prefix + keyPrefix)).map((key) => key.slice(this.prefix.length));
+  }
+
+  removeValues(keys: string[]): Promise<void> {
+    return this.storage.removeItems(keys.map((key) => this.prefix + key));
+  }
+
+  async removeByPrefix(keyPrefix: string): Promise<void> {
+    await this.removeValues(await this.listKeys(keyPrefix));
+  }
+
+  purge(): Promise<void> {
+    this.isPurged = true;
+    return this.removeByPrefix('');
+  }
+}
+
+/** Values under this prefix are removed when the user stops being a member of the group. */
+export function getGroupKeyPrefix(groupId: string): string {
+  return `groups/${groupId}/`;
+}

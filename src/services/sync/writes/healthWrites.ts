@@ -1,0 +1,5 @@
+import type { WriteDefinitions } from './writeDefinition';
+
+export type HealthPayloads = Record<never, never>;
+
+export const healthWrites: WriteDefinitions<HealthPayloads> = {};

@@ -1,0 +1,5 @@
+import type { WriteDefinitions } from './writeDefinition';
+
+export type ShiftPayloads = Record<never, never>;
+
+export const shiftWrites: WriteDefinitions<ShiftPayloads> = {};
