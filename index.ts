@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createExpoServices } from '@/services/device/deviceServices';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl?.startsWith('https://'))
+  throw new Error('EXPO_PUBLIC_API_URL must be an https:// URL at build time');
+
+const services = createExpoServices(apiUrl.replace(/\/+$/, ''));
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,72 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { joinDetails } from '@domain/text';
+import { AnimalAvatar } from '@/components/common/AnimalAvatar';
+import { PillTabs } from '@/components/common/PillTabs';
+import { StyledText } from '@/components/common/StyledText';
+import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { SPACING } from '@/constants';
+import { ArchiveBanner } from '@/features/archive/components/ArchiveBanner';
+import { DocumentsTab } from '@/features/documents/components/DocumentsTab';
+import { HealthTab } from '@/features/health/components/HealthTab';
+import { NotesTab } from '@/features/notes/components/NotesTab';
+import { CareTab } from '@/features/routines/components/CareTab';
+import { useLocalDay } from '@/services/device/ClockContext';
+import { useGroupRecords } from '@/services/sync/hooks';
+
+import { ProfileTab } from '../components/ProfileTab';
+import { formatAge, SEX_LABELS } from '../services/animalLabels';
+
+const TABS = {
+  Profile: ProfileTab,
+  Health: HealthTab,
+  Care: CareTab,
+  Documents: DocumentsTab,
+  Notes: NotesTab,
+};
+
+export type AnimalTabName = keyof typeof TABS;
+
+const TAB_OPTIONS = (Object.keys(TABS) as AnimalTabName[]).map((name) => ({ value: name, label: name }));
+
+export function AnimalDetailScreen({
+  route,
+}: StaticScreenProps<{ animalId: string; tab?: AnimalTabName }>): ReactNode {
+  const animal = useGroupRecords().animals.get(route.params.animalId);
+  const { today } = useLocalDay();
+  const [tabName, setTabName] = useState(route.params.tab ?? 'Profile');
+  if (!animal) return <MissingRecordScreen recordName="animal" />;
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.identity}>
+        <AnimalAvatar animal={animal} size={84} ringWidth={3} />
+        <View style={styles.names}>
+          <StyledText role="heading" variant="screenTitle" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+            {animal.name}
+          </StyledText>
+          <StyledText variant="control" color="textSecondary">
+            {joinDetails([
+              animal.breed ?? animal.species,
+              animal.sex !== 'unknown' && SEX_LABELS[animal.sex],
+              animal.birthDate && formatAge(animal.birthDate, today),
+            ])}
+          </StyledText>
+        </View>
+      </View>
+      <ArchiveBanner animal={animal} />
+      <PillTabs options={TAB_OPTIONS} value={tabName} onChange={setTabName} />
+    </View>
+  );
+  const Tab = TABS[tabName];
+  return <Tab animal={animal} header={header} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  names: { flex: 1 },
+});

@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { listAnimalRoutines } from '@domain/schedule';
+import { useToast } from '@/components/common/ToastContext';
+import { FormFrame, INVALID_FORM_MESSAGE } from '@/components/layout/FormFrame';
+import { RoutineChoices } from '@/features/routines/components/RoutineChoices';
+import { buildAssignmentWrites } from '@/features/routines/services/assignmentWrites';
+import { useLocalDay } from '@/services/device/ClockContext';
+import { useDevice } from '@/services/device/DeviceContext';
+import { useGroupRecords } from '@/services/sync/hooks';
+import { useEnqueueWrite } from '@/services/sync/useEnqueueWrite';
+import type { Write } from '@/services/sync/writes';
+import { pickChangedFields } from '@/utils/pickChangedFields';
+
+import { AnimalFields } from '../components/AnimalFields';
+import type { AnimalFormOutput } from '../services/animalForm';
+import { createAnimalFormSchema, toAnimalFormValues } from '../services/animalForm';
+
+export function AnimalEditScreen({ route }: StaticScreenProps<{ animalId?: string }>): ReactNode {
+  const { animalId } = route.params;
+  const navigation = useNavigation();
+  const records = useGroupRecords();
+  const enqueueWrite = useEnqueueWrite();
+  const showToast = useToast();
+  const { createId } = useDevice();
+  // Changes are measured against the animal as it was opened, so that they do not undo another member's edit.
+  const [initialAnimal] = useState(() => records.animals.get(animalId ?? ''));
+  const [initialRoutineIds] = useState(() =>
+    listAnimalRoutines(records, animalId ?? '').map(({ routine }) => routine.id),
+  );
+  const [addedCount, setAddedCount] = useState(0);
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: zodResolver(createAnimalFormSchema(useLocalDay().today)),
+    defaultValues: toAnimalFormValues(initialAnimal ?? {}, initialRoutineIds),
+  });
+
+  function saveAnimal({ routineIds, ...fields }: AnimalFormOutput): Promise<boolean> {
+    const id = initialAnimal?.id ?? createId();
+    const writes: Write[] = buildAssignmentWrites(id, initialRoutineIds, routineIds, createId);
+    if (!initialAnimal) return enqueueWrite({ kind: 'createAnimal', payload: { id, ...fields } }, ...writes);
+    const changes = pickChangedFields(initialAnimal, fields);
+    if (Object.keys(changes).length > 0) writes.unshift({ kind: 'updateAnimal', payload: { id, changes } });
+    return enqueueWrite(...writes);
+  }
+
+  async function saveAndClose(values: AnimalFormOutput): Promise<void> {
+    if (await saveAnimal(values)) navigation.goBack();
+  }
+
+  async function saveAndAddAnother(values: AnimalFormOutput): Promise<void> {
+    if (!(await saveAnimal(values))) return;
+    reset(toAnimalFormValues({ species: values.species, location: values.location }, values.routineIds));
+    setAddedCount(addedCount + 1);
+    showToast({ message: `Added ${values.name}` });
+  }
+
+  return (
+    <FormFrame
+      // Remounting scrolls the emptied form back to the top.
+      key={addedCount}
+      title={initialAnimal ? `Edit ${initialAnimal.name}` : 'New animal'}
+      hasUnsavedChanges={formState.isDirty}
+      errorMessage={Object.keys(formState.errors).length > 0 ? INVALID_FORM_MESSAGE : null}
+      primaryAction={{ label: 'Save animal', onSubmit: handleSubmit(saveAndClose) }}
+      secondaryAction={
+        initialAnimal
+          ? undefined
+          : { label: 'Save and add another', onSubmit: handleSubmit(saveAndAddAnother) }
+      }
+    >
+      <AnimalFields control={control} animalId={animalId} />
+      <Controller
+        control={control}
+        name="routineIds"
+        render={({ field }) => <RoutineChoices routineIds={field.value} onChange={field.onChange} />}
+      />
+    </FormFrame>
+  );
+}

@@ -1,0 +1,3 @@
+import { CalendarFeedScreen } from './CalendarFeedScreen';
+
+export const calendarScreens = { CalendarFeed: CalendarFeedScreen };

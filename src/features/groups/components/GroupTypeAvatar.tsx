@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import type { GroupType } from '@domain/records';
+import { SpeciesBubble } from '@/components/common/SpeciesBubble';
+import { SIZE } from '@/constants';
+
+import { GROUP_TYPE_DETAILS } from '../groupLabels';
+
+export function GroupTypeAvatar({ type }: { type: GroupType }): ReactNode {
+  const { species, color } = GROUP_TYPE_DETAILS[type];
+  return <SpeciesBubble species={species} color={color} size={SIZE.avatar} />;
+}

@@ -1,0 +1,3 @@
+import { AnimalHistoryScreen } from './AnimalHistoryScreen';
+
+export const historyScreens = { AnimalHistory: AnimalHistoryScreen };

@@ -1,0 +1,3 @@
+import { ImportAnimalsScreen } from './ImportAnimalsScreen';
+
+export const importScreens = { ImportAnimals: ImportAnimalsScreen };

@@ -1,0 +1,3 @@
+import { MembersScreen } from './MembersScreen';
+
+export const memberScreens = { Members: MembersScreen };

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StyledText } from '@/components/common/StyledText';
+import { Touchable } from '@/components/common/Touchable';
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { COLORS, RADIUS, SPACING } from '@/constants';
+import { createDateFormatter, formatLongWeekday, getWeekdayDate, listWeekdays } from '@/utils/dateFormat';
+
+const formatWeekdayInitial = createDateFormatter({ weekday: 'narrow' });
+
+type WeekdaysFieldProps = { weekdays: number[]; onChange: (weekdays: number[]) => void; error?: string };
+
+export function WeekdaysField({ weekdays, onChange, error }: WeekdaysFieldProps): ReactNode {
+  return (
+    <FieldFrame label="Days" isLabelHidden error={error}>
+      <View style={styles.row}>
+        {listWeekdays().map((weekday) => {
+          const isSelected = weekdays.includes(weekday);
+          const nextWeekdays = isSelected
+            ? weekdays.filter((other) => other !== weekday)
+            : [...weekdays, weekday].sort();
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-label={formatLongWeekday(getWeekdayDate(weekday))}
+              aria-checked={isSelected}
+              onPress={() => onChange(nextWeekdays)}
+              style={styles.target}
+            >
+              <View style={[styles.day, isSelected && styles.selectedDay]}>
+                <StyledText
+                  variant={isSelected ? 'controlStrong' : 'control'}
+                  color={isSelected ? 'textOnAction' : 'textSecondary'}
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {formatWeekdayInitial(getWeekdayDate(weekday))}
+                </StyledText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xxs },
+  target: { flexBasis: '14.2%', alignItems: 'center' },
+  day: {
+    width: 41,
+    height: 41,
+    borderRadius: RADIUS.full,
+    backgroundColor: COLORS.page,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  selectedDay: { backgroundColor: COLORS.action },
+});

@@ -1,0 +1,3 @@
+import { ShiftDetailScreen } from './ShiftDetailScreen';
+
+export const shiftScreens = { ShiftDetail: ShiftDetailScreen };

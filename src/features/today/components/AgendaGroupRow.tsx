@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { joinDetails } from '@domain/text';
+import { AvatarStack } from '@/components/common/AvatarStack';
+import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { SIZE, SPACING } from '@/constants';
+import { describeAnimals } from '@/features/animals/services/animalLabels';
+import { useLocalDay } from '@/services/device/ClockContext';
+import { usePermission } from '@/services/session/GroupContext';
+
+import type { AgendaActions } from '../hooks/useAgendaActions';
+import type { GroupRow } from '../services/agenda';
+import { formatDueTime } from '../services/agendaLabels';
+import { DueStatus } from './DueStatus';
+
+type AgendaGroupRowProps = { row: GroupRow; actions: AgendaActions };
+
+export function AgendaGroupRow({ row, actions }: AgendaGroupRowProps): ReactNode {
+  const { occurrence, animals, openAnimals, totalCount, skippedCount, section, isExpanded } = row;
+  const { today } = useLocalDay();
+  const isFuture = occurrence.dueDate > today;
+  const canCheckOff = usePermission('editRecords') && openAnimals.length > 0;
+  const doneCount = totalCount - openAnimals.length;
+  const progressText = `${doneCount} of ${totalCount} done`;
+  const showsProgress = section !== 'done' && !isFuture;
+  const subtitle = joinDetails([
+    section === 'due' && !isFuture ? progressText : describeAnimals(animals),
+    section !== 'due' && formatDueTime(occurrence, today),
+    skippedCount > 0 && `${skippedCount} skipped`,
+    section !== 'done' && occurrence.kind === 'routine' && occurrence.revision.instructions,
+  ]);
+
+  return (
+    <View testID="agenda-group">
+      <ListRow
+        title={occurrence.title}
+        titleColor={section === 'done' ? 'textSecondary' : 'text'}
+        subtitle={subtitle}
+        leading={<AvatarStack animals={animals} />}
+        badge={openAnimals.length > 0 && <DueStatus occurrence={occurrence} />}
+        trailing={
+          <>
+            {openAnimals.length === 0 && <Icon name="checkmark-done" color="success" />}
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
+          </>
+        }
+        aria-expanded={isExpanded}
+        onPress={() => actions.toggleExpanded(row.key)}
+      />
+      {showsProgress && (
+        <View style={styles.progressRow}>
+          <View style={styles.progress}>
+            <ProgressBar
+              value={doneCount}
+              total={totalCount}
+              label={`${occurrence.title}, ${progressText}`}
+            />
+          </View>
+          {canCheckOff && isExpanded && occurrence.kind === 'routine' && (
+            <Button
+              label="Leave some out"
+              variant="plain"
+              size="pill"
+              onPress={() => actions.openSheet({ type: 'leaveOut', row })}
+            />
+          )}
+          {canCheckOff && (
+            <Button
+              label={`Check off ${openAnimals.length}`}
+              accessibilityLabel={`Check off ${openAnimals.length}: ${occurrence.title}`}
+              variant={section === 'overdue' ? 'outline' : 'secondary'}
+              size="pill"
+              onPress={() => actions.checkOffGroup(row)}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The fixed minimum height keeps the list still when the button disappears.
+  progressRow: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginTop: -SPACING.sm,
+    marginBottom: SPACING.sm,
+    paddingHorizontal: 14,
+  },
+  progress: { flex: 1, minWidth: SPACING.xxl, paddingRight: SPACING.md },
+});

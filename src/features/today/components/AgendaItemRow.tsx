@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+
+import { formatCount, joinDetails } from '@domain/text';
+import { AnimalAvatar } from '@/components/common/AnimalAvatar';
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { formatTag } from '@/features/animals/services/animalLabels';
+import { HEALTH_TYPE_DETAILS } from '@/features/health/healthEntryTypes';
+import { PendingMark } from '@/features/sync/components/PendingMark';
+import { useLocalDay } from '@/services/device/ClockContext';
+import { usePermission } from '@/services/session/GroupContext';
+
+import type { AgendaActions, ItemDraft } from '../hooks/useAgendaActions';
+import type { ItemRow } from '../services/agenda';
+import { formatAuthorAndTime, formatDueTime } from '../services/agendaLabels';
+import { DueStatus } from './DueStatus';
+import { ItemCheckbox } from './ItemCheckbox';
+
+type AgendaItemRowProps = { row: ItemRow; authorName?: string; draft?: ItemDraft; actions: AgendaActions };
+
+function listOpenDetails(
+  { occurrence, animal, section, isInGroup }: ItemRow,
+  today: string,
+  draft?: ItemDraft,
+): (string | null | false)[] {
+  if (isInGroup) return [formatTag(animal), animal.location];
+  if (occurrence.kind === 'health') return [HEALTH_TYPE_DETAILS[occurrence.healthType].label];
+  const { instructions, checklist } = occurrence.revision;
+  const tickedCount = draft?.checklistDone.filter(Boolean).length ?? 0;
+  // The status column shows the time, unless the item is late.
+  const isTimeNeeded = section === 'overdue' || occurrence.dueDate < today;
+  return [
+    isTimeNeeded && formatDueTime(occurrence, today),
+    instructions,
+    checklist.length > 0 && `${tickedCount} of ${formatCount(checklist.length, 'step')}`,
+  ];
+}
+
+export function AgendaItemRow({ row, authorName = '', draft, actions }: AgendaItemRowProps): ReactNode {
+  const { occurrence, animal, completion, isInGroup } = row;
+  const { today, timezone } = useLocalDay();
+  const canCheckOff = usePermission('editRecords') && occurrence.dueDate <= today;
+  const details = completion
+    ? [
+        `${completion.status === 'done' ? 'Done' : 'Skipped'} ${formatAuthorAndTime(authorName, completion, today, timezone)}`,
+      ]
+    : listOpenDetails(row, today, draft);
+  const label = [`${occurrence.title} for ${animal.name}`, formatDueTime(occurrence, today)]
+    .filter(Boolean)
+    .join(', ');
+
+  const completedStatus = completion && (
+    <>
+      <PendingMark recordId={completion.id} />
+      {!canCheckOff && (
+        <Icon
+          name={completion.status === 'done' ? 'checkmark-circle' : 'remove-circle'}
+          size={24}
+          color={completion.status === 'done' ? 'success' : 'warning'}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ListRow
+      testID="agenda-item"
+      title={isInGroup ? animal.name : occurrence.title}
+      titleColor={completion ? 'textSecondary' : 'text'}
+      subtitle={joinDetails([!isInGroup && animal.name, ...details])}
+      leading={<AnimalAvatar animal={animal} />}
+      badge={!completion && <DueStatus occurrence={occurrence} />}
+      trailing={completedStatus}
+      control={
+        canCheckOff && (
+          <ItemCheckbox
+            label={label}
+            status={completion?.status}
+            onPress={() => actions.pressCheckbox(row, draft)}
+          />
+        )
+      }
+      onPress={() => actions.pressItem(row)}
+    />
+  );
+}

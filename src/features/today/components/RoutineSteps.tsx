@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { RoutineRevision } from '@domain/records';
+import { Card } from '@/components/common/Card';
+import { StyledText } from '@/components/common/StyledText';
+import { Checkbox } from '@/components/form/Checkbox';
+
+/** The checklist is read-only without `onChange`. */
+type RoutineStepsProps = {
+  revision: RoutineRevision;
+  checklistDone: boolean[];
+  onChange?: (checklistDone: boolean[]) => void;
+};
+
+/** A routine's instructions and checklist. */
+export function RoutineSteps({
+  revision: { instructions, checklist },
+  checklistDone,
+  onChange,
+}: RoutineStepsProps): ReactNode {
+  const setStep = (stepIndex: number, isChecked: boolean): void =>
+    onChange?.(
+      checklist.map((_, index) => (index === stepIndex ? isChecked : (checklistDone[index] ?? false))),
+    );
+  return (
+    <>
+      {instructions ? (
+        <Card tone="cream">
+          <StyledText variant="bodyMedium">{instructions}</StyledText>
+        </Card>
+      ) : null}
+      {checklist.length > 0 && (
+        <View>
+          {checklist.map((step, index) =>
+            onChange ? (
+              <Checkbox
+                key={index}
+                label={step}
+                isChecked={checklistDone[index] ?? false}
+                onChange={(isChecked) => setStep(index, isChecked)}
+              />
+            ) : (
+              <StyledText
+                key={index}
+              >{`${index + 1}. ${step}${checklistDone[index] ? ' (done)' : ''}`}</StyledText>
+            ),
+          )}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { DateString, LocalTime } from '@domain/dates';
+import { countDaysBetween, toMinuteOfDay } from '@domain/dates';
+import type { Completion } from '@domain/records';
+import { formatCount } from '@domain/text';
+import type { Tone } from '@/constants';
+import { formatDate, formatRelativeDay, formatShortWeekday, formatTime } from '@/utils/dateFormat';
+import { toDeviceLocalTime } from '@/utils/deviceTime';
+
+import type { Occurrence } from './agendaTasks';
+
+const DAYS_PER_WEEK = 7;
+
+/** "1 day late" for an earlier date, "3 h late" from an hour past today's time, and null otherwise. */
+export function getLateness(occurrence: Occurrence, now: LocalTime): { label: string; tone: Tone } | null {
+  const dayCount = countDaysBetween(occurrence.dueDate, now.date);
+  if (dayCount > 0) return { label: `${formatCount(dayCount, 'day')} late`, tone: 'danger' };
+  if (dayCount < 0 || occurrence.kind === 'health') return null;
+  const hourCount = Math.floor(
+    (toMinuteOfDay(now.timeOfDay) - toMinuteOfDay(occurrence.timeSlot.timeOfDay)) / 60,
+  );
+  return hourCount >= 1 ? { label: `${hourCount} h late`, tone: 'warning' } : null;
+}
+
+/** "08:00" today, "Tue 08:00" within a week, "2 Jan 08:00" otherwise. Null for a health item. */
+export function formatDueTime(occurrence: Occurrence, today: DateString): string | null {
+  if (occurrence.kind === 'health') return null;
+  const time = formatTime(occurrence.timeSlot.timeOfDay);
+  if (occurrence.dueDate === today) return time;
+  const isThisWeek = Math.abs(countDaysBetween(occurrence.dueDate, today)) < DAYS_PER_WEEK;
+  return `${isThisWeek ? formatShortWeekday(occurrence.dueDate) : formatDate(occurrence.dueDate, today)} ${time}`;
+}
+
+/** "by Sam at 07:04" today, "by Sam yesterday at 19:10" otherwise. */
+export function formatAuthorAndTime(
+  authorName: string,
+  { completedAt }: Pick<Completion, 'completedAt'>,
+  today: DateString,
+  timezone: string,
+): string {
+  const { date, timeOfDay } = toDeviceLocalTime(completedAt, timezone);
+  return [`by ${authorName}`, date !== today && formatRelativeDay(date, today), `at ${formatTime(timeOfDay)}`]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -1,0 +1,3 @@
+import { VolunteersScreen } from './VolunteersScreen';
+
+export const volunteerScreens = { Volunteers: VolunteersScreen };

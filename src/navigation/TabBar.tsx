@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/components/common/Icon';
+import { Icon } from '@/components/common/Icon';
+import { StyledText } from '@/components/common/StyledText';
+import { Touchable } from '@/components/common/Touchable';
+import { COLORS, RADIUS, SPACING } from '@/constants';
+
+const TAB_ICONS: Record<string, [inactive: IconName, active: IconName]> = {
+  Today: ['checkbox-outline', 'checkbox'],
+  Animals: ['paw-outline', 'paw'],
+  Shifts: ['calendar-outline', 'calendar'],
+  Assistant: ['chatbubble-ellipses-outline', 'chatbubble-ellipses'],
+  Settings: ['settings-outline', 'settings'],
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const isActive = index === state.index;
+        const color = isActive ? 'action' : 'textSecondary';
+        const icon = TAB_ICONS[name]?.[isActive ? 1 : 0];
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-label={name}
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.iconPill, isActive && styles.activeIconPill]}>
+              {icon && <Icon name={icon} size={23} color={color} />}
+            </View>
+            <StyledText
+              variant={isActive ? 'badge' : 'caption'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
+              {name}
+            </StyledText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: COLORS.cardBorder,
+    backgroundColor: COLORS.card,
+  },
+  tab: { flex: 1, alignItems: 'center' },
+  iconPill: {
+    width: 56,
+    height: 34,
+    borderRadius: RADIUS.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  activeIconPill: { backgroundColor: COLORS.creamStrong },
+});
