@@ -1,0 +1,53 @@
+import { captureScreen } from '../support/captureScreen';
+import { expect, fillField, findText, setAirplaneMode, tapButton, tapTab, test } from '../support/phone';
+import { createEmail, getDemoMember, listMail } from '../support/server';
+
+test('from sign-in to the first routine', async ({ openPhone }) => {
+  const page = await openPhone();
+  const email = createEmail('Robin');
+  await expect(findText(page, 'Send code')).toBeVisible();
+  await captureScreen(page, 'sign-in');
+  await fillField(page, 'E-mail address', email);
+  await setAirplaneMode(page, true);
+  await tapButton(page, 'Send code');
+  await captureScreen(page, 'sign-in-offline');
+  await setAirplaneMode(page, false);
+  await tapButton(page, 'Send code');
+  await fillField(page, 'Sign-in code', '12345678');
+  await captureScreen(page, 'sign-in-code-incorrect');
+  await fillField(page, 'Sign-in code', (await listMail(email))[0].text.match(/\d{8}/)[0]);
+  await expect(findText(page, 'What should we call you?')).toBeVisible();
+  await captureScreen(page, 'display-name');
+  await tapButton(page, 'Continue');
+  await captureScreen(page, 'group-picker-empty');
+  await tapButton(page, 'Join with a code');
+  await fillField(page, 'Invite code', 'ABCD-2345');
+  await tapButton(page, 'Join group');
+  await captureScreen(page, 'group-join-error');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Create a group');
+  await fillField(page, 'Group name', 'Home');
+  await captureScreen(page, 'group-create');
+  await tapButton(page, 'Create group');
+  await captureScreen(page, 'today-no-animals');
+  await tapTab(page, 'Animals');
+  await captureScreen(page, 'animals-empty');
+  await tapButton(page, 'Add an animal');
+  await tapButton(page, 'Save animal');
+  await captureScreen(page, 'animal-edit-errors');
+  await fillField(page, 'Name', 'Duke');
+  await tapButton(page, 'Species');
+  await captureScreen(page, 'species-picker');
+  await tapButton(page, 'Done');
+  await tapButton(page, 'Save animal');
+  await tapTab(page, 'Today');
+  await captureScreen(page, 'today-no-routines');
+});
+
+test('groups', async ({ openPhone }) => {
+  const page = await openPhone(await getDemoMember('Alex', null));
+  await captureScreen(page, 'group-picker');
+  await tapButton(page, 'Hill Farm');
+  await tapButton(page, 'Switch group');
+  await captureScreen(page, 'group-switcher');
+});

@@ -1,0 +1,50 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+const LAYOUT_DELAY_MS = 350;
+const MINIMUM_TARGET_SIZE = 44;
+const CONTROL_SELECTOR = ['button', 'checkbox', 'radio', 'switch', 'tab']
+  .map((role) => `[role=${role}]`)
+  .join();
+
+async function listAccessibilityProblems(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa'])
+    // A phone scrolls by touch and by screen reader gesture, not by keyboard focus.
+    .disableRules(['scrollable-region-focusable'])
+    .analyze();
+  const smallTargets = await page
+    .locator(CONTROL_SELECTOR)
+    .evaluateAll(
+      (controls, minimumSize) =>
+        controls
+          .filter(
+            (control) =>
+              control.offsetParent && Math.min(control.offsetWidth, control.offsetHeight) < minimumSize,
+          )
+          .map((control) => `touch target: ${control.ariaLabel ?? control.textContent}`),
+      MINIMUM_TARGET_SIZE,
+    );
+  return [
+    ...violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`)),
+    ...smallTargets,
+  ];
+}
+
+/** Saves `screenshots/<width>/<name>.png` at both phone sizes, and checks roles, labels, contrast and touch targets. */
+export async function captureScreen(page, name) {
+  await expect(page.locator('#root')).toContainText(/\w/);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(
+    name.includes('loading') ? 1 : 0,
+  );
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.screenshot({ path: `screenshots/${viewport.width}/${name}.png` });
+  }
+  expect.soft(await listAccessibilityProblems(page), `accessibility of ${name}`).toEqual([]);
+}
