@@ -2,18 +2,44 @@ import { z } from 'zod';
 
 import { LIMITS } from '../../domain/limits.ts';
 import { HEALTH_ENTRY_TYPES } from '../../domain/records/index.ts';
+import { WEIGHT_LIMITS_KG } from '../../domain/weights.ts';
 import { createTextSchema, dateSchema, idSchema, noteSchema, titleSchema } from '../../http/schemas.ts';
 
-const optionalTitleSchema = createTextSchema(LIMITS.titleLength).nullable().optional();
+const shortTextSchema = createTextSchema(LIMITS.titleLength);
 
-/** The entry that a health completion logs for the completion's animal. */
-export const followUpEntrySchema = z.strictObject({
-  id: idSchema,
-  type: z.enum(HEALTH_ENTRY_TYPES).exclude(['weight']),
+const entryFieldsSchema = z.strictObject({
+  type: z.enum(HEALTH_ENTRY_TYPES),
   date: dateSchema,
-  title: titleSchema,
-  dose: optionalTitleSchema,
-  nextDueDate: dateSchema.nullable().optional(),
-  vetName: optionalTitleSchema,
+  title: shortTextSchema.optional().describe('Required for every type but weight'),
+  dose: shortTextSchema.nullable().optional(),
+  weightKg: z
+    .number()
+    .min(WEIGHT_LIMITS_KG.minimum)
+    .max(WEIGHT_LIMITS_KG.maximum)
+    .nullable()
+    .optional()
+    .describe('Required for a weight, and refused for other types'),
+  nextDueDate: dateSchema.nullable().optional().describe('Refused for a weight'),
+  vetName: shortTextSchema.nullable().optional(),
   notes: noteSchema.optional(),
 });
+
+const entryTargetSchema = z.strictObject({ id: idSchema, animalId: idSchema });
+
+export const entryCreationSchema = entryFieldsSchema
+  .extend(entryTargetSchema.shape)
+  .meta({ id: 'HealthEntryCreation' });
+
+export const entryBatchSchema = entryFieldsSchema
+  .extend({ groupId: idSchema, entries: z.array(entryTargetSchema).min(1).max(LIMITS.batchSize) })
+  .meta({ id: 'HealthEntryBatch' });
+
+export const entryUpdateSchema = entryFieldsSchema.partial().meta({ id: 'HealthEntryUpdate' });
+
+/** The entry that a health completion logs for the completion's animal. */
+export const followUpEntrySchema = entryFieldsSchema
+  .omit({ weightKg: true })
+  .extend({ id: idSchema, type: z.enum(HEALTH_ENTRY_TYPES).exclude(['weight']), title: titleSchema });
+
+export type EntryFields = z.infer<typeof entryFieldsSchema>;
+export type EntryTarget = z.infer<typeof entryTargetSchema>;
