@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Animal } from '@domain/records';
+import { SIZE } from '@/constants';
 
 import { AnimalAvatar } from './AnimalAvatar';
 import { IconCircle } from './IconCircle';
@@ -14,12 +15,16 @@ export function AvatarStack({ animals }: { animals: readonly Animal[] }): ReactN
   const secondAnimal = animals.find(({ species }) => species !== firstAnimal.species) ?? nextAnimal;
   return (
     <View style={styles.stack}>
-      <AnimalAvatar animal={firstAnimal} size={36} ringWidth={2} />
+      <AnimalAvatar animal={firstAnimal} size={32} ringWidth={1} />
       <View style={styles.overlap}>
-        <AnimalAvatar animal={secondAnimal} size={36} ringWidth={2} />
+        <AnimalAvatar animal={secondAnimal} size={32} ringWidth={1} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ stack: { flexDirection: 'row' }, overlap: { marginLeft: -16 } });
+// The pair takes the room of one avatar, so that row titles line up.
+const styles = StyleSheet.create({
+  stack: { width: SIZE.avatar, height: SIZE.avatar, marginLeft: -2, marginRight: 2 },
+  overlap: { position: 'absolute', right: -5, bottom: -2 },
+});

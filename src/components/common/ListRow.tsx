@@ -20,6 +20,8 @@ type ListRowProps = Pick<
   leading?: ReactNode;
   /** Shown after the text, or below it when the row is narrow. */
   badge?: ReactNode;
+  /** Keeps a long badge below the text at any width. */
+  isBadgeBelow?: boolean;
   /** Small static content, such as an icon, inside the row's touch target. */
   trailing?: ReactNode;
   /** A control with its own touch target, such as a checkbox. */
@@ -33,13 +35,14 @@ export function ListRow({
   titleColor,
   leading,
   badge,
+  isBadgeBelow,
   trailing,
   control,
   hasChevron,
   testID,
   ...pressableProps
 }: ListRowProps): ReactNode {
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompact() || isBadgeBelow;
   const Content = pressableProps.onPress ? Touchable : View;
   return (
     <View testID={testID} style={[styles.row, Boolean(control) && styles.withControl]}>

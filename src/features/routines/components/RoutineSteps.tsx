@@ -30,23 +30,27 @@ export function RoutineSteps({
           <StyledText variant="bodyMedium">{instructions}</StyledText>
         </Card>
       ) : null}
-      {checklist.length > 0 && (
+      {checklist.length > 0 && onChange && (
         <View>
-          {checklist.map((step, index) =>
-            onChange ? (
-              <Checkbox
-                key={index}
-                label={step}
-                isChecked={checklistDone[index] ?? false}
-                onChange={(isChecked) => setStep(index, isChecked)}
-              />
-            ) : (
-              <StyledText
-                key={index}
-              >{`${index + 1}. ${step}${checklistDone[index] ? ' (done)' : ''}`}</StyledText>
-            ),
-          )}
+          {checklist.map((step, index) => (
+            <Checkbox
+              key={index}
+              label={step}
+              isChecked={checklistDone[index] ?? false}
+              onChange={(isChecked) => setStep(index, isChecked)}
+            />
+          ))}
         </View>
+      )}
+      {checklist.length > 0 && !onChange && (
+        <Card>
+          <StyledText variant="label">Checklist</StyledText>
+          {checklist.map((step, index) => (
+            <StyledText
+              key={index}
+            >{`${index + 1}. ${step}${checklistDone[index] ? ' (done)' : ''}`}</StyledText>
+          ))}
+        </Card>
       )}
     </>
   );

@@ -3,19 +3,16 @@ import type { ReactNode } from 'react';
 import { addDays, listDates } from '@domain/dates';
 import { OVERDUE_WINDOW_DAYS } from '@domain/limits';
 import type { RoutineSettings } from '@domain/records';
-import { isScheduledOn, listNextDates } from '@domain/recurrence';
+import { isScheduledOn } from '@domain/recurrence';
 import { describeSchedule } from '@domain/routineSummary';
 import { formatCount } from '@domain/text';
 import { Card } from '@/components/common/Card';
 import { StyledText } from '@/components/common/StyledText';
 import { useLocalDay } from '@/services/device/ClockContext';
-import { formatRelativeDay } from '@/utils/dateFormat';
 
 import type { RoutineFormValues } from '../services/routineForm';
 import { toRoutineSettings } from '../services/routineForm';
-import { DEVICE_SUMMARY_FORMAT } from '../services/routineLabels';
-
-const NEXT_DATE_COUNT = 3;
+import { describeNextDates, DEVICE_SUMMARY_FORMAT } from '../services/routineLabels';
 
 type RoutineSummaryProps = {
   values: RoutineFormValues;
@@ -32,16 +29,12 @@ export function RoutineSummary({ values, pauseState, setsStartDate }: RoutineSum
     (rule.recurrence === 'everyNDays' && !rule.intervalDays);
   if (isIncomplete) return null;
 
-  const nextDates = listNextDates(rule, values.startDate, today, NEXT_DATE_COUNT).map((date) =>
-    formatRelativeDay(date, today),
-  );
   const overdueDates = listDates(addDays(today, -OVERDUE_WINDOW_DAYS), addDays(today, -1)).filter((date) =>
     isScheduledOn(rule, values.startDate, date),
   );
   const overdueCount = overdueDates.length * values.timeSlots.length * values.animalIds.length;
-  const noDatesText = rule.active ? 'No dates are left before it ends.' : 'Paused, so nothing is due.';
   const lines = [
-    nextDates.length > 0 ? `Next: ${nextDates.join(', ')}` : noDatesText,
+    describeNextDates(rule, values.startDate, today),
     setsStartDate &&
       overdueCount > 0 &&
       `Starting in the past adds ${formatCount(overdueCount, 'overdue item')}.`,

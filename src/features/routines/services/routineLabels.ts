@@ -2,12 +2,22 @@ import { getOpenArchivePeriod } from '@domain/animals';
 import type { DateString } from '@domain/dates';
 import type { GroupRecords } from '@domain/groupRecords';
 import type { Animal } from '@domain/records';
-import { isPausedOn } from '@domain/recurrence';
+import type { RecurrenceRule } from '@domain/recurrence';
+import { isPausedOn, listNextDates } from '@domain/recurrence';
 import type { SummaryFormat } from '@domain/routineSummary';
 import { describeSchedule } from '@domain/routineSummary';
 import type { RoutineDetails } from '@domain/schedule';
 import type { Tone } from '@/constants';
-import { formatDate, formatShortWeekday, formatTime, getWeekdayDate, listWeekdays } from '@/utils/dateFormat';
+import {
+  formatDate,
+  formatRelativeDay,
+  formatShortWeekday,
+  formatTime,
+  getWeekdayDate,
+  listWeekdays,
+} from '@/utils/dateFormat';
+
+const NEXT_DATE_COUNT = 3;
 
 export const DEVICE_SUMMARY_FORMAT: SummaryFormat = {
   formatTime,
@@ -56,4 +66,13 @@ export function getInactiveStatus(
   return routine.startDate > today
     ? { label: `Starts ${formatDate(routine.startDate, today)}`, tone: 'action' }
     : null;
+}
+
+/** "Next: today, Fri 15 Jan, Mon 18 Jan", or why there is no next date. */
+export function describeNextDates(rule: RecurrenceRule, startDate: DateString, today: DateString): string {
+  const nextDates = listNextDates(rule, startDate, today, NEXT_DATE_COUNT).map((date) =>
+    formatRelativeDay(date, today),
+  );
+  if (nextDates.length > 0) return `Next: ${nextDates.join(', ')}`;
+  return isPausedOn(rule, today) ? 'Paused, so nothing is due.' : 'No more dates before its end.';
 }

@@ -8,6 +8,7 @@ import { Notice } from '@/components/common/Notice';
 import { StyledText } from '@/components/common/StyledText';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { Sheet } from '@/components/modal/Sheet';
+import { RoutineSteps } from '@/features/routines/components/RoutineSteps';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useDevice } from '@/services/device/DeviceContext';
 import { usePermission } from '@/services/session/GroupContext';
@@ -19,7 +20,6 @@ import { pickChangedFields } from '@/utils/pickChangedFields';
 
 import { formatAuthorAndTime } from '../services/agendaLabels';
 import { CompletionFields, validateCompletionFields } from './CompletionFields';
-import { RoutineSteps } from './RoutineSteps';
 
 type CompletedItemSheetProps = { completion: Completion; animal: Animal; onClose: () => void };
 

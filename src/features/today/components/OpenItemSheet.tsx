@@ -7,6 +7,7 @@ import { joinDetails } from '@domain/text';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/modal/Sheet';
+import { RoutineSteps } from '@/features/routines/components/RoutineSteps';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useDevice } from '@/services/device/DeviceContext';
 import { usePermission } from '@/services/session/GroupContext';
@@ -18,7 +19,6 @@ import { formatAuthorAndTime, formatDueTime } from '../services/agendaLabels';
 import type { RoutineOccurrence } from '../services/agendaTasks';
 import { findLastDoneCompletion } from '../services/checkOffWrites';
 import { CompletionFields, validateCompletionFields } from './CompletionFields';
-import { RoutineSteps } from './RoutineSteps';
 
 type OpenItemSheetProps = {
   occurrence: RoutineOccurrence;

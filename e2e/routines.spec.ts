@@ -1,0 +1,142 @@
+import {
+  expect,
+  fillField,
+  findControl,
+  findText,
+  pickOption,
+  tapButton,
+  tapTab,
+  test,
+} from './support/phone';
+import {
+  createAnimal,
+  createCompletion,
+  createGroup,
+  createRoutine,
+  getDate,
+  listRecords,
+} from './support/server';
+
+async function openNewRoutine(openPhone) {
+  const group = await createGroup();
+  await createAnimal(group);
+  const page = await openPhone(group.owner);
+  await tapButton(page, 'Medication');
+  return { group, page };
+}
+
+async function openExistingRoutine(openPhone, fields = {}) {
+  const group = await createGroup();
+  await createRoutine(group, [await createAnimal(group)], fields);
+  const page = await openPhone(group.owner);
+  await tapButton(page, 'Routines');
+  await tapButton(page, /^Feed.*Every day/);
+  return { group, page };
+}
+
+async function returnToToday(page) {
+  await tapButton(page, /^Back$/);
+  await tapButton(page, /^Back$/);
+}
+
+for (const [optionLabel, expectedSettings] of [
+  ['Every day', { recurrence: 'daily' }],
+  ['On chosen days of the week', { recurrence: 'weekly', weekdays: [expect.any(Number)] }],
+  ['Every few days or weeks', { recurrence: 'everyNDays', intervalDays: 2 }],
+  ['Once a month', { recurrence: 'monthly' }],
+]) {
+  test(`a routine that repeats "${optionLabel}" is saved and due today`, async ({ openPhone }) => {
+    const { group, page } = await openNewRoutine(openPhone);
+    await pickOption(page, 'Repeats', optionLabel);
+    await tapButton(page, 'Save routine');
+    await expect(findControl(page, 'checkbox', 'Medication for Pip')).toBeVisible();
+    await expect.poll(() => listRecords(group, 'routineRevisions')).toMatchObject([expectedSettings]);
+  });
+}
+
+test('the summary follows an added time', async ({ openPhone }) => {
+  const { page } = await openNewRoutine(openPhone);
+  await tapButton(page, 'Add a time');
+  await tapButton(page, /^Done$/);
+  await expect(findText(page, /Every day at 08:00 and 18:00/)).toContainText('Next: today, tomorrow');
+});
+
+test('an interval of 0 days is refused beside the field', async ({ openPhone }) => {
+  const { page } = await openNewRoutine(openPhone);
+  await findControl(page, 'radio', 'Every…').click();
+  await fillField(page, 'Number of days', '0');
+  await tapButton(page, 'Save routine');
+  await expect(findText(page, 'Enter a whole number from 1 to 365.')).toBeVisible();
+});
+
+test('checklist steps can be reordered', async ({ openPhone }) => {
+  const { group, page } = await openExistingRoutine(openPhone, { checklist: ['Hay', 'Water'] });
+  await tapButton(page, 'Edit routine');
+  await tapButton(page, 'Move or remove step 2');
+  await tapButton(page, 'Move up');
+  await tapButton(page, 'Save routine');
+  await expect
+    .poll(async () => (await listRecords(group, 'routineRevisions')).at(-1).checklist)
+    .toEqual(['Water', 'Hay']);
+});
+
+test("an edit leaves yesterday's item as it was", async ({ openPhone }) => {
+  const { page } = await openExistingRoutine(openPhone, { startDate: getDate(-1) });
+  await tapButton(page, 'Edit routine');
+  await fillField(page, 'Title', 'Breakfast');
+  await tapButton(page, 'Save routine');
+  await expect(findControl(page, 'button', 'Edit routine')).toBeVisible();
+  await returnToToday(page);
+  await expect(page.getByTestId('agenda-item')).toHaveText([/Feed/, /Breakfast/]);
+});
+
+test('a paused routine leaves Today', async ({ openPhone }) => {
+  const { page } = await openExistingRoutine(openPhone);
+  await tapButton(page, 'Pause');
+  await findControl(page, 'radio', '1 week').click();
+  await tapButton(page, 'Pause from today');
+  await expect(findText(page, /Paused until/)).toBeVisible();
+  await returnToToday(page);
+  await expect(findText(page, 'Nothing due today')).toBeVisible();
+});
+
+test('a resumed routine returns to Today', async ({ openPhone }) => {
+  const { page } = await openExistingRoutine(openPhone, { active: false });
+  await tapButton(page, 'Resume');
+  await returnToToday(page);
+  await expect(findControl(page, 'checkbox', 'Feed for Pip')).toBeVisible();
+});
+
+test('a duplicate is a separate routine with the same settings', async ({ openPhone }) => {
+  const { group, page } = await openExistingRoutine(openPhone, { instructions: '1 scoop' });
+  await tapButton(page, 'Duplicate');
+  await tapButton(page, 'Save routine');
+  await expect
+    .poll(() => listRecords(group, 'routineRevisions'))
+    .toMatchObject(Array(2).fill({ sequence: 1, instructions: '1 scoop' }));
+});
+
+test('a deleted routine leaves the list', async ({ openPhone }) => {
+  const { page } = await openExistingRoutine(openPhone);
+  await tapButton(page, 'Delete');
+  await tapButton(page, 'Delete routine');
+  await expect(findText(page, 'No routines yet')).toBeVisible();
+});
+
+test("the Care tab counts the last 30 days, and the list shows the animal's overdue badge", async ({
+  openPhone,
+}) => {
+  const group = await createGroup();
+  const animal = await createAnimal(group);
+  await createCompletion(
+    group.owner,
+    await createRoutine(group, [animal], { startDate: getDate(-2) }),
+    animal,
+    { dueDate: getDate(-1) },
+  );
+  const page = await openPhone(group.owner);
+  await tapTab(page, 'Animals');
+  await tapButton(page, /^Pip.*1 overdue/);
+  await tapTab(page, 'Care');
+  await expect(findText(page, '1 of 2 done')).toBeVisible();
+});
