@@ -1,10 +1,12 @@
 import type { AnimalModel } from '../../src/features/animals/model.ts';
 import type { GroupSeeder } from './GroupSeeder.ts';
+import { seedRescueShifts } from './rescueShifts.ts';
 
 export async function seedRescue(seeder: GroupSeeder): Promise<void> {
   const priyaId = await seeder.addMember('Priya', 'coordinator');
-  await seeder.addMember('Tom', 'volunteer');
+  const tomId = await seeder.addMember('Tom', 'volunteer');
   await seeder.addMember('Mei', 'volunteer', 'pending');
+  await seedRescueShifts(seeder, { coordinatorId: priyaId, volunteerId: tomId });
 
   const addCat = (
     name: string,

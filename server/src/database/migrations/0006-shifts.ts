@@ -11,6 +11,7 @@ export const shiftsSql = `
     cancelled_at timestamptz,
     UNIQUE (id, group_id)
   );
+  CREATE INDEX ON shifts (group_id, start_at);
   CALL enable_sync('shifts', 'shifts');
 
   CREATE TABLE shift_signups (
@@ -21,6 +22,7 @@ export const shiftsSql = `
     cancelled_at timestamptz,
     attendance text CHECK (attendance IN ('attended', 'noShow')),
     submitted_at timestamptz,
+    submitted_checklist text[] NOT NULL DEFAULT '{}',
     checklist_done boolean[] NOT NULL DEFAULT '{}',
     note text NOT NULL DEFAULT '',
     reminder_message_ids text[] NOT NULL DEFAULT '{}',

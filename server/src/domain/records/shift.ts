@@ -22,6 +22,8 @@ export type ShiftSignup = {
   cancelledAt: Timestamp | null;
   attendance: Attendance | null;
   submittedAt: Timestamp | null;
+  /** The steps that `checklistDone` refers to. A later edit of the shift's checklist does not change them. */
+  submittedChecklist: string[];
   checklistDone: boolean[];
   note: string;
 };

@@ -20,6 +20,7 @@ export class ShiftSignupModel extends SyncedModel<ShiftSignupModel> {
   declare cancelledAt: Date | null;
   declare attendance: Attendance | null;
   declare submittedAt: Date | null;
+  declare submittedChecklist: CreationOptional<string[]>;
   declare checklistDone: CreationOptional<boolean[]>;
   declare note: CreationOptional<string>;
   declare reminderMessageIds: CreationOptional<string[]>;
@@ -47,6 +48,7 @@ export function initializeShiftModels(sequelize: Sequelize): void {
       cancelledAt: DataTypes.DATE,
       attendance: DataTypes.TEXT,
       submittedAt: DataTypes.DATE,
+      submittedChecklist: { type: DataTypes.ARRAY(DataTypes.TEXT), defaultValue: [] },
       checklistDone: { type: DataTypes.ARRAY(DataTypes.BOOLEAN), defaultValue: [] },
       note: { type: DataTypes.TEXT, defaultValue: '' },
       reminderMessageIds: { type: DataTypes.ARRAY(DataTypes.TEXT), defaultValue: [] },
