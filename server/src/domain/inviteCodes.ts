@@ -6,3 +6,9 @@ export const INVITE_LIFETIME_DAYS = 7;
 export function normalizeInviteCode(input: string): string {
   return input.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
 }
+
+/** `ABCD2345` gives "ABCD-2345". */
+export function formatInviteCode(code: string): string {
+  const halfLength = code.length / 2;
+  return `${code.slice(0, halfLength)}-${code.slice(halfLength)}`;
+}

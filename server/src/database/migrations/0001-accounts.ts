@@ -51,6 +51,7 @@ export const accountsSql = `
     status text NOT NULL CHECK (status IN ('pending', 'active', 'rejected', 'removed')),
     calendar_token text UNIQUE,
     joined_at timestamptz NOT NULL DEFAULT now(),
+    left_at timestamptz,
     UNIQUE (user_id, group_id),
     UNIQUE (group_id, user_id, role),
     CHECK (role <> 'owner' OR status = 'active')

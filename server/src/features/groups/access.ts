@@ -2,9 +2,9 @@ import { QueryTypes } from 'sequelize';
 
 import type { DateString } from '../../domain/dates.ts';
 import type { Permission } from '../../domain/permissions.ts';
-import { hasPermission } from '../../domain/permissions.ts';
+import { hasPermission, listManageableRoles } from '../../domain/permissions.ts';
 import type { GroupType, Role } from '../../domain/records/index.ts';
-import { HttpError } from '../../http/HttpError.ts';
+import { createFieldError, HttpError } from '../../http/HttpError.ts';
 import type { UserContext } from '../../http/route.ts';
 
 /** An active member acting in one group. */
@@ -26,6 +26,25 @@ export function requirePermission(role: Role, permission: Permission): void {
   }
 }
 
+/** Throws 403 unless the member may invite and remove members with `role`. */
+export function requireManageableRole(access: GroupAccess, role: Role): void {
+  if (!listManageableRoles(access.role, access.groupType).includes(role)) {
+    throw new HttpError(403, 'forbidden', `Role ${access.role} cannot manage role ${role}`);
+  }
+}
+
+/** Throws 422 for a role that the group's type lacks, and 403 for one that the member may not grant. */
+export function requireGrantableRole(access: GroupAccess, role: Role): void {
+  if (!listManageableRoles('owner', access.groupType).includes(role)) {
+    throw createFieldError('role', `${role} cannot be granted in a ${access.groupType}`);
+  }
+  requireManageableRole(access, role);
+}
+
+export function createNonMemberError(groupId: string): HttpError {
+  return new HttpError(403, 'not_a_member', `The user is not an active member of group ${groupId}`);
+}
+
 /** Throws 403 unless the user is an active member whose role has `permission`. */
 export async function requireGroupAccess(
   { dependencies, user, today }: Pick<UserContext, 'dependencies' | 'user' | 'today'>,
@@ -39,8 +58,7 @@ export async function requireGroupAccess(
      WHERE memberships.group_id = $groupId AND memberships.user_id = $userId AND memberships.status = 'active'`,
     { bind: { groupId, userId: user.id }, type: QueryTypes.SELECT },
   );
-  if (!membership)
-    throw new HttpError(403, 'not_a_member', `The user is not an active member of group ${groupId}`);
+  if (!membership) throw createNonMemberError(groupId);
   requirePermission(membership.role, permission);
   return { ...membership, groupId, userId: user.id, today };
 }

@@ -20,6 +20,8 @@ export class MembershipModel extends SyncedModel<MembershipModel> {
   declare status: MembershipStatus;
   declare calendarToken: string | null;
   declare joinedAt: CreationOptional<Date>;
+  /** When the user last stopped being an active member. */
+  declare leftAt: Date | null;
 }
 
 export function initializeGroupModels(sequelize: Sequelize): void {
@@ -43,6 +45,7 @@ export function initializeGroupModels(sequelize: Sequelize): void {
       status: DataTypes.TEXT,
       calendarToken: DataTypes.TEXT,
       joinedAt: { type: DataTypes.DATE, defaultValue: DataTypes.NOW },
+      leftAt: DataTypes.DATE,
     },
     { sequelize, tableName: 'memberships' },
   );

@@ -5,10 +5,17 @@ import type { RateLimit } from '../../http/rateLimit.ts';
 import { consumeRateLimit } from '../../http/rateLimit.ts';
 import type { Route } from '../../http/route.ts';
 import { defineRoute } from '../../http/route.ts';
-import { createTextSchema, groupParamsSchema, idSchema, timestampSchema } from '../../http/schemas.ts';
+import {
+  createTextSchema,
+  groupParamsSchema,
+  idParamsSchema,
+  idSchema,
+  timestampSchema,
+} from '../../http/schemas.ts';
 import { requireGroupAccess } from '../groups/access.ts';
 import { ownMembershipSchema } from '../users/schemas.ts';
-import { createInvite, redeemInvite } from './service.ts';
+import type { InviteModel } from './model.ts';
+import { createInvite, listOpenInvites, redeemInvite, revokeInvite } from './service.ts';
 
 const REDEMPTIONS_PER_USER: RateLimit = {
   name: 'redemptions-per-user',
@@ -19,6 +26,10 @@ const REDEMPTIONS_PER_USER: RateLimit = {
 const inviteSchema = z
   .object({ id: idSchema, code: z.string(), role: z.enum(ROLES), expiresAt: timestampSchema })
   .meta({ id: 'Invite' });
+
+function presentInvite({ id, code, role, expiresAt }: InviteModel): z.infer<typeof inviteSchema> {
+  return { id, code, role, expiresAt: expiresAt.toISOString() };
+}
 
 export const inviteRoutes: Route[] = [
   defineRoute({
@@ -31,13 +42,29 @@ export const inviteRoutes: Route[] = [
     response: { status: 201, schema: inviteSchema },
     async handle({ params, body }, context) {
       const access = await requireGroupAccess(context, params.groupId, 'coordinateVolunteers');
-      const { id, code, role, expiresAt } = await createInvite(
-        access,
-        body.role,
-        context.dependencies.getNow(),
-      );
-      return { id, code, role, expiresAt: expiresAt.toISOString() };
+      return presentInvite(await createInvite(access, body.role, context.dependencies.getNow()));
     },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/groups/:groupId/invites',
+    operationId: 'listInvites',
+    summary: 'Lists the unused, unexpired invites for the roles that the user manages',
+    params: groupParamsSchema,
+    response: { status: 200, schema: z.object({ invites: z.array(inviteSchema) }) },
+    async handle({ params }, context) {
+      const access = await requireGroupAccess(context, params.groupId, 'coordinateVolunteers');
+      return { invites: (await listOpenInvites(access, context.dependencies.getNow())).map(presentInvite) };
+    },
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/invites/:id',
+    operationId: 'revokeInvite',
+    summary: 'Revokes an unused invite',
+    params: idParamsSchema,
+    response: { status: 204 },
+    handle: ({ params }, context) => revokeInvite(context, params.id),
   }),
   defineRoute({
     method: 'post',

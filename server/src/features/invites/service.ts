@@ -1,17 +1,20 @@
 import { randomInt } from 'node:crypto';
 
+import { Op } from 'sequelize';
+
 import { MILLISECONDS_PER_DAY } from '../../domain/dates.ts';
 import { INVITE_CODE_ALPHABET, INVITE_LIFETIME_DAYS, normalizeInviteCode } from '../../domain/inviteCodes.ts';
 import { LIMITS } from '../../domain/limits.ts';
 import { listManageableRoles } from '../../domain/permissions.ts';
 import type { Role } from '../../domain/records/index.ts';
-import { createFieldError, HttpError } from '../../http/HttpError.ts';
+import { createNotFoundError, HttpError } from '../../http/HttpError.ts';
 import type { UserContext } from '../../http/route.ts';
 import type { GroupAccess } from '../groups/access.ts';
+import { requireGrantableRole, requireGroupAccess, requireManageableRole } from '../groups/access.ts';
 import { GroupModel, MembershipModel } from '../groups/model.ts';
 import { advanceGroupVersion } from '../sync/groupVersion.ts';
 import type { OwnMembership } from '../users/schemas.ts';
-import { presentOwnMembership } from '../users/service.ts';
+import { lockUser, presentOwnMembership } from '../users/service.ts';
 import { InviteModel } from './model.ts';
 
 function generateInviteCode(): string {
@@ -22,12 +25,7 @@ function generateInviteCode(): string {
 }
 
 export async function createInvite(access: GroupAccess, role: Role, now: Date): Promise<InviteModel> {
-  if (!listManageableRoles('owner', access.groupType).includes(role)) {
-    throw createFieldError('role', `${role} cannot be invited to a ${access.groupType}`);
-  }
-  if (!listManageableRoles(access.role, access.groupType).includes(role)) {
-    throw new HttpError(403, 'forbidden', `Role ${access.role} cannot invite role ${role}`);
-  }
+  requireGrantableRole(access, role);
   return InviteModel.create({
     groupId: access.groupId,
     code: generateInviteCode(),
@@ -35,6 +33,29 @@ export async function createInvite(access: GroupAccess, role: Role, now: Date): 
     expiresAt: new Date(now.getTime() + INVITE_LIFETIME_DAYS * MILLISECONDS_PER_DAY),
     createdBy: access.userId,
   });
+}
+
+/** Lists the redeemable invites for the roles that the member manages, newest first. */
+export function listOpenInvites(access: GroupAccess, now: Date): Promise<InviteModel[]> {
+  return InviteModel.findAll({
+    where: {
+      groupId: access.groupId,
+      role: listManageableRoles(access.role, access.groupType),
+      usedAt: null,
+      expiresAt: { [Op.gt]: now },
+    },
+    order: [['expiresAt', 'DESC'], 'id'],
+  });
+}
+
+export async function revokeInvite(context: UserContext, id: string): Promise<void> {
+  const invite = await InviteModel.findByPk(id);
+  if (!invite) throw createNotFoundError('Invite', id);
+  const access = await requireGroupAccess(context, invite.groupId, 'coordinateVolunteers');
+  requireManageableRole(access, invite.role);
+  // Reporting success for a used code would hide that someone has joined with it.
+  const deletedCount = await InviteModel.destroy({ where: { id, usedAt: null } });
+  if (deletedCount === 0) throw new HttpError(410, 'invite_used', `Invite ${id} has already been used`);
 }
 
 async function findInvite(code: string): Promise<InviteModel> {
@@ -47,6 +68,7 @@ async function findInvite(code: string): Promise<InviteModel> {
 export function redeemInvite({ dependencies, user }: UserContext, code: string): Promise<OwnMembership> {
   const now = dependencies.getNow();
   return dependencies.sequelize.transaction(async () => {
+    await lockUser(user.id);
     const { groupId } = await findInvite(code);
     await advanceGroupVersion(dependencies.sequelize, groupId, user.id);
     // Read again under the group's lock, so that two users cannot both redeem a single-use code.

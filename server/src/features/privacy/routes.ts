@@ -1,3 +1,17 @@
 import type { Route } from '../../http/route.ts';
+import { definePublicRoute } from '../../http/route.ts';
+import { PRIVACY_PAGE_HTML } from './privacyPage.ts';
 
-export const privacyRoutes: Route[] = [];
+export const privacyRoutes: Route[] = [
+  definePublicRoute({
+    method: 'get',
+    path: '/privacy',
+    operationId: 'getPrivacyPage',
+    summary: 'Returns the privacy page, which explains how to delete an account',
+    response: { status: 200, contentType: 'text/html' },
+    handle(_input, { response }) {
+      response.type('html').send(PRIVACY_PAGE_HTML);
+      return Promise.resolve();
+    },
+  }),
+];

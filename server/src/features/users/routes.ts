@@ -1,5 +1,6 @@
 import type { Route } from '../../http/route.ts';
 import { defineRoute } from '../../http/route.ts';
+import { deleteAccount } from './accountDeletion.ts';
 import { accountSchema, userUpdateSchema } from './schemas.ts';
 import { getAccount, updateUser } from './service.ts';
 
@@ -23,5 +24,13 @@ export const userRoutes: Route[] = [
       await updateUser(context, body);
       return getAccount(context);
     },
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/me',
+    operationId: 'deleteAccount',
+    summary: "Deletes the user's account and personal data; returns 409 while the user owns a group",
+    response: { status: 204 },
+    handle: (_input, context) => deleteAccount(context),
   }),
 ];

@@ -1,6 +1,7 @@
-import { Op } from 'sequelize';
+import { Op, Transaction } from 'sequelize';
 
 import { LIMITS } from '../../domain/limits.ts';
+import { HttpError } from '../../http/HttpError.ts';
 import type { UserContext } from '../../http/route.ts';
 import { GroupModel, MembershipModel } from '../groups/model.ts';
 import { PushMessageModel } from '../push/model.ts';
@@ -70,8 +71,18 @@ export async function getAccount({ user, dependencies }: UserContext): Promise<A
   };
 }
 
+/**
+ * Serializes joining a group with renaming and deleting the account. Call it in a transaction, before
+ * locking any group. The lock mode does not block rows that reference the user.
+ */
+export async function lockUser(userId: string): Promise<void> {
+  const user = await UserModel.findByPk(userId, { lock: Transaction.LOCK.NO_KEY_UPDATE });
+  if (!user) throw new HttpError(401, 'unauthenticated', 'The account has been deleted');
+}
+
 /** Locks and advances every group of the user, in ID order to avoid deadlocks. Requires a transaction. */
 export async function advanceUserGroups({ user, dependencies }: UserContext): Promise<string[]> {
+  await lockUser(user.id);
   const memberships = await MembershipModel.findAll({ where: { userId: user.id }, order: ['groupId'] });
   for (const { groupId } of memberships) await advanceGroupVersion(dependencies.sequelize, groupId, user.id);
   return memberships.map(({ groupId }) => groupId);
