@@ -20,6 +20,9 @@ export const animalsSql = `
   CALL enable_sync('animals', 'animals');
   CALL enable_role_check('animals');
 
+  -- Lets the exclusion constraint compare UUIDs. The extension is trusted, so it needs no superuser.
+  CREATE EXTENSION IF NOT EXISTS btree_gist;
+
   CREATE TABLE archive_periods (
     id uuid PRIMARY KEY,
     group_id uuid NOT NULL,
@@ -31,10 +34,10 @@ export const animalsSql = `
     created_at timestamptz NOT NULL DEFAULT now(),
     archived_by uuid REFERENCES users ON DELETE SET NULL,
     unarchived_by uuid REFERENCES users ON DELETE SET NULL,
+    EXCLUDE USING gist (animal_id WITH =, daterange(start_date, end_date) WITH &&),
     FOREIGN KEY (animal_id, group_id) REFERENCES animals (id, group_id) ON DELETE CASCADE
   );
   CREATE INDEX ON archive_periods (animal_id);
-  CREATE UNIQUE INDEX ON archive_periods (animal_id) WHERE end_date IS NULL;
   CALL enable_sync('archive_periods', 'archivePeriods');
   CALL enable_role_check('archive_periods');
 

@@ -2,6 +2,7 @@ import type { Route } from '../../http/route.ts';
 import { defineRoute } from '../../http/route.ts';
 import { creationResultSchema, idParamsSchema, writeResultSchema } from '../../http/schemas.ts';
 import { runGroupWrite, runRecordWrite } from '../sync/groupWrite.ts';
+import { deleteAnimal } from './deletion.ts';
 import { AnimalModel } from './model.ts';
 import { animalCreationSchema, animalUpdateSchema } from './schemas.ts';
 import { createAnimal, updateAnimal } from './service.ts';
@@ -34,5 +35,14 @@ export const animalRoutes: Route[] = [
         { model: AnimalModel, id: params.id, permission: 'editRecords' },
         (animal, access) => updateAnimal(access, animal, body, context.dependencies.getNow()),
       ),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/animals/:id',
+    operationId: 'deleteAnimal',
+    summary: 'Deletes an animal with its records, its files and the routines that no other animal used',
+    params: idParamsSchema,
+    response: { status: 200, schema: writeResultSchema },
+    handle: ({ params }, context) => deleteAnimal(context, params.id),
   }),
 ];
