@@ -10,6 +10,7 @@ import { isScheduledOn } from '../../domain/recurrence.ts';
 import { getRevisionOn } from '../../domain/schedule.ts';
 import type { GroupAccess } from '../groups/access.ts';
 import { HealthEntryModel } from '../health/model.ts';
+import { findEntryProblem } from '../health/validation.ts';
 import type { CompletionCreation } from './schemas.ts';
 
 export type Rejection = { code: string; field: string; message: string };
@@ -83,10 +84,14 @@ function validateRoutineCompletion(
 function validateHealthCompletion(
   completion: CompletionCreation,
   entry: HealthEntryModel | undefined,
+  today: DateString,
 ): Validation {
-  if (entry?.animalId === completion.animalId) return { completion };
-  const message = `entry ${completion.healthEntryId} does not exist for this animal`;
-  return { completion, rejection: { code: 'not_found', field: 'healthEntryId', message } };
+  if (entry?.animalId !== completion.animalId) {
+    const message = `entry ${completion.healthEntryId} does not exist for this animal`;
+    return { completion, rejection: { code: 'not_found', field: 'healthEntryId', message } };
+  }
+  const problem = completion.newHealthEntry && findEntryProblem(completion.newHealthEntry, today);
+  return { completion, rejection: problem && { ...problem, field: `newHealthEntry.${problem.field}` } };
 }
 
 /** Returns one validation per completion, in order, with `revisionId` resolved. */
@@ -111,7 +116,7 @@ export async function validateCompletions(
       return { completion, rejection: { code: 'date_in_future', field: 'dueDate', message } };
     }
     return completion.healthEntryId
-      ? validateHealthCompletion(completion, entriesById.get(completion.healthEntryId))
+      ? validateHealthCompletion(completion, entriesById.get(completion.healthEntryId), today)
       : validateRoutineCompletion(completion, routinesById.get(completion.routineId ?? ''));
   });
 }
