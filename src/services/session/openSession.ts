@@ -18,6 +18,15 @@ type SessionOptions = {
   onEnd: (reason: SessionEndReason) => void;
 };
 
+/** Neither cache can be cleared by group. Files of the remaining groups download again when shown. */
+async function deleteCachedFiles({ fileTransfer }: DeviceServices): Promise<void> {
+  await Promise.allSettled([
+    fileTransfer.deleteDownloads(),
+    Image.clearDiskCache(),
+    Image.clearMemoryCache(),
+  ]);
+}
+
 /** Restores the user's cache and queue without using the network. The caller starts the engine. */
 export async function openSession({
   device,
@@ -25,19 +34,23 @@ export async function openSession({
   credentials: { userId, token },
   onEnd,
 }: SessionOptions): Promise<Session> {
-  let isEnded = false;
+  let endReason: SessionEndReason | null = null;
 
-  /** An expired session keeps its cache and queue, which resume when the same user signs in. */
+  /**
+   * A revoked token may mean a deleted account, so the group records leave the phone either way. An expired
+   * session keeps its queue for the same user's next sign-in. Sign-out also follows an expiry, because a long
+   * poll can get 401 while this phone is deleting the account.
+   */
   async function endSession(reason: SessionEndReason): Promise<void> {
-    if (isEnded) return;
-    isEnded = true;
-    engine.stop();
-    const purges =
-      reason === 'signedOut'
-        ? [engine.storage.purge(), device.fileTransfer.deleteDownloads(), Image.clearDiskCache()]
-        : [];
-    await Promise.allSettled([deleteCredentials(device), ...purges]);
-    onEnd(reason);
+    if (endReason === 'signedOut' || endReason === reason) return;
+    endReason = reason;
+    await Promise.allSettled([
+      engine.close(),
+      deleteCredentials(device),
+      deleteCachedFiles(device),
+      reason === 'signedOut' && engine.storage.purge(),
+    ]);
+    onEnd(endReason);
   }
 
   const connection = {
@@ -47,7 +60,13 @@ export async function openSession({
     onUnauthorized: () => void endSession('expired'),
   };
   const api = createApiClient(connection);
-  const engine = new SyncEngine({ userId, connection, queryClient, device });
+  const engine = new SyncEngine({
+    userId,
+    connection,
+    queryClient,
+    device,
+    onGroupRemoved: () => void deleteCachedFiles(device),
+  });
   await engine.load();
 
   async function signOut(): Promise<void> {

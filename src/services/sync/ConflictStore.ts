@@ -10,7 +10,7 @@ export type ConflictNotice = { writeId: string; groupId: string; conflicts: Comp
 
 /** Keeps the check-offs that lost to another member until the user dismisses them. */
 export class ConflictStore {
-  private notices: ConflictNotice[] = [];
+  notices: ConflictNotice[] = [];
 
   constructor(
     private readonly storage: UserStorage,
@@ -25,7 +25,7 @@ export class ConflictStore {
   }
 
   async add(notice: ConflictNotice): Promise<void> {
-    await this.storage.writeValue(KEY_PREFIX + notice.writeId, notice);
+    await this.storage.writeEssentialValue(KEY_PREFIX + notice.writeId, notice);
     this.setNotices([...this.notices.filter(({ writeId }) => writeId !== notice.writeId), notice]);
   }
 

@@ -1,54 +1,41 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { DateString } from '@domain/dates';
-import { addDays } from '@domain/dates';
 import type { GroupRecords } from '@domain/groupRecords';
-import { applyRecordChanges } from '@domain/groupRecords';
-import { COMPLETION_CACHE_DAYS } from '@domain/limits';
-import type { ApiClient, ApiSchemas } from '@/services/api/client';
-import { readData } from '@/services/api/client';
+import type { ApiClient } from '@/services/api/client';
 import type { Clock } from '@/services/device/clock';
 import { createTaskQueue } from '@/utils/async';
 import { toDeviceLocalTime } from '@/utils/deviceTime';
 
 import { QUERY_KEYS } from './queryKeys';
+import type { QueuedWrite } from './queuedWrite';
+import { isFailedWrite, isPendingWrite } from './queuedWrite';
 import type { GroupSnapshot } from './RecordCache';
 import { RecordCache } from './RecordCache';
+import { RecordOverlay } from './RecordOverlay';
+import type { SyncPages } from './syncPages';
+import { affectsAccount, applySyncPages, fetchSyncPages } from './syncPages';
 import type { UserStorage } from './UserStorage';
-import type { QueuedWrite, WriteQueue } from './WriteQueue';
-import { getWriteDefinition } from './writes';
+import { WriteLog } from './WriteLog';
+import type { WriteQueue } from './WriteQueue';
 
-export const LONG_POLL_SECONDS = 25;
-
-type SyncPage = ApiSchemas['SyncPage'];
-type GroupSyncDependencies = {
+export type GroupSyncDependencies = {
   api: ApiClient;
   storage: UserStorage;
   queue: WriteQueue;
   queryClient: QueryClient;
   clock: Clock;
 };
-export type PullResult = { affectsAccount: boolean };
-
-function dropExpiredCompletions(records: GroupRecords, today: DateString): GroupRecords {
-  const firstDate = addDays(today, -COMPLETION_CACHE_DAYS);
-  const keptEntries = [...records.routineCompletionsByDate].filter(([date]) => date >= firstDate);
-  return { ...records, routineCompletionsByDate: new Map(keptEntries) };
-}
-
-function affectsAccount({ isReset, records }: SyncPage): boolean {
-  return isReset || Boolean(records.memberships ?? records.shifts ?? records.shiftSignups);
-}
+type PullResult = { affectsAccount: boolean };
 
 /** Holds one group's confirmed snapshot, pulls its changes, and publishes it with the queued writes applied. */
 export class GroupSync {
-  /** What the screens show. Null until the cache or the first sync has loaded. */
-  visibleRecords: GroupRecords | null = null;
+  readonly cache: RecordCache;
+  readonly writeLog: WriteLog;
   private snapshot: GroupSnapshot | null = null;
-  private appliedWriteIds: string[] = [];
+  private overlay: RecordOverlay | null = null;
+  private loadPromise: Promise<void> | null = null;
   private waitController = new AbortController();
   private isClosed = false;
-  private readonly cache: RecordCache;
   private readonly runExclusively = createTaskQueue();
 
   constructor(
@@ -56,13 +43,27 @@ export class GroupSync {
     private readonly dependencies: GroupSyncDependencies,
   ) {
     this.cache = new RecordCache(dependencies.storage, groupId);
+    this.writeLog = new WriteLog(dependencies.storage, dependencies.queue, groupId);
   }
 
+  /** What the screens show. Null until the cache or the first sync has loaded. */
+  get visibleRecords(): GroupRecords | null {
+    return this.overlay?.records ?? null;
+  }
+
+  get epoch(): string | null {
+    return this.snapshot?.epoch ?? null;
+  }
+
+  /** Reads the cache once. An unreadable cache counts as empty. */
   load(): Promise<void> {
-    return this.runExclusively(async () => {
-      const snapshot = this.snapshot ? null : await this.cache.load().catch(() => null);
-      if (snapshot) this.setSnapshot(snapshot);
-    });
+    this.loadPromise ??= this.cache
+      .load()
+      .catch(() => null)
+      .then((snapshot) => {
+        if (snapshot) this.setSnapshot(snapshot);
+      });
+    return this.loadPromise;
   }
 
   /** Fetches all changes now, ending any long poll first. */
@@ -87,92 +88,90 @@ export class GroupSync {
     this.waitController = new AbortController();
   }
 
-  /** Resolves once no pull can write to storage any more. */
+  /** Removes the cached records. A pull that is still in progress stores nothing. */
   close(): Promise<void> {
     this.isClosed = true;
     this.cancelWait();
-    return this.runExclusively(async () => undefined);
+    return this.cache.clear();
   }
 
-  /** Applies only the newly queued writes when the earlier ones are unchanged. */
   publishRecords(): void {
-    const { snapshot, groupId } = this;
-    if (!snapshot || this.isClosed) return;
-    const writes = this.dependencies.queue.writes.filter(
-      (write) =>
-        write.origin.groupId === groupId && write.state.status !== 'failed' && !this.isConfirmed(write),
+    const { overlay, groupId } = this;
+    if (!overlay || this.isClosed) return;
+    const { queryClient } = this.dependencies;
+    const writes = this.listWrites().filter((write) => !isFailedWrite(write) && !this.isConfirmed(write));
+    overlay.applyWrites(writes);
+    queryClient.setQueryData(QUERY_KEYS.getGroupRecords(groupId), overlay.records);
+    queryClient.setQueryData(
+      QUERY_KEYS.getPendingRecordIds(groupId),
+      overlay.getRecordIds(writes.filter(isPendingWrite)),
     );
-    const reusableRecords = this.appliedWriteIds.every((id, index) => writes[index]?.id === id)
-      ? this.visibleRecords
-      : null;
-    let records = reusableRecords ?? snapshot.records;
-    for (const { kind, payload, origin } of writes.slice(reusableRecords ? this.appliedWriteIds.length : 0)) {
-      records = applyRecordChanges(records, getWriteDefinition(kind).predict(records, payload, origin));
-    }
-    this.appliedWriteIds = writes.map(({ id }) => id);
-    this.visibleRecords = records;
-    this.dependencies.queryClient.setQueryData(QUERY_KEYS.getGroupRecords(groupId), records);
   }
 
-  private isConfirmed({ origin, state }: QueuedWrite): boolean {
+  listWrites(): QueuedWrite[] {
+    return this.dependencies.queue.writes.filter(({ origin }) => origin.groupId === this.groupId);
+  }
+
+  private isConfirmed({ state }: QueuedWrite): boolean {
     return (
-      origin.groupId === this.groupId &&
       state.status === 'acknowledged' &&
-      state.syncVersion <= (this.snapshot?.version ?? 0)
+      state.epoch === this.snapshot?.epoch &&
+      state.syncVersion <= this.snapshot.version
     );
   }
 
   private setSnapshot(snapshot: GroupSnapshot): void {
-    if (snapshot.records !== this.snapshot?.records) this.visibleRecords = null;
+    if (this.isClosed) return;
+    if (snapshot.records !== this.overlay?.confirmedRecords)
+      this.overlay = new RecordOverlay(snapshot.records);
     this.snapshot = snapshot;
     this.publishRecords();
     this.dependencies.queryClient.setQueryData(QUERY_KEYS.getSyncedAt(this.groupId), snapshot.syncedAt);
   }
 
-  private fetchPage(cursor: string | undefined, waitSignal?: AbortSignal): Promise<SyncPage> {
-    const query = { cursor, timeoutSeconds: waitSignal ? LONG_POLL_SECONDS : 0 };
-    return readData(
-      this.dependencies.api.GET('/groups/{groupId}/sync', {
-        params: { path: { groupId: this.groupId }, query },
-        signal: waitSignal,
-      }),
-    );
-  }
-
   /** Publishes only after the last page, so that the screens never show half of a change. */
   private async pullPages(waitSignal?: AbortSignal): Promise<PullResult> {
-    const previous = this.snapshot;
-    let page = await this.fetchPage(previous?.cursor, waitSignal);
-    const pages = [page];
-    while (page.hasMore) {
-      page = await this.fetchPage(page.cursor);
-      pages.push(page);
-    }
+    await this.load();
+    const result = await fetchSyncPages(
+      this.dependencies.api,
+      this.groupId,
+      this.snapshot?.cursor,
+      waitSignal,
+    );
+    const { epoch } = result.lastPage;
+    // This precedes saving the new epoch, so that a crash in between repeats it.
+    if (!this.isClosed)
+      await this.writeLog.requeueOtherEpochs(epoch, { shouldReadLog: epoch !== this.epoch });
     if (this.isClosed) return { affectsAccount: false };
 
-    const { clock, queue } = this.dependencies;
-    const now = clock.getNow();
-    const position = {
-      cursor: page.cursor,
-      version: page.version,
-      epoch: page.epoch,
-      syncedAt: now.toISOString(),
-    };
-    let records = previous?.records;
-    if (!records || page.cursor !== previous?.cursor) {
-      const changedRecords = pages.reduce<GroupRecords | null>(
-        (current, next) => applyRecordChanges(next.isReset ? null : current, next),
-        records ?? null,
-      );
-      records = dropExpiredCompletions(
-        changedRecords as GroupRecords,
-        toDeviceLocalTime(now, clock.getTimezone()).date,
-      );
-    }
-    this.setSnapshot({ ...position, records });
-    await this.cache.save({ ...position, records });
-    // Only now does the cache on disk contain these writes.
-    await queue.remove((write) => this.isConfirmed(write));
-    return { affectsAccount: pages.some(affectsAccount) };
+    const snapshot = this.buildSnapshot(result);
+    this.setSnapshot(snapshot);
+    await this.saveSnapshot(snapshot);
+    return { affectsAccount: affectsAccount(result) };
+  }
+
+  private buildSnapshot(result: SyncPages): GroupSnapshot {
+    const { cursor, version, epoch } = result.lastPage;
+    const previous = this.snapshot;
+    const records =
+      cursor === previous?.cursor ? previous.records : applySyncPages(previous?.records ?? null, result);
+    return { cursor, version, epoch, records, syncedAt: this.dependencies.clock.getNow().toISOString() };
+  }
+
+  /** On a full disk the snapshot stays in memory, and the next pull tries again. */
+  private async saveSnapshot(snapshot: GroupSnapshot): Promise<void> {
+    const { clock, queryClient } = this.dependencies;
+    const isSaved = await this.cache.save(snapshot).then(
+      () => true,
+      () => false,
+    );
+    queryClient.setQueryData(QUERY_KEYS.isStorageFull, !isSaved);
+    // While an older snapshot is on disk, a cold start needs the confirmed writes on top of it.
+    if (this.isClosed || (!isSaved && this.cache.hasSnapshot)) return;
+    await this.writeLog.moveFromQueue(
+      this.listWrites().filter((write) => this.isConfirmed(write)),
+      snapshot.epoch,
+      toDeviceLocalTime(clock.getNow(), clock.getTimezone()).date,
+    );
   }
 }

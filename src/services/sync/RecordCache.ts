@@ -1,6 +1,7 @@
 import type { Timestamp } from '@domain/dates';
 import type { GroupRecords, RecordLists, RecordType } from '@domain/groupRecords';
 import { createGroupRecords } from '@domain/groupRecords';
+import { createTaskQueue } from '@/utils/async';
 
 import type { Partition, Shard } from './shards';
 import { decodeShard, encodeShards, listPartitions } from './shards';
@@ -29,6 +30,7 @@ export class RecordCache {
   private readonly manifestKey: string;
   private manifest: Manifest | null = null;
   private savedPartitions = new Map<string, Partition>();
+  private readonly runExclusively = createTaskQueue();
 
   constructor(
     private readonly storage: UserStorage,
@@ -38,8 +40,27 @@ export class RecordCache {
     this.manifestKey = `${this.keyPrefix}manifest`;
   }
 
+  get hasSnapshot(): boolean {
+    return this.manifest !== null;
+  }
+
   /** Returns null when nothing is cached or a shard is unreadable; a full sync then rebuilds the cache. */
-  async load(): Promise<GroupSnapshot | null> {
+  load(): Promise<GroupSnapshot | null> {
+    return this.runExclusively(() => this.readSnapshot());
+  }
+
+  save(snapshot: GroupSnapshot): Promise<void> {
+    return this.runExclusively(() => this.writeSnapshot(snapshot).finally(() => this.removeUnusedKeys()));
+  }
+
+  clear(): Promise<void> {
+    return this.runExclusively(() => {
+      this.manifest = null;
+      return this.removeUnusedKeys();
+    });
+  }
+
+  private async readSnapshot(): Promise<GroupSnapshot | null> {
     const manifest = await this.storage.readValue<Manifest>(this.manifestKey);
     if (manifest?.formatVersion !== CACHE_FORMAT_VERSION) return null;
     const shardTypes = Object.values(manifest.partitions).flatMap(({ type, shardKeys }) =>
@@ -59,7 +80,7 @@ export class RecordCache {
     return { ...manifest.position, records };
   }
 
-  async save({ records, ...position }: GroupSnapshot): Promise<void> {
+  private async writeSnapshot({ records, ...position }: GroupSnapshot): Promise<void> {
     const generation = (this.manifest?.generation ?? 0) + 1;
     const manifest: Manifest = { formatVersion: CACHE_FORMAT_VERSION, generation, position, partitions: {} };
     const partitions = listPartitions(records);
@@ -79,21 +100,16 @@ export class RecordCache {
     }
 
     // An unreadable manifest may still name keys that this save is about to reuse.
-    if (!this.manifest) await this.clear();
+    if (!this.manifest) await this.removeUnusedKeys();
     await this.storage.writeJsonTexts(newShards);
     await this.storage.writeValue(this.manifestKey, manifest);
     this.manifest = manifest;
     this.savedPartitions = partitions;
-    await this.removeUnusedShards(manifest);
   }
 
-  async clear(): Promise<void> {
-    this.manifest = null;
-    await this.storage.removeByPrefix(this.keyPrefix);
-  }
-
-  private async removeUnusedShards(manifest: Manifest): Promise<void> {
-    const usedKeys = new Set([this.manifestKey, ...listShardKeys(manifest)]);
+  /** Removes replaced shards, and those of a save that failed. */
+  private async removeUnusedKeys(): Promise<void> {
+    const usedKeys = new Set(this.manifest ? [this.manifestKey, ...listShardKeys(this.manifest)] : []);
     const storedKeys = await this.storage.listKeys(this.keyPrefix);
     await this.storage.removeValues(storedKeys.filter((key) => !usedKeys.has(key)));
   }

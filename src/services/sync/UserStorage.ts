@@ -5,9 +5,11 @@ export class UserStorage {
   private readonly prefix: string;
   private isPurged = false;
 
+  /** `listEvictions` returns the steps that free space, least harmful first. */
   constructor(
     private readonly storage: KeyValueStorage,
     userId: string,
+    private readonly listEvictions: () => (() => Promise<void>)[] = () => [],
   ) {
     this.prefix = `user/${userId}/`;
   }
@@ -36,6 +38,18 @@ export class UserStorage {
 
   writeValue(key: string, value: unknown): Promise<void> {
     return this.writeJsonTexts([[key, JSON.stringify(value)]]);
+  }
+
+  /** For a value that matters more than the cache: on a full disk, evicts cached data until it fits. */
+  async writeEssentialValue(key: string, value: unknown): Promise<void> {
+    for (const evictData of this.listEvictions()) {
+      try {
+        return await this.writeValue(key, value);
+      } catch {
+        await evictData();
+      }
+    }
+    return this.writeValue(key, value);
   }
 
   async listKeys(keyPrefix: string): Promise<string[]> {

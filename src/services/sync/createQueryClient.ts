@@ -4,7 +4,7 @@ export function createQueryClient(): QueryClient {
   // Requests always run, so that a failed one can show its own offline message.
   const queryClient = new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false },
+      queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
       mutations: { networkMode: 'always' },
     },
   });

@@ -3,8 +3,11 @@ export const QUERY_KEYS = {
   account: ['local', 'account'],
   selectedGroupId: ['local', 'selectedGroupId'],
   isOffline: ['local', 'isOffline'],
+  isStorageFull: ['local', 'isStorageFull'],
+  unreadableWrites: ['local', 'unreadableWrites'],
   writes: ['local', 'writes'],
   conflictNotices: ['local', 'conflictNotices'],
   getGroupRecords: (groupId: string) => ['local', 'groups', groupId, 'records'],
+  getPendingRecordIds: (groupId: string) => ['local', 'groups', groupId, 'pendingRecordIds'],
   getSyncedAt: (groupId: string) => ['local', 'groups', groupId, 'syncedAt'],
 } as const;

@@ -4,6 +4,7 @@ import { useToast } from '@/components/common/ToastContext';
 import { useGroup } from '@/services/session/GroupContext';
 import { useSession } from '@/services/session/SessionContext';
 
+import { WriteTooLargeError } from './WriteQueue';
 import type { Write } from './writes';
 
 /** Queues writes in order for the selected group. Resolves with false, after telling the user, if the phone could not store one. */
@@ -16,8 +17,12 @@ export function useEnqueueWrite(): (...writes: Write[]) => Promise<boolean> {
       try {
         for (const write of writes) await engine.enqueueWrite(groupId, write);
         return true;
-      } catch {
-        showToast({ message: "Couldn't save. This phone's storage may be full." });
+      } catch (error) {
+        const reason =
+          error instanceof WriteTooLargeError
+            ? 'Try fewer animals at a time, or a shorter note.'
+            : "This phone's storage may be full.";
+        showToast({ message: `Couldn't save. ${reason}` });
         return false;
       }
     },

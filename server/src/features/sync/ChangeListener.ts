@@ -6,6 +6,8 @@ import type { Logger } from 'pino';
 export const CHANGE_CHANNEL = 'group_changed';
 const RECONNECT_DELAY_MS = 500;
 const CONNECTION_TIMEOUT_MS = 5_000;
+/** Detects a connection that a failover left half open. The system default is two hours. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Wakes waiting sync requests through LISTEN/NOTIFY, on a dedicated connection that reconnects. */
 export class ChangeListener {
@@ -23,6 +25,7 @@ export class ChangeListener {
     const client = new pg.Client({
       connectionString: this.databaseUrl,
       keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     });
     this.client = client;

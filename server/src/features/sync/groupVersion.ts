@@ -18,3 +18,14 @@ export async function advanceGroupVersion(
     { bind: { groupId, userId } },
   );
 }
+
+/**
+ * Follows a restore from backup: every phone then syncs in full and sends its recent writes again.
+ * Returns the number of groups.
+ */
+export async function resetSyncEpochs(sequelize: Sequelize): Promise<number> {
+  const [rows] = await sequelize.query(
+    `UPDATE groups SET sync_epoch = gen_random_uuid() RETURNING pg_notify('${CHANGE_CHANNEL}', id::text)`,
+  );
+  return rows.length;
+}

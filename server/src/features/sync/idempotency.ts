@@ -1,3 +1,7 @@
+import { Op } from 'sequelize';
+
+import { MILLISECONDS_PER_DAY } from '../../domain/dates.ts';
+import { IDEMPOTENCY_RETENTION_DAYS } from '../../domain/limits.ts';
 import { createFieldError } from '../../http/HttpError.ts';
 import type { UserContext } from '../../http/route.ts';
 import { parseInput } from '../../http/route.ts';
@@ -36,4 +40,9 @@ export async function storeResult(
     { ...idempotencyKey, groupId, result },
     { returning: false, validate: false },
   );
+}
+
+export async function deleteExpiredIdempotencyKeys(now: Date): Promise<void> {
+  const expiryTime = new Date(now.getTime() - IDEMPOTENCY_RETENTION_DAYS * MILLISECONDS_PER_DAY);
+  await IdempotencyKeyModel.destroy({ where: { createdAt: { [Op.lt]: expiryTime } } });
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { RecordLists } from '../../domain/groupRecords.ts';
 import type { Route } from '../../http/route.ts';
 import { defineRoute } from '../../http/route.ts';
-import { groupParamsSchema, idSchema } from '../../http/schemas.ts';
+import { dateSchema, groupParamsSchema, idSchema } from '../../http/schemas.ts';
 import { RECORD_SOURCES, RECORD_TYPES } from './recordSources.ts';
 import { getSyncPage } from './service.ts';
 
@@ -24,6 +24,7 @@ const syncPageSchema = z
       .describe('True when this page starts a full sync, which replaces all cached records'),
     version: z.int().describe('The client holds every write up to this `syncVersion`'),
     epoch: z.string().describe('Changes when the database is restored from a backup'),
+    firstCompletionDate: dateSchema.describe('Routine completions due before this date are not synced'),
   })
   .meta({ id: 'SyncPage' });
 
@@ -35,7 +36,7 @@ export const syncRoutes: Route[] = [
     summary: 'Returns the changes after a cursor, waiting up to timeoutSeconds for one',
     params: groupParamsSchema,
     query: z.object({
-      cursor: z.string().max(500).optional(),
+      cursor: z.string().optional(),
       timeoutSeconds: z.coerce.number().int().min(0).max(25).optional(),
     }),
     response: { status: 200, schema: syncPageSchema },

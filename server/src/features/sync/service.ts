@@ -1,4 +1,7 @@
+import type { DateString } from '../../domain/dates.ts';
+import { addDays } from '../../domain/dates.ts';
 import type { RecordDeletion, RecordLists } from '../../domain/groupRecords.ts';
+import { COMPLETION_CACHE_DAYS } from '../../domain/limits.ts';
 import type { UserContext } from '../../http/route.ts';
 import type { GroupAccess } from '../groups/access.ts';
 import { requireGroupAccess } from '../groups/access.ts';
@@ -14,6 +17,7 @@ export type SyncPage = {
   isReset: boolean;
   version: number;
   epoch: string;
+  firstCompletionDate: DateString;
 };
 
 function isCursorUsable(cursor: SyncCursor | null, access: GroupAccess): cursor is SyncCursor {
@@ -71,5 +75,6 @@ export async function getSyncPage(
     isReset: cursor !== clientCursor,
     version: nextCursor.version,
     epoch: nextCursor.epoch,
+    firstCompletionDate: addDays(access.today, -COMPLETION_CACHE_DAYS),
   };
 }

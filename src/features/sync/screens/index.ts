@@ -1,1 +1,3 @@
-export const syncScreens = {};
+import { SyncStatusScreen } from './SyncStatusScreen';
+
+export const syncScreens = { SyncStatus: SyncStatusScreen };

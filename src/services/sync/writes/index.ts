@@ -36,6 +36,10 @@ const WRITE_DEFINITIONS: WriteDefinitions<WritePayloads> = {
   ...shiftWrites,
 };
 
+export function isWriteKind(kind: unknown): kind is WriteKind {
+  return typeof kind === 'string' && kind in WRITE_DEFINITIONS;
+}
+
 export function getWriteDefinition<Kind extends WriteKind>(kind: Kind): WriteDefinition<WritePayloads[Kind]> {
   return WRITE_DEFINITIONS[kind];
 }
