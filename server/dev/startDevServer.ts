@@ -11,6 +11,8 @@ import type { RunningServer } from '../src/startServer.ts';
 import { startServer } from '../src/startServer.ts';
 import { seedDemoData } from './demo/seedDemoData.ts';
 import { createDevRouter } from './devRouter.ts';
+import { startFakeModelEndpoint } from './fakeModelEndpoint.ts';
+import { createFakePushRouter, FakePushSender } from './FakePushSender.ts';
 import { startSmtpSink } from './smtpSink.ts';
 
 type DevServerOptions = {
@@ -27,13 +29,18 @@ export async function startDevServer({
   onMail,
 }: DevServerOptions): Promise<RunningServer & { dependencies: Dependencies }> {
   const smtpSink = await startSmtpSink(onMail);
+  const modelEndpoint = await startFakeModelEndpoint();
   const configuration = parseConfiguration({
     SMTP_URL: smtpSink.url,
     MAIL_FROM: 'Tendfold <hello@tendfold.test>',
     LOG_LEVEL: 'warn',
+    ASSISTANT_BASE_URL: modelEndpoint.url,
+    ASSISTANT_MODEL: 'keyword-matcher',
     ...environment,
   });
-  const dependencies = await createDependencies(configuration);
+  const productionDependencies = await createDependencies(configuration);
+  const pushSender = new FakePushSender(productionDependencies.pushSender);
+  const dependencies = { ...productionDependencies, pushSender };
   await runMigrations(dependencies.sequelize);
   await seedDemoData(dependencies);
 
@@ -47,6 +54,7 @@ export async function startDevServer({
     }),
   );
   if (previewDirectory) app.use(express.static(previewDirectory));
+  app.use('/dev/push', createFakePushRouter(pushSender));
   app.use('/dev', createDevRouter(dependencies, smtpSink));
   app.use(createApp(dependencies));
   const server = await startServer(app, dependencies);
@@ -54,6 +62,7 @@ export async function startDevServer({
   async function stop(): Promise<void> {
     await server.stop();
     await smtpSink.stop();
+    await modelEndpoint.stop();
   }
   return { port: server.port, dependencies, stop };
 }
