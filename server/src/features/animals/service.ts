@@ -1,19 +1,10 @@
 import { LIMITS } from '../../domain/limits.ts';
-import { createFieldError, createNotFoundError, HttpError } from '../../http/HttpError.ts';
+import { createNotFoundError, HttpError } from '../../http/HttpError.ts';
+import { requireNonFutureDate } from '../../http/requireNonFutureDate.ts';
 import type { GroupAccess } from '../groups/access.ts';
 import { TombstoneModel } from '../sync/model.ts';
 import { AnimalModel } from './model.ts';
 import type { AnimalCreation, AnimalUpdate } from './schemas.ts';
-
-function validateBirthDate({ birthDate }: AnimalUpdate, { today }: GroupAccess): void {
-  if (birthDate && birthDate > today) {
-    throw createFieldError(
-      'birthDate',
-      `must not be after ${today}, received ${birthDate}`,
-      'date_in_future',
-    );
-  }
-}
 
 export async function requireAnimalCapacity(groupId: string, addedCount: number): Promise<void> {
   if ((await AnimalModel.count({ where: { groupId } })) + addedCount > LIMITS.animalsPerGroup) {
@@ -47,7 +38,7 @@ export async function filterExistingAnimalIds(groupId: string, animalIds: string
 }
 
 export async function createAnimal(access: GroupAccess, creation: AnimalCreation, now: Date): Promise<void> {
-  validateBirthDate(creation, access);
+  requireNonFutureDate('birthDate', creation.birthDate, access.today);
   await requireAnimalCapacity(access.groupId, 1);
   if (await TombstoneModel.findOne({ where: { id: creation.id, groupId: access.groupId } })) {
     throw new HttpError(
@@ -65,6 +56,6 @@ export async function updateAnimal(
   update: AnimalUpdate,
   now: Date,
 ): Promise<void> {
-  validateBirthDate(update, access);
+  requireNonFutureDate('birthDate', update.birthDate, access.today);
   await animal.update({ ...update, updatedAt: now, updatedBy: access.userId });
 }
