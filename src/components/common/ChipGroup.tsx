@@ -3,16 +3,18 @@ import { Children } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants';
+import { useIsCompact } from '@/utils/useIsCompact';
 
 type ChipGroupProps = { children: ReactNode; layout?: 'wrap' | 'centered' | 'fill' | 'scroll' };
 
 /** The `scroll` layout extends through the screen padding, to the edges of the display. */
 export function ChipGroup({ children, layout = 'wrap' }: ChipGroupProps): ReactNode {
+  const isCompact = useIsCompact();
   if (layout === 'fill')
     return (
       <View style={[styles.wrap, styles.tight]}>
         {Children.map(children, (chip) => (
-          <View style={styles.growing}>{chip}</View>
+          <View style={[styles.growing, isCompact && styles.half]}>{chip}</View>
         ))}
       </View>
     );
@@ -35,6 +37,7 @@ const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xxs },
   tight: { columnGap: 6 },
   growing: { flexGrow: 1 },
+  half: { flexBasis: '40%' },
   centered: { justifyContent: 'center' },
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.screen },
   scrollContent: { paddingHorizontal: SPACING.screen, gap: SPACING.sm },

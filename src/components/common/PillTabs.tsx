@@ -65,10 +65,10 @@ const styles = StyleSheet.create({
   tab: { flexGrow: 1, paddingVertical: SPACING.xs },
   pill: {
     minHeight: 36,
-    paddingHorizontal: 7,
+    paddingHorizontal: 3,
     borderRadius: RADIUS.full,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  selectedPill: { backgroundColor: COLORS.action, paddingHorizontal: 10 },
+  selectedPill: { backgroundColor: COLORS.action, paddingHorizontal: SPACING.sm },
 });

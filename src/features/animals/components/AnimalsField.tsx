@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -20,16 +21,19 @@ type AnimalsFieldProps = {
   hint?: string;
 };
 
-/** Chooses among the active animals. */
+/** Chooses among the active animals. In a group without any, it leads to adding the first. */
 export function AnimalsField({ animalIds, onChange, error, hint }: AnimalsFieldProps): ReactNode {
   const records = useGroupRecords();
+  const navigation = useNavigation();
+  const activeAnimals = listActiveAnimals(records);
   const [isPicking, setIsPicking] = useState(false);
   const shownAnimals = animalIds.slice(0, MAX_CHIP_COUNT).flatMap((id) => records.animals.get(id) ?? []);
   const hiddenCount = animalIds.length - MAX_CHIP_COUNT;
 
   function openPicker(): void {
     Keyboard.dismiss();
-    setIsPicking(true);
+    if (activeAnimals.length > 0) setIsPicking(true);
+    else navigation.navigate('AnimalEdit', {});
   }
 
   return (
@@ -57,7 +61,7 @@ export function AnimalsField({ animalIds, onChange, error, hint }: AnimalsFieldP
       {isPicking && (
         <AnimalPickerSheet
           title="Choose animals"
-          animals={listActiveAnimals(records)}
+          animals={activeAnimals}
           initialIds={animalIds}
           onConfirm={onChange}
           onClose={() => setIsPicking(false)}

@@ -11,6 +11,7 @@ import { SIZE, SPACING } from '@/constants';
 import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
+import { useIsCompact } from '@/utils/useIsCompact';
 
 import type { AgendaActions } from '../hooks/useAgendaActions';
 import type { GroupRow } from '../services/agenda';
@@ -24,6 +25,8 @@ export function AgendaGroupRow({ row, actions }: AgendaGroupRowProps): ReactNode
   const { today } = useLocalDay();
   const isFuture = occurrence.dueDate > today;
   const canCheckOff = usePermission('editRecords') && openAnimals.length > 0;
+  const canLeaveOut = canCheckOff && isExpanded && occurrence.kind === 'routine';
+  const isCompact = useIsCompact();
   const doneCount = totalCount - openAnimals.length;
   const progressText = `${doneCount} of ${totalCount} done`;
   const showsProgress = section !== 'done' && !isFuture;
@@ -41,10 +44,12 @@ export function AgendaGroupRow({ row, actions }: AgendaGroupRowProps): ReactNode
         titleColor={section === 'done' ? 'textSecondary' : 'text'}
         subtitle={subtitle}
         leading={<AvatarStack animals={animals} />}
-        badge={openAnimals.length > 0 && <DueStatus occurrence={occurrence} />}
+        badge={
+          section !== 'done' && <DueStatus occurrence={occurrence} isHidden={openAnimals.length === 0} />
+        }
         trailing={
           <>
-            {openAnimals.length === 0 && <Icon name="checkmark-done" color="success" />}
+            {section === 'done' && <Icon name="checkmark-done" color="success" />}
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
           </>
         }
@@ -53,14 +58,16 @@ export function AgendaGroupRow({ row, actions }: AgendaGroupRowProps): ReactNode
       />
       {showsProgress && (
         <View style={styles.progressRow}>
-          <View style={styles.progress}>
-            <ProgressBar
-              value={doneCount}
-              total={totalCount}
-              label={`${occurrence.title}, ${progressText}`}
-            />
-          </View>
-          {canCheckOff && isExpanded && occurrence.kind === 'routine' && (
+          {!(isCompact && canLeaveOut) && (
+            <View style={styles.progress}>
+              <ProgressBar
+                value={doneCount}
+                total={totalCount}
+                label={`${occurrence.title}, ${progressText}`}
+              />
+            </View>
+          )}
+          {canLeaveOut && (
             <Button
               label="Leave some out"
               variant="plain"

@@ -38,25 +38,29 @@ function listOpenDetails(
 
 export function AgendaItemRow({ row, authorName = '', draft, actions }: AgendaItemRowProps): ReactNode {
   const { occurrence, animal, completion, isInGroup } = row;
-  const { today, timezone } = useLocalDay();
+  const localDay = useLocalDay();
+  const { today } = localDay;
+  const shownDate = occurrence.kind === 'routine' ? occurrence.dueDate : today;
   const canCheckOff = usePermission('editRecords') && occurrence.dueDate <= today;
-  const details = completion
+  // A row keeps its text, and so its height, until it moves to the Done section.
+  const settledCompletion = row.section === 'done' ? completion : undefined;
+  const details = settledCompletion
     ? [
-        `${completion.status === 'done' ? 'Done' : 'Skipped'} ${formatAuthorAndTime(authorName, completion, today, timezone)}`,
+        `${settledCompletion.status === 'done' ? 'Done' : 'Skipped'} ${formatAuthorAndTime(authorName, settledCompletion, localDay, shownDate)}`,
       ]
     : listOpenDetails(row, today, draft);
   const label = [`${occurrence.title} for ${animal.name}`, formatDueTime(occurrence, today)]
     .filter(Boolean)
     .join(', ');
 
-  const completedStatus = completion && (
+  const completedStatus = settledCompletion && (
     <>
-      <PendingMark recordId={completion.id} />
+      <PendingMark recordId={settledCompletion.id} />
       {!canCheckOff && (
         <Icon
-          name={completion.status === 'done' ? 'checkmark-circle' : 'remove-circle'}
+          name={settledCompletion.status === 'done' ? 'checkmark-circle' : 'remove-circle'}
           size={24}
-          color={completion.status === 'done' ? 'success' : 'warning'}
+          color={settledCompletion.status === 'done' ? 'success' : 'warning'}
         />
       )}
     </>
@@ -69,7 +73,7 @@ export function AgendaItemRow({ row, authorName = '', draft, actions }: AgendaIt
       titleColor={completion ? 'textSecondary' : 'text'}
       subtitle={joinDetails([!isInGroup && animal.name, ...details])}
       leading={<AnimalAvatar animal={animal} />}
-      badge={!completion && <DueStatus occurrence={occurrence} />}
+      badge={!settledCompletion && <DueStatus occurrence={occurrence} isHidden={completion !== undefined} />}
       trailing={completedStatus}
       control={
         canCheckOff && (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { getCompletionTitle, getMemberName } from '@domain/groupRecords';
 import type { Animal, Completion } from '@domain/records';
+import { joinDetails } from '@domain/text';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { StyledText } from '@/components/common/StyledText';
@@ -16,6 +17,7 @@ import { useSession } from '@/services/session/SessionContext';
 import { useGroupRecords } from '@/services/sync/hooks';
 import { useEnqueueWrite } from '@/services/sync/useEnqueueWrite';
 import type { Write } from '@/services/sync/writes';
+import { formatRelativeDay, formatTime } from '@/utils/dateFormat';
 import { pickChangedFields } from '@/utils/pickChangedFields';
 
 import { formatAuthorAndTime } from '../services/agendaLabels';
@@ -38,6 +40,7 @@ export function CompletedItemSheet({ completion, animal, onClose }: CompletedIte
   const changes = pickChangedFields(completion, edits);
   const errors = validateCompletionFields(values, clock.getNow());
   const revision = records.routineRevisions.get(completion.revisionId ?? '');
+  const timeSlot = revision?.timeSlots.find(({ id }) => id === completion.timeSlotId);
   const authorName = getMemberName(records, completion.completedBy);
   const isDone = completion.status === 'done';
 
@@ -65,14 +68,17 @@ export function CompletedItemSheet({ completion, animal, onClose }: CompletedIte
   return (
     <Sheet
       title={getCompletionTitle(records, completion)}
-      subtitle={animal.name}
+      subtitle={joinDetails([
+        animal.name,
+        `Due ${formatRelativeDay(completion.dueDate, today)}${timeSlot ? ` at ${formatTime(timeSlot.timeOfDay)}` : ''}`,
+      ])}
       footer={canEdit && footer}
       onClose={onClose}
     >
       <Notice
         tone={isDone ? 'success' : 'warning'}
         icon={isDone ? 'checkmark-circle' : 'remove-circle'}
-        message={`Already ${isDone ? 'done' : 'skipped'} ${formatAuthorAndTime(authorName, completion, today, timezone)}`}
+        message={`Already ${isDone ? 'done' : 'skipped'} ${formatAuthorAndTime(authorName, completion, { today, timezone })}`}
       />
       {revision && (
         <RoutineSteps

@@ -60,10 +60,12 @@ export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps): Re
           )
         );
       })}
-      <AnimalsField
-        animalIds={[...filter.animalIds]}
-        onChange={(animalIds) => onChange({ ...filter, animalIds })}
-      />
+      {animals.length > 0 && (
+        <AnimalsField
+          animalIds={[...filter.animalIds]}
+          onChange={(animalIds) => onChange({ ...filter, animalIds })}
+        />
+      )}
     </Sheet>
   );
 }

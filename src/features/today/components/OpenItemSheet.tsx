@@ -87,7 +87,7 @@ export function OpenItemSheet({
         icon="time-outline"
         message={
           lastDone
-            ? `Last done ${formatAuthorAndTime(getMemberName(records, lastDone.completedBy), lastDone, today, timezone)}`
+            ? `Last done ${formatAuthorAndTime(getMemberName(records, lastDone.completedBy), lastDone, { today, timezone })}`
             : 'Not done in the last 30 days'
         }
       />

@@ -26,6 +26,13 @@ const listQueuedCompletions = ({ storage }) =>
 test('one tap checks an item off while offline', async () => {
   await renderApp(createBuilder());
   await pressCheckbox(/Feed for Pip/);
+  expect(screen.getByRole('checkbox', { name: /Feed for Pip/ })).toBeChecked();
+});
+
+test('a checked row moves to Done a moment later, with who and when', async () => {
+  await renderApp(createBuilder());
+  await pressCheckbox(/Feed for Pip/);
+  await advanceTime(3_000);
   expect(screen.getByText('Pip · Done by Alex at 07:30')).toBeOnTheScreen();
 });
 

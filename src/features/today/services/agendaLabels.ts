@@ -30,15 +30,19 @@ export function formatDueTime(occurrence: Occurrence, today: DateString): string
   return `${isThisWeek ? formatShortWeekday(occurrence.dueDate) : formatDate(occurrence.dueDate, today)} ${time}`;
 }
 
-/** "by Sam at 07:04" today, "by Sam yesterday at 19:10" otherwise. */
+/** "by Sam at 07:04" on `impliedDate`, and "by Sam yesterday at 19:10" on any other. */
 export function formatAuthorAndTime(
   authorName: string,
   { completedAt }: Pick<Completion, 'completedAt'>,
-  today: DateString,
-  timezone: string,
+  { today, timezone }: { today: DateString; timezone: string },
+  impliedDate = today,
 ): string {
   const { date, timeOfDay } = toDeviceLocalTime(completedAt, timezone);
-  return [`by ${authorName}`, date !== today && formatRelativeDay(date, today), `at ${formatTime(timeOfDay)}`]
+  return [
+    `by ${authorName}`,
+    date !== impliedDate && formatRelativeDay(date, today),
+    `at ${formatTime(timeOfDay)}`,
+  ]
     .filter(Boolean)
     .join(' ');
 }
