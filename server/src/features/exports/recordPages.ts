@@ -1,0 +1,29 @@
+import { literal } from 'sequelize';
+
+import type { RecordsByType, RecordType } from '../../domain/groupRecords.ts';
+import type { GroupAccess } from '../groups/access.ts';
+import { readSourceRows } from '../sync/recordSource.ts';
+import { RECORD_SOURCES } from '../sync/recordSources.ts';
+
+const PAGE_SIZE = 2_000;
+
+/**
+ * Reads all records of one type by keyset pages on the sync index. No connection is held between
+ * pages, so a slow download blocks nobody. A record edited meanwhile moves to the end: it can appear
+ * twice, and is never missed.
+ */
+export async function* readRecordPages<Type extends RecordType>(
+  access: GroupAccess,
+  type: Type,
+): AsyncGenerator<RecordsByType[Type][]> {
+  let lastRow: { id: string; syncVersion: number } | undefined;
+  do {
+    const rows = await readSourceRows<RecordsByType[Type]>(RECORD_SOURCES[type], access, {
+      where: lastRow && literal(`(sync_version, id) > (${lastRow.syncVersion}, '${lastRow.id}')`),
+      order: ['syncVersion', 'id'],
+      limit: PAGE_SIZE,
+    });
+    yield rows.flatMap(({ record }) => (record ? [record] : []));
+    lastRow = rows[PAGE_SIZE - 1];
+  } while (lastRow);
+}
