@@ -1,9 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
+import { setTextScale } from './textScale';
+
+// The large-text capture is narrow enough to get the compact layout that large text gets on a phone.
+const VARIANTS = [
+  { directory: 'large-text', viewport: { width: 348, height: 844 }, textScale: 2 },
+  { directory: '320', viewport: { width: 320, height: 568 } },
+  { directory: '390', viewport: { width: 390, height: 844 } },
 ];
 const LAYOUT_DELAY_MS = 350;
 const MINIMUM_TARGET_SIZE = 44;
@@ -35,16 +39,23 @@ async function listAccessibilityProblems(page) {
   ];
 }
 
-/** Saves `screenshots/<width>/<name>.png` at both phone sizes, and checks roles, labels, contrast and touch targets. */
+/** Saves `screenshots/<variant>/<name>.png` at two phone sizes and with large text, and checks roles, labels, contrast and touch targets. */
 export async function captureScreen(page, name) {
   await expect(page.locator('#root')).toContainText(/\w/);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(
     name.includes('loading') ? 1 : 0,
   );
-  for (const viewport of VIEWPORTS) {
+  for (const { directory, viewport, textScale } of VARIANTS) {
     await page.setViewportSize(viewport);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await page.screenshot({ path: `screenshots/${viewport.width}/${name}.png` });
+    if (textScale) {
+      await setTextScale(page, textScale);
+      // A list measures its rows again when the viewport changes.
+      await page.setViewportSize({ ...viewport, width: viewport.width + 1 });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+    }
+    await page.screenshot({ path: `screenshots/${directory}/${name}.png` });
+    if (textScale) await setTextScale(page, 1);
   }
   expect.soft(await listAccessibilityProblems(page), `accessibility of ${name}`).toEqual([]);
 }
