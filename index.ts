@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/App';
+import { refreshInBackground } from '@/features/reminders/services/refreshInBackground';
 import { createExpoServices } from '@/services/device/deviceServices';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -10,4 +11,5 @@ if (!apiUrl?.startsWith('https://'))
 
 const services = createExpoServices(apiUrl.replace(/\/+$/, ''));
 
+services.backgroundTask.define(() => refreshInBackground(services));
 registerRootComponent(() => createElement(App, { services }));

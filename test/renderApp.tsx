@@ -8,6 +8,7 @@ import { saveCredentials } from '@/services/session/credentials';
 import { RecordCache } from '@/services/sync/RecordCache';
 import { UserStorage } from '@/services/sync/UserStorage';
 
+import { createFakeReminderServices } from './fakeReminderServices';
 import { createMemoryStorage } from './memoryStorage';
 
 export { RecordBuilder } from '../server/test/recordBuilders';
@@ -33,6 +34,7 @@ export async function renderApp(
   jest.setSystemTime(new Date(now));
   const services = {
     ...createExpoServices('https://api.tendfold.test'),
+    ...createFakeReminderServices(),
     fetch: () => Promise.reject(new TypeError('Network request failed')),
     createId: randomUUID,
     storage: createMemoryStorage(),

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { IconCircle } from '@/components/common/IconCircle';
+import { StyledText } from '@/components/common/StyledText';
+import { SPACING } from '@/constants';
+import { PREVIEW_WINDOW_DAYS } from '@domain/limits';
+import { useGroup } from '@/services/session/GroupContext';
+
+export function FeedSummaryCard(): ReactNode {
+  const { groupName, groupType } = useGroup();
+  const contents =
+    groupType === 'rescue' ? 'Routines, health due dates and your shifts' : 'Routines and health due dates';
+  return (
+    <Card tone="periwinkle" style={styles.card}>
+      <IconCircle icon="calendar" size={52} />
+      <View style={styles.text}>
+        <StyledText variant="cardTitle">{groupName} in your calendar</StyledText>
+        <StyledText variant="detail">
+          {contents} for the next {PREVIEW_WINDOW_DAYS} days
+        </StyledText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1, gap: SPACING.xxs },
+});

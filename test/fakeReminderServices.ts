@@ -1,0 +1,43 @@
+import { getNotificationKind } from '@/services/device/notifications';
+import { createLocalPushService } from '@/services/device/pushService';
+
+/**
+ * The production push service over in-memory notifications. `launchTarget` is the notification whose
+ * tap started the app, and `isPromptAccepted` is the user's answer to the permission prompt.
+ */
+export function createFakeReminderServices({
+  permission = { isGranted: true, canAskAgain: true },
+  isPromptAccepted = true,
+  launchTarget = null,
+} = {}) {
+  const listenersByKind = new Map();
+  const notifications = {
+    permission,
+    pending: new Map(),
+    delivered: [],
+    tap: (target) => listenersByKind.get(getNotificationKind(target))(target),
+
+    getPermission: async () => notifications.permission,
+    requestPermission: jest.fn(async () => {
+      notifications.permission = { isGranted: isPromptAccepted, canAskAgain: false };
+    }),
+    openSettings: jest.fn(async () => {}),
+    listPendingIds: async () => [...notifications.pending.keys()],
+    schedule: jest.fn(async (notification) => void notifications.pending.set(notification.id, notification)),
+    present: async (notification) => void notifications.delivered.push(notification),
+    cancel: jest.fn(async (id) => void notifications.pending.delete(id)),
+    async dismissDelivered(shouldDismiss) {
+      notifications.delivered = notifications.delivered.filter(({ target }) => !shouldDismiss(target));
+    },
+    onTap(kind, listener) {
+      listenersByKind.set(kind, listener);
+      if (launchTarget && getNotificationKind(launchTarget) === kind) listener(launchTarget);
+      return () => listenersByKind.delete(kind);
+    },
+  };
+  return {
+    notifications,
+    pushService: createLocalPushService(notifications),
+    backgroundTask: { define: () => {}, register: async () => {} },
+  };
+}
