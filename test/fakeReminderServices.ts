@@ -3,12 +3,11 @@ import { createLocalPushService } from '@/services/device/pushService';
 
 /**
  * The production push service over in-memory notifications. `launchTarget` is the notification whose
- * tap started the app, and `isPromptAccepted` is the user's answer to the permission prompt.
+ * `isPromptAccepted` is the user's answer to the permission prompt.
  */
 export function createFakeReminderServices({
   permission = { isGranted: true, canAskAgain: true },
   isPromptAccepted = true,
-  launchTarget = null,
 } = {}) {
   const listenersByKind = new Map();
   const notifications = {
@@ -31,7 +30,6 @@ export function createFakeReminderServices({
     },
     onTap(kind, listener) {
       listenersByKind.set(kind, listener);
-      if (launchTarget && getNotificationKind(launchTarget) === kind) listener(launchTarget);
       return () => listenersByKind.delete(kind);
     },
   };

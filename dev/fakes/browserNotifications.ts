@@ -82,7 +82,9 @@ export function createBrowserNotifications(): Notifications {
     },
     onTap(kind, listener) {
       listenersByKind.set(kind, listener);
-      const launchTarget = JSON.parse(localStorage.getItem(LAUNCH_TARGET_KEY) ?? 'null') as NotificationTarget | null;
+      const launchTarget = JSON.parse(
+        localStorage.getItem(LAUNCH_TARGET_KEY) ?? 'null',
+      ) as NotificationTarget | null;
       if (launchTarget && getNotificationKind(launchTarget) === kind) {
         localStorage.removeItem(LAUNCH_TARGET_KEY);
         listener(launchTarget);

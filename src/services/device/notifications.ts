@@ -54,7 +54,10 @@ async function createChannel(): Promise<void> {
 }
 
 /** A calendar trigger follows a time zone change without the app running, but only iOS has one. */
-function buildTrigger({ deliverAt, localTime }: LocalNotification): ExpoNotifications.NotificationTriggerInput {
+function buildTrigger({
+  deliverAt,
+  localTime,
+}: LocalNotification): ExpoNotifications.NotificationTriggerInput {
   const { CALENDAR, DATE } = ExpoNotifications.SchedulableTriggerInputTypes;
   if (Platform.OS !== 'ios' || !localTime)
     return { type: DATE, date: new Date(deliverAt), channelId: CHANNEL_ID };

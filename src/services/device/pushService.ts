@@ -26,7 +26,14 @@ export type PushService = {
   onMessage: (listener: (target: NotificationTarget) => void) => () => void;
 };
 
-export function toPushNotification({ id, title, body, deliverAt, groupId, shiftId }: PushMessage): LocalNotification {
+export function toPushNotification({
+  id,
+  title,
+  body,
+  deliverAt,
+  groupId,
+  shiftId,
+}: PushMessage): LocalNotification {
   const target = { ...(groupId && { groupId }), ...(shiftId && { shiftId }) };
   return { id: `push/${id}`, title, body, deliverAt, target };
 }
@@ -42,7 +49,11 @@ export function createLocalPushService(notifications: Notifications): PushServic
       for (const message of indexBy(elapsedMessages, ({ id, shiftId }) => shiftId ?? id).values()) {
         if (!handledIds.has(message.id)) await notifications.present(toPushNotification(message));
       }
-      if (newMessages.length > 0) await storage.writeValue(HANDLED_IDS_KEY, messages.map(({ id }) => id));
+      if (newMessages.length > 0)
+        await storage.writeValue(
+          HANDLED_IDS_KEY,
+          messages.map(({ id }) => id),
+        );
       return messages.map(toPushNotification);
     },
     onMessage: (listener) => notifications.onTap('shift', listener),

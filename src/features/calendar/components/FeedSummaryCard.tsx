@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PREVIEW_WINDOW_DAYS } from '@domain/limits';
 import { Card } from '@/components/common/Card';
 import { IconCircle } from '@/components/common/IconCircle';
 import { StyledText } from '@/components/common/StyledText';
 import { SPACING } from '@/constants';
-import { PREVIEW_WINDOW_DAYS } from '@domain/limits';
 import { useGroup } from '@/services/session/GroupContext';
 
 export function FeedSummaryCard(): ReactNode {

@@ -57,7 +57,11 @@ export function CalendarFeedScreen(): ReactNode {
     );
 
   return (
-    <ScreenFrame header={header} footer={<Button label={subscribeLabel} onPress={openCalendarApp} />} isScrollable>
+    <ScreenFrame
+      header={header}
+      footer={<Button label={subscribeLabel} onPress={openCalendarApp} />}
+      isScrollable
+    >
       <FeedSummaryCard />
       <FeedLinkCard feedUrl={feedUrl} />
       <PillTabs options={APP_OPTIONS} value={appId} onChange={setAppId} />

@@ -42,5 +42,9 @@ export function useNotificationPermission(): PermissionControls {
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
   });
-  return { status, isRefused: status === 'denied' || status === 'blocked', requestPermission: request.mutate };
+  return {
+    status,
+    isRefused: status === 'denied' || status === 'blocked',
+    requestPermission: request.mutate,
+  };
 }

@@ -16,7 +16,10 @@ type PreferenceControls = {
 export function useReminderPreferences(): PreferenceControls {
   const { storage } = useSession().engine;
   const queryClient = useQueryClient();
-  const { data = DEFAULT_PREFERENCES } = useQuery({ queryKey: QUERY_KEY, queryFn: () => readPreferences(storage) });
+  const { data = DEFAULT_PREFERENCES } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => readPreferences(storage),
+  });
   const update = useMutation({
     scope: { id: 'reminderPreferences' },
     async mutationFn(changes: Partial<ReminderPreferences>) {
@@ -28,6 +31,8 @@ export function useReminderPreferences(): PreferenceControls {
   return {
     preferences: data,
     updatePreferences: update.mutate,
-    errorMessage: update.isError ? "Couldn't save this on your phone. Free some storage and try again." : null,
+    errorMessage: update.isError
+      ? "Couldn't save this on your phone. Free some storage and try again."
+      : null,
   };
 }

@@ -86,7 +86,8 @@ class ReminderScheduler {
     }
     for (const notification of plan) {
       const json = JSON.stringify(notification);
-      const isUnchanged = pendingIds.has(notification.id) && this.scheduledJsonById.get(notification.id) === json;
+      const isUnchanged =
+        pendingIds.has(notification.id) && this.scheduledJsonById.get(notification.id) === json;
       if (isUnchanged || new Date(notification.deliverAt) <= clock.getNow()) continue;
       await notifications.schedule(notification);
       this.scheduledJsonById.set(notification.id, json);

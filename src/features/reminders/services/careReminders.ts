@@ -2,7 +2,12 @@ import { sumBy } from '@domain/collections';
 import type { DateString, LocalTime, TimeOfDay } from '@domain/dates';
 import { addDays, compareAscending, listDates } from '@domain/dates';
 import type { RoutineTask } from '@domain/dueItems';
-import { countOpenItems, listHealthDueItems, listOverdueRoutineTasks, listRoutineTasks } from '@domain/dueItems';
+import {
+  countOpenItems,
+  listHealthDueItems,
+  listOverdueRoutineTasks,
+  listRoutineTasks,
+} from '@domain/dueItems';
 import type { GroupRecords } from '@domain/groupRecords';
 import { OVERDUE_WINDOW_DAYS, PREVIEW_WINDOW_DAYS } from '@domain/limits';
 import { summarizeNames } from '@domain/nameSummary';
@@ -32,7 +37,9 @@ export function createMorningSource(group: ReminderGroup, now: LocalTime): Morni
 /** Routine items between now and `date` do not count as overdue, because other members may do them. */
 function summarizeDueItems(source: MorningSource, date: DateString): DueSummary {
   const firstOverdueDate = addDays(date, -OVERDUE_WINDOW_DAYS);
-  const overdueTasks = source.lateTasks.filter(({ dueDate }) => dueDate >= firstOverdueDate && dueDate < date);
+  const overdueTasks = source.lateTasks.filter(
+    ({ dueDate }) => dueDate >= firstOverdueDate && dueDate < date,
+  );
   const dueTasks = listRoutineTasks(source.records, date).filter((task) => task.openAnimals.length > 0);
   const healthItems = listHealthDueItems(source.records).filter(({ dueDate }) => dueDate <= date);
   const tasks = [...dueTasks, ...overdueTasks];
@@ -41,7 +48,10 @@ function summarizeDueItems(source: MorningSource, date: DateString): DueSummary 
     itemCount: countOpenItems(tasks) + healthItems.length,
     overdueCount: countOpenItems(overdueTasks) + healthItems.filter(({ dueDate }) => dueDate < date).length,
     titles: [
-      ...new Set([...healthItems.map(({ entry }) => entry.title), ...tasks.map(({ revision }) => revision.title)]),
+      ...new Set([
+        ...healthItems.map(({ entry }) => entry.title),
+        ...tasks.map(({ revision }) => revision.title),
+      ]),
     ],
   };
 }
@@ -71,7 +81,9 @@ export function buildMorningReminder(sources: MorningSource[], localTime: LocalT
 /** Today, the preview window, and then each later health due date, in case the app stays closed for months. */
 export function listMorningDates(groups: ReminderGroup[], today: DateString): DateString[] {
   const lastDate = addDays(today, PREVIEW_WINDOW_DAYS);
-  const healthDueDates = groups.flatMap(({ records }) => listHealthDueItems(records).map(({ dueDate }) => dueDate));
+  const healthDueDates = groups.flatMap(({ records }) =>
+    listHealthDueItems(records).map(({ dueDate }) => dueDate),
+  );
   const laterDates = [...new Set(healthDueDates)].filter((date) => date > lastDate);
   return [...listDates(today, lastDate), ...laterDates.sort(compareAscending)];
 }
@@ -86,7 +98,10 @@ function buildRoutineReminder(
   return {
     id: `routine/${key}/${timeSlot.timeOfDay}`,
     title: `${revision.title} at ${formatTime(timeSlot.timeOfDay)}`,
-    body: joinDetails([summarizeNames(openAnimals, (animal) => animal.name, LISTED_NAME_COUNT), instructions]),
+    body: joinDetails([
+      summarizeNames(openAnimals, (animal) => animal.name, LISTED_NAME_COUNT),
+      instructions,
+    ]),
     localTime: { date: dueDate, timeOfDay: timeSlot.timeOfDay },
     target: { groupId },
   };
@@ -103,7 +118,9 @@ export function listRoutineReminders(
     .filter(({ records }) => routineIds.some((routineId) => getRoutinesById(records).has(routineId)))
     .flatMap(({ groupId, records }) =>
       listRoutineTasks(records, date)
-        .filter(({ revision, openAnimals }) => routineIds.includes(revision.routineId) && openAnimals.length > 0)
+        .filter(
+          ({ revision, openAnimals }) => routineIds.includes(revision.routineId) && openAnimals.length > 0,
+        )
         .map((task) => buildRoutineReminder(task, groupId, formatTime)),
     )
     .sort((first, second) => compareAscending(first.localTime.timeOfDay, second.localTime.timeOfDay));

@@ -37,7 +37,8 @@ const timestampsByLocalTime = new Map<string, Timestamp>();
 /** Results are cached because `Intl` is slow on Hermes and the plan is rebuilt after every write. */
 function toTimestamp({ date, timeOfDay }: LocalTime, timezone: string): Timestamp {
   const cacheKey = `${date} ${timeOfDay} ${timezone}`;
-  const timestamp = timestampsByLocalTime.get(cacheKey) ?? toDeviceInstant(date, timeOfDay, timezone).toISOString();
+  const timestamp =
+    timestampsByLocalTime.get(cacheKey) ?? toDeviceInstant(date, timeOfDay, timezone).toISOString();
   timestampsByLocalTime.set(cacheKey, timestamp);
   return timestamp;
 }
@@ -54,7 +55,9 @@ function* generateCandidates(input: PlanInput): Generator<LocalNotification> {
   const today = localNow.date;
   const morningSources = groups.map((group) => createMorningSource(group, localNow));
   const morningDates = listMorningDates(groups, today);
-  const pushNotifications = input.pushNotifications.filter((notification) => isDeliverable(notification, input));
+  const pushNotifications = input.pushNotifications.filter((notification) =>
+    isDeliverable(notification, input),
+  );
 
   const toNotification = (reminder: CareReminder): LocalNotification => ({
     ...reminder,
