@@ -11,6 +11,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from '@/features/recovery/ErrorBoundary';
+import { AccountDeletionProvider } from '@/features/settings/components/AccountDeletionProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ClockProvider } from '@/providers/ClockProvider';
 import { SessionGate } from '@/providers/SessionGate';
@@ -37,13 +39,20 @@ export function App({ services }: { services: DeviceServices }): ReactNode {
         <SafeAreaProvider>
           <KeyboardProvider>
             <StatusBar style="dark" />
-            <ClockProvider>
-              <ToastProvider>
-                <SessionGate>
-                  <RootNavigator />
-                </SessionGate>
-              </ToastProvider>
-            </ClockProvider>
+            <ErrorBoundary>
+              <ClockProvider>
+                <ToastProvider>
+                  <SessionGate>
+                    {/* An error in a screen stops here, so sync continues and the group can be changed. */}
+                    <ErrorBoundary>
+                      <AccountDeletionProvider>
+                        <RootNavigator />
+                      </AccountDeletionProvider>
+                    </ErrorBoundary>
+                  </SessionGate>
+                </ToastProvider>
+              </ClockProvider>
+            </ErrorBoundary>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -36,7 +36,7 @@ export const PRIVACY_SECTIONS = [
     id: 'delete-account',
     title: 'Deleting your account',
     paragraphs: [
-      'In the app, open Settings, then Account, choose Delete account and type DELETE. If you own a group, transfer or delete it first. If you no longer have the app, install it on any phone and sign in with your e-mail address.',
+      'In the app, open Settings (or Account, if you are in no group), choose Delete account and type DELETE. If you own a group, transfer or delete it first. If you no longer have the app, install it on any phone and sign in with your e-mail address.',
       'Your name, e-mail address, memberships, upcoming shifts, assistant questions and any notes about you are deleted at once. Care and records that you added stay with the group, marked "Former member".',
       'Deleting a group deletes all of its records, photos and documents.',
     ],

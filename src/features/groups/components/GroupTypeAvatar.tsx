@@ -6,7 +6,7 @@ import { SIZE } from '@/constants';
 
 import { GROUP_TYPE_DETAILS } from '../groupLabels';
 
-export function GroupTypeAvatar({ type }: { type: GroupType }): ReactNode {
+export function GroupTypeAvatar({ type, size = SIZE.avatar }: { type: GroupType; size?: number }): ReactNode {
   const { species, color } = GROUP_TYPE_DETAILS[type];
-  return <SpeciesBubble species={species} color={color} size={SIZE.avatar} />;
+  return <SpeciesBubble species={species} color={color} size={size} />;
 }

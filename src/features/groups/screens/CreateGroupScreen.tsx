@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { LIMITS } from '@domain/limits';
 import { GROUP_TYPES } from '@domain/records';
 import { CardList } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
@@ -17,14 +16,14 @@ import { readData } from '@/services/api/client';
 import { describeError } from '@/services/api/errorMessages';
 import { useDevice } from '@/services/device/DeviceContext';
 import { useSession } from '@/services/session/SessionContext';
-import { createTextSchema } from '@/utils/formSchemas';
 
 import { GroupTypeAvatar } from '../components/GroupTypeAvatar';
 import { GROUP_TYPE_DETAILS } from '../groupLabels';
+import { groupNameSchema } from '../groupNameSchema';
 import { useEnterGroup } from '../useEnterGroup';
 
 const groupFormSchema = z.object({
-  name: createTextSchema(LIMITS.nameLength, 'Give your group a name.'),
+  name: groupNameSchema,
   type: z.enum(GROUP_TYPES),
 });
 

@@ -1,14 +1,24 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { TabScreenFrame } from '@/features/groups/components/TabScreenFrame';
-import { useSession } from '@/services/session/SessionContext';
+import { ReminderSettings } from '@/features/reminders/components/ReminderSettings';
+
+import { AccountSections } from '../components/AccountSections';
+import { GroupSection } from '../components/GroupSection';
+import { ManageGroupSection } from '../components/ManageGroupSection';
+import { ProfileCard } from '../components/ProfileCard';
 
 export function SettingsScreen(): ReactNode {
-  const { signOut } = useSession();
   return (
     <TabScreenFrame title="Settings" isScrollable needsRecords={false}>
-      <Button label="Sign out" variant="secondary" onPress={() => void signOut()} />
+      <ProfileCard />
+      <GroupSection />
+      <View>
+        <ReminderSettings />
+      </View>
+      <ManageGroupSection />
+      <AccountSections />
     </TabScreenFrame>
   );
 }

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/common/Badge';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
+import { StyledText } from '@/components/common/StyledText';
+import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
+import { SPACING } from '@/constants';
+import type { OwnMembership } from '@/services/sync/AccountStore';
+
+import { useLeaveGroup } from '../useLeaveGroup';
+import { GroupTypeAvatar } from './GroupTypeAvatar';
+
+type ApplicationProps = { application: OwnMembership };
+
+function PendingDetails({ application: { groupId, groupName } }: ApplicationProps): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { send, ...requestState } = useLeaveGroup(groupId, 'Application withdrawn');
+  return (
+    <>
+      <StyledText color="textSecondary">
+        A coordinator will look at your application. Once you’re approved, you can see the animals and sign up
+        for shifts.
+      </StyledText>
+      <Button
+        label="Withdraw application"
+        variant="outline"
+        size="pill"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          {...requestState}
+          title="Withdraw your application?"
+          message={`To apply to ${groupName} again, you'll need an invite code.`}
+          confirmLabel="Withdraw"
+          cancelLabel="Keep waiting"
+          isDestructive
+          onConfirm={() => send()}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function RejectedDetails({ application }: ApplicationProps): ReactNode {
+  const { send, isBusy, errorMessage } = useLeaveGroup(application.groupId, 'Application dismissed');
+  return (
+    <>
+      <StyledText color="textSecondary">
+        Your application wasn’t approved this time. Thank you for offering to help.
+      </StyledText>
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <Button label="Dismiss" variant="outline" size="pill" isBusy={isBusy} onPress={() => send()} />
+    </>
+  );
+}
+
+/** The user's pending or rejected application to a rescue. */
+export function ApplicationCard({ application }: ApplicationProps): ReactNode {
+  const isPending = application.status === 'pending';
+  return (
+    <Card>
+      <View style={styles.header}>
+        <GroupTypeAvatar type={application.groupType} />
+        <View style={styles.titles}>
+          <StyledText variant="cardTitle">{application.groupName}</StyledText>
+          {isPending ? (
+            <Badge label="Waiting for approval" tone="warning" />
+          ) : (
+            <Badge label="Not approved" tone="neutral" />
+          )}
+        </View>
+      </View>
+      {isPending ? (
+        <PendingDetails application={application} />
+      ) : (
+        <RejectedDetails application={application} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titles: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import { formatCount } from '@domain/text';
+import { CardList } from '@/components/common/Card';
+import { Sheet } from '@/components/modal/Sheet';
+import { ExportGroupRow } from '@/features/exports/components/ExportGroupRow';
+import { listActiveMembers } from '@/features/members/services/memberList';
+import type { OwnMembership } from '@/services/sync/AccountStore';
+
+import { useGroupRequest } from '../useGroupRequest';
+import { useRecordsOfGroup } from '../useRecordsOfGroup';
+import { ConsequenceList } from './ConsequenceList';
+import { TypedConfirmation } from './TypedConfirmation';
+
+type DeleteGroupSheetProps = { group: OwnMembership; onClose: () => void };
+
+export function DeleteGroupSheet({ group, onClose }: DeleteGroupSheetProps): ReactNode {
+  const { groupId, groupName } = group;
+  const records = useRecordsOfGroup(groupId);
+  const animalCount = records?.animals.size ?? 0;
+  const otherMemberCount = records ? listActiveMembers(records.memberships).length - 1 : 0;
+  const { send, ...requestState } = useGroupRequest({
+    groupId,
+    callApi: (api) => api.DELETE('/groups/{groupId}', { params: { path: { groupId } } }),
+    successMessage: `${groupName} was deleted`,
+    onSuccess: onClose,
+  });
+
+  const footer = (
+    <TypedConfirmation
+      {...requestState}
+      expectedText={groupName}
+      confirmLabel="Delete group for good"
+      onConfirm={() => send()}
+    />
+  );
+  return (
+    <Sheet title={`Delete ${groupName}?`} subtitle="This can't be undone." onClose={onClose} footer={footer}>
+      <ConsequenceList
+        items={[
+          animalCount > 0 && {
+            icon: 'paw-outline',
+            text: `The whole history of ${formatCount(animalCount, 'animal')} is deleted`,
+            isLoss: true,
+          },
+          { icon: 'trash-outline', text: 'All records, photos and documents are deleted', isLoss: true },
+          otherMemberCount > 0 && {
+            icon: 'people-outline',
+            text: `${formatCount(otherMemberCount, 'other member loses', 'other members lose')} access`,
+            isLoss: true,
+          },
+        ]}
+      />
+      <CardList>
+        <ExportGroupRow groupId={groupId} groupName={groupName} />
+      </CardList>
+    </Sheet>
+  );
+}

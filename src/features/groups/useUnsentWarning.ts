@@ -1,0 +1,12 @@
+import { formatCount } from '@domain/text';
+import { useQueuedWrites } from '@/services/sync/hooks';
+
+/** Describes the writes that the server has not accepted, in one group or in all. Null when there are none. */
+export function useUnsentWarning(groupId?: string): string | null {
+  const unsentCount = useQueuedWrites().filter(
+    ({ origin, state }) => state.status !== 'acknowledged' && (!groupId || origin.groupId === groupId),
+  ).length;
+  if (unsentCount === 0) return null;
+  const subject = formatCount(unsentCount, 'change on this phone has', 'changes on this phone have');
+  return `${subject} not reached your group and will be lost.`;
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+
+import { hasPermission } from '@domain/permissions';
+import type { Membership } from '@domain/records';
+import { Notice } from '@/components/common/Notice';
+import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
+import { useGroupRequest } from '@/features/groups/useGroupRequest';
+import { useGroup } from '@/services/session/GroupContext';
+
+import { ROLE_PHRASES } from '../services/memberLabels';
+import { RoleField } from './RoleField';
+
+export function ChangeRoleSheet({ member, onClose }: { member: Membership; onClose: () => void }): ReactNode {
+  const { groupId, groupType } = useGroup();
+  const [role, setRole] = useState(member.role);
+  const { send, ...requestState } = useGroupRequest({
+    groupId,
+    callApi: (api) => api.PATCH('/memberships/{id}', { params: { path: { id: member.id } }, body: { role } }),
+    successMessage: `${member.displayName} is now ${ROLE_PHRASES[role]}`,
+    onSuccess: onClose,
+  });
+  const losesShifts =
+    groupType === 'rescue' && hasPermission(member.role, 'joinShifts') && !hasPermission(role, 'joinShifts');
+
+  return (
+    <ConfirmSheet
+      {...requestState}
+      title="Change role"
+      message={`${member.displayName} is ${ROLE_PHRASES[member.role]}. A new role applies straight away.`}
+      confirmLabel="Save role"
+      isConfirmDisabled={role === member.role}
+      onConfirm={() => send()}
+      onClose={onClose}
+    >
+      <RoleField value={role} onChange={setRole} />
+      {losesShifts && <Notice message="Their upcoming shifts will be cancelled." />}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,119 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+
+import { INVITE_LIFETIME_DAYS } from '@domain/inviteCodes';
+import type { Role } from '@domain/records';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { StyledText } from '@/components/common/StyledText';
+import { useToast } from '@/components/common/ToastContext';
+import { Sheet } from '@/components/modal/Sheet';
+import { ConsequenceList } from '@/features/groups/components/ConsequenceList';
+import { describeError } from '@/services/api/errorMessages';
+import { useLocalDay } from '@/services/device/ClockContext';
+import { useDevice } from '@/services/device/DeviceContext';
+import { useGroup } from '@/services/session/GroupContext';
+
+import { useCreateInvite, useRevokeInvite } from '../hooks/useInvites';
+import type { Invite } from '../services/memberLabels';
+import { buildInviteMessage, ROLE_DESCRIPTIONS, ROLE_PHRASES } from '../services/memberLabels';
+import { InviteCodeCard } from './InviteCodeCard';
+import { RoleField } from './RoleField';
+
+const REVOCATION_MESSAGES = {
+  invite_used: 'Someone has already joined with this code. You can remove them from the member list.',
+  not_found: 'This invite has already been revoked.',
+};
+
+function describeUse(role: Role): string {
+  return role === 'volunteer'
+    ? 'Many people can apply with one code, and each needs approval'
+    : 'The code works once, for one person';
+}
+
+function InviteForm({ onCreate }: { onCreate: (invite: Invite) => void }): ReactNode {
+  const group = useGroup();
+  const [role, setRole] = useState<Role>(group.groupType === 'rescue' ? 'volunteer' : 'editor');
+  const creation = useCreateInvite();
+  return (
+    <>
+      {group.role === 'owner' ? (
+        <RoleField value={role} onChange={setRole} />
+      ) : (
+        <StyledText color="textSecondary">You can invite volunteers. {ROLE_DESCRIPTIONS[role]}</StyledText>
+      )}
+      <ConsequenceList
+        items={[
+          { icon: 'key-outline', text: describeUse(role) },
+          { icon: 'time-outline', text: `It's valid for ${INVITE_LIFETIME_DAYS} days, unless you revoke it` },
+        ]}
+      />
+      {creation.error && <Notice tone="danger" message={describeError(creation.error)} />}
+      <Button
+        label="Create code"
+        isBusy={creation.isPending}
+        onPress={() => creation.mutate(role, { onSuccess: onCreate })}
+      />
+    </>
+  );
+}
+
+function InviteDetails({ invite, onRevoke }: { invite: Invite; onRevoke: () => void }): ReactNode {
+  const { groupName } = useGroup();
+  const { timezone } = useLocalDay();
+  const { sharing } = useDevice();
+  const revocation = useRevokeInvite();
+  const share = useMutation({
+    mutationFn: () => sharing.shareText(buildInviteMessage(invite, groupName, timezone)),
+  });
+  return (
+    <>
+      <InviteCodeCard invite={invite} />
+      <ConsequenceList
+        items={[
+          { icon: 'phone-portrait-outline', text: 'They sign in to Tendfold and choose "Join with a code"' },
+          { icon: 'key-outline', text: describeUse(invite.role) },
+        ]}
+      />
+      {share.isError && <Notice tone="danger" message="Couldn't open sharing. Copy the code instead." />}
+      {revocation.error && (
+        <Notice tone="danger" message={describeError(revocation.error, REVOCATION_MESSAGES)} />
+      )}
+      <Button label="Share invite" icon="share-outline" onPress={() => share.mutate()} />
+      <Button
+        label="Revoke invite"
+        variant="dangerSoft"
+        isBusy={revocation.isPending}
+        onPress={() => revocation.mutate(invite.id, { onSuccess: onRevoke })}
+      />
+    </>
+  );
+}
+
+type InviteSheetProps = { invite: Invite | null; onCreate: (invite: Invite) => void; onClose: () => void };
+
+/** Shows `invite`, or the form that creates one. Both share a sheet, because iOS cannot swap two modals. */
+export function InviteSheet({ invite, onCreate, onClose }: InviteSheetProps): ReactNode {
+  const { groupName } = useGroup();
+  const showToast = useToast();
+
+  function finishRevocation(): void {
+    onClose();
+    showToast({ message: 'Invite revoked' });
+  }
+
+  return (
+    <Sheet
+      title={invite ? `Invite for ${ROLE_PHRASES[invite.role]}` : 'Invite someone'}
+      subtitle={`To join ${groupName}`}
+      onClose={onClose}
+    >
+      {invite ? (
+        <InviteDetails invite={invite} onRevoke={finishRevocation} />
+      ) : (
+        <InviteForm onCreate={onCreate} />
+      )}
+    </Sheet>
+  );
+}

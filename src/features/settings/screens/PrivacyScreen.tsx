@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PRIVACY_SECTIONS, PRIVACY_SUMMARY } from '@domain/privacyNotice';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import type { IconName } from '@/components/common/Icon';
+import { IconCircle } from '@/components/common/IconCircle';
+import { StyledText } from '@/components/common/StyledText';
+import { useToast } from '@/components/common/ToastContext';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { SPACING } from '@/constants';
+import { describeError } from '@/services/api/errorMessages';
+import { useAccount } from '@/services/session/SessionContext';
+
+import { useAccountUpdate } from '../hooks/useAccountUpdate';
+
+const SECTION_ICONS: Record<(typeof PRIVACY_SECTIONS)[number]['id'], IconName> = {
+  'stored-data': 'file-tray-full-outline',
+  access: 'people-outline',
+  tracking: 'eye-off-outline',
+  assistant: 'chatbubble-ellipses-outline',
+  'delete-account': 'trash-outline',
+};
+
+function WithdrawConsentButton(): ReactNode {
+  const { user } = useAccount();
+  const showToast = useToast();
+  const update = useAccountUpdate();
+  if (!user.hasAssistantConsent) return null;
+
+  function withdrawConsent(): void {
+    update.mutate(
+      { hasAssistantConsent: false },
+      {
+        onSuccess: () => showToast({ message: 'The assistant will ask before sending anything' }),
+        onError: (error) => showToast({ message: describeError(error) }),
+      },
+    );
+  }
+
+  return (
+    <Button
+      label="Withdraw my agreement"
+      variant="secondary"
+      size="pill"
+      isBusy={update.isPending}
+      onPress={withdrawConsent}
+    />
+  );
+}
+
+export function PrivacyScreen(): ReactNode {
+  return (
+    <ScreenFrame header={<StackHeader title="Privacy" />} isScrollable>
+      <Card tone="periwinkle" style={styles.row}>
+        <IconCircle icon="shield-checkmark-outline" size={52} />
+        <StyledText variant="bodyStrong" style={styles.text}>
+          {PRIVACY_SUMMARY}
+        </StyledText>
+      </Card>
+      {PRIVACY_SECTIONS.map(({ id, title, paragraphs }) => (
+        <Card key={id}>
+          <View style={styles.row}>
+            <IconCircle icon={SECTION_ICONS[id]} />
+            <StyledText role="heading" variant="cardTitle" style={styles.text}>
+              {title}
+            </StyledText>
+          </View>
+          {paragraphs.map((paragraph) => (
+            <StyledText key={paragraph} color="textSecondary">
+              {paragraph}
+            </StyledText>
+          ))}
+          {id === 'assistant' && <WithdrawConsentButton />}
+        </Card>
+      ))}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});
