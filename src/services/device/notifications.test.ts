@@ -3,22 +3,6 @@ import { Platform } from 'react-native';
 
 import { expoNotifications } from './notifications';
 
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  getAllScheduledNotificationsAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-  getPresentedNotificationsAsync: jest.fn(),
-  dismissNotificationAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-}));
-
 const [[foregroundHandler]] = ExpoNotifications.setNotificationHandler.mock.calls;
 
 const NOTIFICATION = {
