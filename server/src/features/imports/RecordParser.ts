@@ -10,7 +10,8 @@ import type { SourceRecord } from './sourceRecords.ts';
 export type ParsingOptions = { today: DateString; dateOrder?: DateOrder; defaultSpecies?: string };
 
 const MAX_QUOTED_LENGTH = 80;
-const REPLACEMENT_CHARACTER = '\ufffd';
+/** The traces of a wrong encoding: the replacement character, and UTF-8 read as Windows-1252 ("ZoÃ«"). */
+const MOJIBAKE_PATTERN = /\ufffd|[ÂÃÄÅ][\u00a1-\u00bf€‚„…†‡ˆ‰‹˜™›œŸ]|â€|ðŸ/;
 
 export function truncateCellText(text: string): string {
   return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
@@ -28,17 +29,17 @@ export class RecordParser {
 
   parseRow(): ImportRow {
     if (this.record.excessCell) this.addError('too_many_cells', null);
-    const tagId = this.readText('tagId');
-    const name = this.readText('name') ?? tagId;
+    const tagId = this.readLine('tagId');
+    const name = this.readLine('name') ?? tagId;
     if (!name) this.addError('missing_name', 'name');
     const animal = {
       name: name ?? '',
       species: this.readSpecies(),
-      breed: this.readText('breed'),
+      breed: this.readLine('breed'),
       sex: this.readSex(),
       birthDate: this.readDate('birthDate'),
       tagId,
-      location: this.readText('location'),
+      location: this.readLine('location'),
       notes: this.readText('notes', LIMITS.noteLength) ?? '',
     };
     const archivePeriod = this.readArchivePeriod();
@@ -61,18 +62,22 @@ export class RecordParser {
     this.validationErrors.push(this.createProblem(code, field));
   }
 
-  private readText(field: ImportField, maxLength: number = LIMITS.nameLength): string | null {
+  private readLine(field: ImportField): string | null {
+    return this.readText(field, LIMITS.nameLength)?.replace(/ ?[\t\r\n]+ ?/g, ' ') ?? null;
+  }
+
+  private readText(field: ImportField, maxLength: number): string | null {
     const text = this.record.cells[field]?.text;
     if (!text) return null;
     if (text.length > maxLength) this.addError('too_long', field);
-    else if (FORBIDDEN_TEXT_PATTERN.test(text) || text.includes(REPLACEMENT_CHARACTER)) {
+    else if (FORBIDDEN_TEXT_PATTERN.test(text) || MOJIBAKE_PATTERN.test(text)) {
       this.addError('unreadable_text', field);
     }
     return text.slice(0, maxLength);
   }
 
   private readSpecies(): string {
-    const species = this.readText('species') ?? this.options.defaultSpecies;
+    const species = this.readLine('species') ?? this.options.defaultSpecies;
     if (species) return this.record.cells.tendfoldId ? species : parseSpecies(species);
     this.addError('missing_species', 'species');
     return '';

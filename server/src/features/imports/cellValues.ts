@@ -41,7 +41,7 @@ const OUTCOME_PATTERNS: [RegExp, ArchiveReason | 'active' | 'archived'][] = [
   ],
   [/\b(died|dead|death|deceased|doa|euthan\w*|put to sleep|culled|slaughter\w*|butchered)\b/, 'died'],
   [/\badopt(ed|ion)\b/, 'adopted'],
-  [/\bre-?homed\b/, 'rehomed'],
+  [/\bre ?homed\b/, 'rehomed'],
   [/\b(sold|sale)\b/, 'sold'],
   [/\btransfer(r?ed)?\b/, 'transferred'],
   [/\b(lost|missing|escaped|stolen)\b/, 'lost'],
@@ -50,7 +50,7 @@ const OUTCOME_PATTERNS: [RegExp, ArchiveReason | 'active' | 'archived'][] = [
 ];
 
 function findPatternValue<Value>(patterns: [RegExp, Value][], text: string): Value | undefined {
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeText(text.normalize('NFKC')).replace(/[\s_-]+/g, ' ');
   return patterns.find(([pattern]) => pattern.test(normalizedText))?.[1];
 }
 

@@ -80,6 +80,15 @@ describe('file forms', () => {
     expect((await parseRows(iconv.encode(text, 'windows-1251')))[0].animal.name).toBe('Мурка');
   });
 
+  test('an accent late in a large file is decoded', async () => {
+    const rows = await parseRows(`Name,Species\n${'Clover,Goat\n'.repeat(9_000)}Zoë,Goat`);
+    expect(rows.at(-1).animal.name).toBe('Zoë');
+  });
+
+  test('a line break in a name becomes a space', async () => {
+    expect((await parseCells({ Name: '"Big\nJoe"' })).animal.name).toBe('Big Joe');
+  });
+
   test('XLSX date and number cells become dates and text', async () => {
     const rows = [
       ['Tag', 'Species', 'DOB'],
@@ -195,7 +204,7 @@ describe('outcomes', () => {
     expect((await parseCells(cells)).archivePeriod).toEqual({ reason, startDate: '2026-05-20', note: '' });
   });
 
-  test.each([{ Status: 'Adoption pending' }, { Status: 'For sale' }, { archived: '0' }])(
+  test.each([{ Status: 'Adoption pending' }, { Status: 'For\u00a0sale' }, { Status: 'NOT_SOLD' }, { archived: '0' }])(
     '%j stays active',
     async (cells) => {
       expect(await parseCells(cells)).toMatchObject({ status: 'new', archivePeriod: null, warnings: [] });
@@ -280,6 +289,7 @@ describe('row problems', () => {
     [{ Species: '' }, 'missing_species', 'species'],
     [{ Name: 'x'.repeat(61) }, 'too_long', 'name'],
     [{ Name: 'Pi\u0007p' }, 'unreadable_text', 'name'],
+    [{ Name: 'ZoÃ« and RenÃ©e' }, 'unreadable_text', 'name'],
     [{ Sex: 'Brown' }, 'invalid_sex', 'sex'],
     [{ Born: '2026-02-30' }, 'invalid_date', 'birthDate'],
     [{ Born: 'March 2021' }, 'invalid_date', 'birthDate'],

@@ -16,12 +16,22 @@ export type Sheet = { name: string | null; rows: string[][] };
 
 /** The rows of a spreadsheet, blank ones included. */
 const MAX_SHEET_ROW_COUNT = 2 ** 20;
+/** Leaves room for titles, repeated headers and totals. `readTable` applies the exact limit. */
+const MAX_FILLED_ROW_COUNT = IMPORT_LIMITS.rowCount * 2;
+const SAMPLE_BLOCK_BYTES = 32 * 1024;
 const LAST_COLUMN_LETTERS = formatColumnLetters(IMPORT_LIMITS.columnCount - 1);
 /** A row or cell element, with the letters and digits of its address and a slash if it is empty. */
 const ADDRESS_PATTERN = /<(?:\w+:)?(?:row|c)\s(?:[^<>]*?\s)?r=["']([A-Z]*)(\d+)["'][^<>]*?(\/?)>/g;
 
+/** chardet takes seconds over 10 MiB, so it gets the blocks in which the text stops being ASCII. */
+function sliceSample(content: Uint8Array): Uint8Array {
+  const offset = Math.max(0, content.findIndex((byte) => byte > 0x7f));
+  const blockOffset = offset - (offset % SAMPLE_BLOCK_BYTES);
+  return content.subarray(blockOffset, blockOffset + 2 * SAMPLE_BLOCK_BYTES);
+}
+
 function parseCsv(content: Uint8Array): Sheet {
-  const text = iconv.decode(content, chardet.detect(content) ?? 'utf8').replace(/\r\n?/g, '\n');
+  const text = iconv.decode(content, chardet.detect(sliceSample(content)) ?? 'utf8').replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw createFileError('not_a_table');
   // Title rows have no separators, so the parser takes the separator from the header line alone.
   const lines = text.split('\n', HEADER_SEARCH_ROW_COUNT);
@@ -29,7 +39,8 @@ function parseCsv(content: Uint8Array): Sheet {
   const { delimiter } = Papa.parse(lines[headerIndex] ?? '').meta;
 
   const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, preview: MAX_SHEET_ROW_COUNT + 1 });
-  if (meta.truncated) throw createFileError('too_many_rows');
+  const filledRowCount = data.filter((cells) => cells.some(Boolean)).length;
+  if (meta.truncated || filledRowCount > MAX_FILLED_ROW_COUNT) throw createFileError('too_many_rows');
   if (errors[0]) {
     const rowNumber = (errors[0].row ?? 0) + 1;
     throw new HttpError(422, 'unclosed_quote', `Row ${rowNumber}: ${errors[0].message}`, { rowNumber });
@@ -41,7 +52,7 @@ function parseCsv(content: Uint8Array): Sheet {
 function validateSheetExtent(xml: string): void {
   for (const [, letters = '', digits, isEmpty] of xml.matchAll(ADDRESS_PATTERN)) {
     const isFilledCell = letters && !isEmpty;
-    const maxRowNumber = isFilledCell ? IMPORT_LIMITS.rowCount * 2 : MAX_SHEET_ROW_COUNT;
+    const maxRowNumber = isFilledCell ? MAX_FILLED_ROW_COUNT : MAX_SHEET_ROW_COUNT;
     if (Number(digits) > maxRowNumber) throw createFileError('too_many_rows');
     if (isFilledCell && parseInt(letters, 36) > parseInt(LAST_COLUMN_LETTERS, 36)) {
       throw createFileError('too_many_columns');

@@ -1,0 +1,118 @@
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { DateOrder } from '@domain/imports';
+import { formatCount } from '@domain/text';
+import { Button } from '@/components/common/Button';
+import { CardList } from '@/components/common/Card';
+import { IconCircle } from '@/components/common/IconCircle';
+import { ListRow } from '@/components/common/ListRow';
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { PickerField } from '@/components/form/PickerField';
+import { SPACING } from '@/constants';
+import { formatFullDate } from '@/utils/dateFormat';
+
+import type { AnimalImport } from '../hooks/useAnimalImport';
+import type { ImportDraft } from '../services/importDraft';
+import { assignColumnField, findOpenQuestion, needsDefaultSpecies } from '../services/importDraft';
+import { ChoiceRow } from './ChoiceRow';
+import { ColumnList } from './ColumnList';
+import { DefaultSpeciesField } from './DefaultSpeciesField';
+import { StepFrame } from './StepFrame';
+
+const DATE_ORDER_LABELS: Record<DateOrder, string> = {
+  dayFirst: 'The day comes first',
+  monthFirst: 'The month comes first',
+  yearFirst: 'The year comes first',
+};
+
+type ColumnsStepProps = { animalImport: AnimalImport; draft: ImportDraft; onContinue: () => void };
+
+export function ColumnsStep({ animalImport, draft, onContinue }: ColumnsStepProps): ReactNode {
+  const { isReading, errorMessage, chooseFile, setOptions } = animalImport;
+  const { file, options, preview } = draft;
+  const { columns, dateQuestion, sheetNames } = preview;
+  const [refusedDraft, setRefusedDraft] = useState<ImportDraft | null>(null);
+  const openQuestion = findOpenQuestion(draft);
+
+  return (
+    <StepFrame
+      title="Check the columns"
+      stepNumber={2}
+      errorMessage={errorMessage ?? (refusedDraft === draft ? openQuestion : null)}
+      action={
+        <Button
+          label={isReading ? 'Reading the file…' : 'Preview animals'}
+          isBusy={isReading}
+          onPress={openQuestion ? () => setRefusedDraft(draft) : onContinue}
+        />
+      }
+      isScrollable
+    >
+      <View style={[styles.form, isReading && styles.lockedForm]}>
+        <CardList>
+          <ListRow
+            title={file.name}
+            subtitle={`${formatCount(preview.rows.length, 'animal')} below the headings in row ${preview.headerRowNumber}`}
+            leading={<IconCircle icon="grid-outline" tone="success" />}
+            control={
+              <Button
+                label="Change"
+                accessibilityLabel="Change file"
+                variant="plain"
+                size="pill"
+                onPress={chooseFile}
+              />
+            }
+          />
+        </CardList>
+        {sheetNames.length > 1 && (
+          <PickerField
+            label="Sheet"
+            options={sheetNames.map((name) => ({ value: name, label: name }))}
+            value={preview.sheetName}
+            onChange={(sheetName) => sheetName !== preview.sheetName && setOptions({ sheetName })}
+          />
+        )}
+        {dateQuestion && (
+          <FieldFrame
+            label={`Row ${dateQuestion.rowNumber} says ${dateQuestion.value}. Which date is that?`}
+            hint="Your answer applies to the whole file."
+          >
+            <CardList>
+              {dateQuestion.choices.map(({ dateOrder, date }) => (
+                <ChoiceRow
+                  key={dateOrder}
+                  title={formatFullDate(date)}
+                  subtitle={DATE_ORDER_LABELS[dateOrder]}
+                  isSelected={dateOrder === options.dateOrder}
+                  onPress={() => setOptions({ ...options, dateOrder })}
+                />
+              ))}
+            </CardList>
+          </FieldFrame>
+        )}
+        {needsDefaultSpecies(draft) && (
+          <DefaultSpeciesField
+            value={options.defaultSpecies}
+            onChange={(defaultSpecies) => setOptions({ ...options, defaultSpecies })}
+          />
+        )}
+        <FieldFrame label="Tap a column to change what it becomes">
+          <ColumnList
+            columns={columns}
+            onAssign={(index, field) =>
+              setOptions({ ...options, columnFields: assignColumnField(columns, index, field) })
+            }
+          />
+        </FieldFrame>
+      </View>
+    </StepFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACING.lg },
+  lockedForm: { opacity: 0.6, pointerEvents: 'none' },
+});

@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '@domain/text';
+import { Button } from '@/components/common/Button';
+import { Card, CardSegment } from '@/components/common/Card';
+import { PillTabs } from '@/components/common/PillTabs';
+import { StyledText } from '@/components/common/StyledText';
+import { screenStyles } from '@/components/layout/ScreenFrame';
+import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
+import { SPACING } from '@/constants';
+
+import type { AnimalImport } from '../hooks/useAnimalImport';
+import type { ImportDraft, RowFilter } from '../services/importDraft';
+import { partitionRows } from '../services/importDraft';
+import { PreviewRow } from './PreviewRow';
+import { StepFrame } from './StepFrame';
+
+const FILTERS: { value: RowFilter; label: string }[] = [
+  { value: 'problems', label: 'To check' },
+  { value: 'new', label: 'New' },
+  { value: 'existing', label: 'Already here' },
+];
+
+function describeRows(rows: ReturnType<typeof partitionRows>): string {
+  const archivedCount = rows.new.filter(({ archivePeriod }) => archivePeriod).length;
+  const sentences = [
+    archivedCount > 0 && `${formatCount(archivedCount, 'arrives', 'arrive')} archived.`,
+    rows.existing.length > 0 &&
+      `${formatCount(rows.existing.length, 'is', 'are')} already here and won't change.`,
+    rows.invalid.length > 0 &&
+      `${formatCount(rows.invalid.length, 'row needs', 'rows need')} fixing in the file.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || 'Nothing is added until you import.';
+}
+
+export function RowsStep({
+  animalImport,
+  draft,
+}: {
+  animalImport: AnimalImport;
+  draft: ImportDraft;
+}): ReactNode {
+  const navigation = useNavigation();
+  const rows = useMemo(() => partitionRows(draft.preview.rows), [draft]);
+  const tabs = FILTERS.filter(({ value }) => rows[value].length > 0).map(({ value, label }) => ({
+    value,
+    label: `${label} ${rows[value].length}`,
+  }));
+  const [filter, setFilter] = useState(tabs[0]?.value ?? 'new');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const importLabel = `Import ${formatCount(rows.new.length, 'animal')}`;
+
+  const action =
+    rows.new.length > 0 ? (
+      <Button
+        label={importLabel}
+        onPress={rows.invalid.length > 0 ? () => setIsConfirming(true) : animalImport.startImport}
+      />
+    ) : (
+      <Button label="Back to the file" variant="secondary" onPress={() => navigation.goBack()} />
+    );
+
+  return (
+    <StepFrame
+      title="Check the animals"
+      stepNumber={3}
+      errorMessage={animalImport.errorMessage}
+      action={action}
+    >
+      <FlashList
+        data={rows[filter]}
+        keyExtractor={({ rowNumber }) => String(rowNumber)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={screenStyles.listContent}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <Card tone="periwinkle" style={styles.summary}>
+              <StyledText role="heading" variant="sheetTitle">
+                {rows.new.length > 0 ? formatCount(rows.new.length, 'new animal') : 'Nothing new to add'}
+              </StyledText>
+              <StyledText variant="detailMedium">{describeRows(rows)}</StyledText>
+            </Card>
+            {tabs.length > 1 && <PillTabs options={tabs} value={filter} onChange={setFilter} />}
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <CardSegment
+            isFirst={index === 0}
+            isLast={index === rows[filter].length - 1}
+            isDanger={item.status === 'invalid'}
+          >
+            <PreviewRow row={item} columns={draft.preview.columns} />
+          </CardSegment>
+        )}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={`Leave out ${formatCount(rows.invalid.length, 'row')}?`}
+          message="You can fix the file and import it again later. Only the missing animals are added then."
+          confirmLabel={importLabel}
+          onConfirm={animalImport.startImport}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </StepFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  summary: { gap: SPACING.xxs },
+});
