@@ -1,3 +1,4 @@
+import { seedDocument } from './demoDocuments.ts';
 import type { GroupSeeder } from './GroupSeeder.ts';
 
 export async function seedHousehold(seeder: GroupSeeder): Promise<void> {
@@ -141,4 +142,18 @@ export async function seedHousehold(seeder: GroupSeeder): Promise<void> {
   ]);
   await seeder.addNote(duke, 2, 'Much less limping today. Kept the walk to ten minutes.', samId);
   await seeder.addNote(miso, 12, 'Prefers the injection on her left side.');
+  await seedDocument(seeder, {
+    animalId: duke.id,
+    title: 'Discharge notes',
+    text: 'Mild sprain of the left foreleg. Carprofen 75 mg once a day with food. Short walks for two weeks.',
+    kind: 'vet',
+    daysAgo: 3,
+  });
+  await seedDocument(seeder, {
+    animalId: duke.id,
+    title: 'Adoption agreement',
+    text: 'Duke, a male Labrador, goes home with Alex.',
+    kind: 'adoption',
+    daysAgo: 800,
+  });
 }
