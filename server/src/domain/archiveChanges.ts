@@ -78,12 +78,12 @@ export function buildOpenedPeriods(
 export function buildUnarchiveChanges(
   records: ArchiveRecords,
   { periodIds, date, endAssignmentIds = [] }: UnarchiveRequest,
-  userId: string,
+  unarchivedBy: string | null,
 ): ArchiveChanges {
   const archivePeriods = periodIds
     .flatMap((id) => records.archivePeriods.get(id) ?? [])
     .filter((period) => period.endDate === null)
-    .map((period) => ({ ...period, endDate: getLaterDate(date, period.startDate), unarchivedBy: userId }));
+    .map((period) => ({ ...period, endDate: getLaterDate(date, period.startDate), unarchivedBy }));
   const periodsByAnimalId = indexBy(archivePeriods, (period) => period.animalId);
   const routineAssignments = endAssignmentIds
     .flatMap((id) => records.routineAssignments.get(id) ?? [])

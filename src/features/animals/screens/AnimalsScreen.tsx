@@ -4,103 +4,127 @@ import type { ReactNode } from 'react';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listActiveAnimals } from '@domain/animals';
+import { getOpenArchivePeriod } from '@domain/animals';
 import { countOverdueItemsByAnimal } from '@domain/dueItems';
-import { AnimalAvatar } from '@/components/common/AnimalAvatar';
-import { Badge } from '@/components/common/Badge';
-import { BlankState } from '@/components/common/BlankState';
+import { formatCount } from '@domain/text';
+import { Button } from '@/components/common/Button';
 import { CardSegment } from '@/components/common/Card';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/common/FloatingButton';
-import { ListRow } from '@/components/common/ListRow';
-import { SearchField } from '@/components/form/SearchField';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { HeaderButton } from '@/components/layout/HeaderButton';
 import { screenStyles } from '@/components/layout/ScreenFrame';
 import { SPACING } from '@/constants';
 import { TabScreenFrame } from '@/features/groups/components/TabScreenFrame';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
 import { useGroupRecords } from '@/services/sync/hooks';
+import { usePullToRefresh } from '@/services/sync/usePullToRefresh';
 
-import { SpeciesFilter } from '../components/SpeciesFilter';
-import { describeAnimal } from '../services/animalLabels';
-import { matchesFacet, searchAnimals } from '../services/animalSearch';
+import { AnimalListBlankState } from '../components/AnimalListBlankState';
+import { AnimalListFilters } from '../components/AnimalListFilters';
+import { AnimalListRow } from '../components/AnimalListRow';
+import { NoAnimalsState } from '../components/NoAnimalsState';
+import { SelectionActions } from '../components/SelectionActions';
+import { useAnimalSelection } from '../hooks/useAnimalSelection';
+import type { AnimalListFilter } from '../services/animalList';
+import { buildAnimalList, createListFilter } from '../services/animalList';
 
 export function AnimalsScreen(): ReactNode {
   const navigation = useNavigation();
   const records = useGroupRecords();
   const { today } = useLocalDay();
   const canEdit = usePermission('editRecords');
-  const [query, setQuery] = useState('');
-  const [species, setSpecies] = useState<string | null>(null);
-  const animals = listActiveAnimals(records);
-  const matchingAnimals = searchAnimals(animals, query).filter((animal) =>
-    matchesFacet(animal, 'species', species),
-  );
+  const refreshProps = usePullToRefresh();
+  const selection = useAnimalSelection();
+  const [filter, setFilter] = useState(createListFilter('active'));
+  const list = useMemo(() => buildAnimalList(records, filter), [records, filter]);
   const overdueCounts = useMemo(() => countOverdueItemsByAnimal(records, today), [records, today]);
-  const addAnimal = (): void => navigation.navigate('AnimalEdit', {});
 
   if (records.animals.size === 0) {
     return (
       <TabScreenFrame title="Animals" isScrollable>
-        <BlankState
-          title="No animals yet"
-          message={
-            canEdit
-              ? 'Add your first animal to start sharing its care.'
-              : 'Animals appear here once an editor adds them.'
-          }
-          species={['Rabbit', 'Chicken']}
-          action={canEdit ? { label: 'Add an animal', onPress: addAnimal } : undefined}
-        />
+        <NoAnimalsState />
       </TabScreenFrame>
     );
   }
 
+  const { visibleAnimals } = list;
+  const { selectedIds, setSelected, endSelection } = selection;
+  // The selection outlasts a search or a filter, so that animals can be collected from several.
+  const selectedAnimals =
+    selectedIds && list.animalsByStatus[filter.status].filter(({ id }) => selectedIds.has(id));
+  const areAllSelected = visibleAnimals.every(({ id }) => selectedIds?.has(id));
+
+  function changeFilter(nextFilter: AnimalListFilter): void {
+    if (nextFilter.status !== filter.status) endSelection();
+    setFilter(nextFilter);
+  }
+
+  const actions = selectedAnimals ? (
+    <Button label="Cancel" variant="outline" size="pill" onPress={endSelection} />
+  ) : (
+    <View style={styles.actions}>
+      <HeaderButton
+        label="Import"
+        icon="download-outline"
+        onPress={() => navigation.navigate('ImportAnimals')}
+      />
+      <HeaderButton label="Select" icon="checkmark-circle-outline" onPress={() => setSelected([], true)} />
+    </View>
+  );
+
   return (
-    <TabScreenFrame title="Animals">
+    <TabScreenFrame
+      title={selectedAnimals ? `${selectedAnimals.length} selected` : 'Animals'}
+      actions={canEdit && actions}
+      footer={
+        selectedAnimals && (
+          <SelectionActions animals={selectedAnimals} status={filter.status} onDone={endSelection} />
+        )
+      }
+    >
       <FlashList
-        data={matchingAnimals}
+        {...refreshProps}
+        data={visibleAnimals}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <View style={styles.filters}>
-            <SearchField placeholder="Search name, tag or breed" value={query} onChange={setQuery} />
-            <SpeciesFilter animals={animals} value={species} onChange={setSpecies} />
-          </View>
+          <>
+            <AnimalListFilters list={list} filter={filter} onChange={changeFilter} />
+            {selectedAnimals && visibleAnimals.length > 0 && (
+              <SectionTitle
+                title={formatCount(visibleAnimals.length, 'animal')}
+                action={{
+                  label: areAllSelected ? 'Deselect all' : 'Select all',
+                  onPress: () => setSelected(visibleAnimals, !areAllSelected),
+                }}
+              />
+            )}
+          </>
         }
-        ListEmptyComponent={
-          <BlankState
-            icon="search"
-            tone="neutral"
-            title="No matches"
-            message="Try another name, tag, breed or location."
-          />
-        }
+        ListEmptyComponent={<AnimalListBlankState list={list} filter={filter} onChange={changeFilter} />}
         renderItem={({ item: animal, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === matchingAnimals.length - 1}>
-            <ListRow
-              title={animal.name}
-              subtitle={describeAnimal(animal, today)}
-              leading={<AnimalAvatar animal={animal} size={52} />}
-              badge={
-                overdueCounts.has(animal.id) && (
-                  <Badge tone="danger" label={`${overdueCounts.get(animal.id)} overdue`} />
-                )
-              }
-              hasChevron
-              onPress={() => navigation.navigate('AnimalDetail', { animalId: animal.id })}
+          <CardSegment isFirst={index === 0} isLast={index === visibleAnimals.length - 1}>
+            <AnimalListRow
+              animal={animal}
+              openPeriod={getOpenArchivePeriod(records, animal.id)}
+              overdueCount={overdueCounts.get(animal.id) ?? 0}
+              selection={selection}
             />
           </CardSegment>
         )}
       />
-      {canEdit && <FloatingButton label="Add an animal" onPress={addAnimal} />}
+      {canEdit && !selectedAnimals && filter.status === 'active' && (
+        <FloatingButton label="Add an animal" onPress={() => navigation.navigate('AnimalEdit', {})} />
+      )}
     </TabScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   list: { ...screenStyles.listContent, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  filters: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  actions: { flexDirection: 'row', gap: SPACING.xs },
 });

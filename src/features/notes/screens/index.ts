@@ -1,1 +1,3 @@
-export const noteScreens = {};
+import { NoteEditScreen } from './NoteEditScreen';
+
+export const noteScreens = { NoteEdit: NoteEditScreen };

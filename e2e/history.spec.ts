@@ -1,0 +1,111 @@
+import {
+  chooseAnimalAction,
+  createNote,
+  createPastCompletions,
+  createVaccine,
+  openAnimal,
+} from './support/archive';
+import {
+  expect,
+  fillField,
+  findControl,
+  findText,
+  setAirplaneMode,
+  tapButton,
+  tapTab,
+  test,
+} from './support/phone';
+import {
+  createAnimal,
+  createCompletion,
+  createGroup,
+  createRoutine,
+  getDate,
+  listRecords,
+} from './support/server';
+
+async function createScenario() {
+  const group = await createGroup();
+  const animal = await createAnimal(group);
+  const routine = await createRoutine(group, [animal], { startDate: getDate(-900) });
+  await createPastCompletions(group, routine, animal, [1, 400, 800]);
+  return { group, animal, routine };
+}
+
+async function openHistory(page) {
+  await openAnimal(page, 'Pip');
+  await chooseAnimalAction(page, 'History');
+}
+
+const findCareRows = (page) => page.getByRole('button', { name: /^Feed.*Done by Alex/ });
+
+test('pages already seen stay readable offline after a restart', async ({ openPhone }) => {
+  const page = await openPhone((await createScenario()).group.owner);
+  await openHistory(page);
+  await expect(findCareRows(page)).toHaveCount(3);
+  await setAirplaneMode(page, true);
+  await page.reload();
+  await openHistory(page);
+  await expect(findCareRows(page)).toHaveCount(3);
+  await expect(findText(page, "isn't on this phone")).toBeHidden();
+});
+
+test('care that was never seen is reported offline, and loads on reconnecting', async ({ openPhone }) => {
+  const page = await openPhone((await createScenario()).group.owner);
+  await openAnimal(page, 'Pip');
+  await setAirplaneMode(page, true);
+  await chooseAnimalAction(page, 'History');
+  await expect(findText(page, "isn't on this phone")).toBeVisible();
+  await expect(findCareRows(page)).toHaveCount(1);
+  await setAirplaneMode(page, false);
+  await expect(findCareRows(page)).toHaveCount(3);
+});
+
+test("the total includes old care and follows another phone's check-off", async ({ openPhone }) => {
+  const { group, animal, routine } = await createScenario();
+  const page = await openPhone(group.owner);
+  await openHistory(page);
+  const total = findText(page, /^care tasks$/).locator('..');
+  await expect(total).toHaveText('3care tasks');
+  await createCompletion(group.owner, routine, animal);
+  await expect(total).toHaveText('4care tasks');
+});
+
+test('the Health filter shows an entry of any age, which opens its detail', async ({ openPhone }) => {
+  const { group, animal } = await createScenario();
+  await createVaccine(group, animal, { date: getDate(-1500), vetName: 'Riverside Vets' });
+  const page = await openPhone(group.owner);
+  await openHistory(page);
+  await findControl(page, 'radio', 'Health').click();
+  await expect(findCareRows(page)).toHaveCount(0);
+  await tapButton(page, 'Rabies');
+  await expect(findText(page, 'Riverside Vets')).toBeVisible();
+});
+
+test('an editor adds, edits and deletes a note', async ({ openPhone }) => {
+  const { group, animal } = await createScenario();
+  await createNote(group, animal, 'Older note', { date: getDate(-5) });
+  const listTexts = async () => (await listRecords(group, 'animalNotes')).map(({ text }) => text).sort();
+  const page = await openPhone(group.owner);
+  await openAnimal(page, 'Pip');
+  await tapTab(page, 'Notes');
+  await tapButton(page, 'Add note');
+  await fillField(page, 'Note', 'Eating well');
+  await tapButton(page, 'Save note');
+  await expect.poll(listTexts).toEqual(['Eating well', 'Older note']);
+
+  await page
+    .getByRole('button', { name: /^Edit note/ })
+    .first()
+    .click();
+  await fillField(page, 'Note', 'Eating less');
+  await tapButton(page, 'Save note');
+  await expect.poll(listTexts).toEqual(['Eating less', 'Older note']);
+
+  await tapButton(page, /^Edit note.*Edited/);
+  await fillField(page, 'Note', 'An unsaved change');
+  await tapButton(page, 'Delete note');
+  await tapButton(page, /^Delete$/);
+  await expect.poll(listTexts).toEqual(['Older note']);
+  await expect(findControl(page, 'button', 'Add note')).toBeVisible();
+});
