@@ -146,7 +146,7 @@ test('clearing the history empties the conversation', async ({ openPhone }) => {
   await tapButton(page, 'Clear history');
   await tapButton(page, /^Clear history$/);
 
-  await expect(findText(page, 'What would you like to know?')).toBeVisible();
+  await expect(findText(page, 'Just ask')).toBeVisible();
 });
 
 test('turning the assistant off withdraws the consent', async ({ openPhone }) => {

@@ -29,7 +29,7 @@ test('a conversation', async ({ openPhone }) => {
   const page = await openAssistant(openPhone, group.owner);
   await captureScreen(page, 'assistant-consent');
   await tapButton(page, 'Agree and continue');
-  await expect(findText(page, 'What would you like to know?')).toBeVisible();
+  await expect(findText(page, 'Just ask')).toBeVisible();
   await captureScreen(page, 'assistant-empty');
   await askQuestion(page, 'What did Duke have last week?');
   await askQuestion(page, "When is Rex's next vaccine?");

@@ -1,6 +1,7 @@
 import { NOT_FOUND_ANSWER } from '../src/domain/assistant.ts';
 import type { DateString } from '../src/domain/dates.ts';
 import { addDays, compareAscending } from '../src/domain/dates.ts';
+import { getSpeciesPlural } from '../src/domain/species.ts';
 import { formatCount, joinWithAnd } from '../src/domain/text.ts';
 import type {
   ContextRecord,
@@ -78,7 +79,10 @@ function listStatements(record: ContextRecord): Statement[] {
       const text = `${getName(record.animal)}'s ${record.title} was ${counts} in the last 12 months.`;
       return [{ text, topics: `${record.animal} often`, citedIds: [record.routineId, record.animalId] }];
     }
-    case 'animalCount':
+    case 'animalCount': {
+      const text = `${getSpeciesPlural(record.species)}: ${record.activeCount} active, ${record.archivedCount} archived.`;
+      return [{ text, topics: '', citedIds: record.exampleAnimalIds }];
+    }
     case 'careNote':
       return [];
   }
@@ -90,8 +94,10 @@ export function matchRecords({ question, records, today }: ModelInput): ModelRep
   const [period, dayCount] = Object.entries(DAY_COUNTS_BY_PERIOD).find(([word]) => keywords.has(word)) ?? [];
   if (period) keywords.delete(period);
   const startDate = dayCount && addDays(today, -dayCount);
+  const isCountQuestion = /how many/i.test(question);
 
   const statements = records
+    .filter(({ kind }) => (isCountQuestion ? kind === 'animalCount' || kind === 'careSummary' : kind !== 'animalCount'))
     .flatMap(listStatements)
     .filter(({ text, topics, date }) => {
       const statementKeywords = extractKeywords(`${text} ${topics}`);

@@ -79,7 +79,7 @@ export function AssistantActions({ conversation }: { conversation: Conversation 
             },
             {
               label: 'Turn off the assistant',
-              description: 'Withdraws your agreement, in all your groups',
+              description: 'For you, in all your groups',
               icon: 'power-outline',
               onPress: () => withdrawal.mutate(),
             },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { FlatList, TextInput } from 'react-native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -33,8 +33,8 @@ function EmptyChat({ hasAnimals }: { hasAnimals: boolean }): ReactNode {
     <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={screenStyles.scrollContent}>
       {hasAnimals ? (
         <BlankState
-          title="What would you like to know?"
-          message="Ask about doses, vaccines, weights or daily care. Each answer shows the records it came from."
+          title="Just ask"
+          message="Doses, vaccines, weights or daily care: every answer links to its records."
         />
       ) : (
         <BlankState
@@ -59,8 +59,12 @@ export function Chat({ conversation }: { conversation: Conversation }): ReactNod
   const suggestions = useMemo(() => listSuggestedQuestions(records, today), [records, today]);
 
   // A refresh can deliver the answer to a request that failed on the way back.
-  const isAnswered =
-    request.isSuccess || conversation.messages.some(({ id }) => id === request.variables?.id);
+  const isAnswered = conversation.messages.some(({ id }) => id === request.variables?.id);
+  const resetRequest = request.reset;
+  useEffect(() => {
+    if (isAnswered) resetRequest();
+  }, [isAnswered, resetRequest]);
+
   const openQuestion = isAnswered ? undefined : request.variables;
   const errorMessage =
     openQuestion && request.error ? describeError(request.error, ASSISTANT_ERROR_MESSAGES) : null;
@@ -74,6 +78,7 @@ export function Chat({ conversation }: { conversation: Conversation }): ReactNod
   function askQuestion(question: string): void {
     request.mutate({ id: createId(), question });
     setDraft('');
+    inputRef.current?.blur();
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 

@@ -21,12 +21,12 @@ const DISCLOSURES: { icon: IconName; tone: Tone; title: string; text: string }[]
     icon: 'paper-plane-outline',
     tone: 'action',
     title: 'What is sent',
-    text: "Your question and this group's animal, health and care records go to an AI service chosen by whoever runs your Tendfold server. That includes notes and the names of who logged them.",
+    text: "Your question and this group's animal, health and care records go to an AI service chosen by whoever runs your Tendfold server. That includes notes and members' names.",
   },
   {
     icon: 'lock-closed-outline',
     tone: 'success',
-    title: 'What is not',
+    title: 'What is never sent',
     text: "Photos, documents, members' e-mail addresses, notes on volunteers, and your other groups.",
   },
   {
@@ -50,7 +50,7 @@ export function ConsentPrompt(): ReactNode {
           <StyledText role="heading" variant="sheetTitle">
             Ask your records
           </StyledText>
-          <StyledText>Get answers in plain words, with links to the records they came from.</StyledText>
+          <StyledText>Get plain answers, each with links to its records.</StyledText>
         </Card>
         <Card style={styles.disclosures}>
           {DISCLOSURES.map(({ icon, tone, title, text }) => (

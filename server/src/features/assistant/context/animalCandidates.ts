@@ -8,6 +8,8 @@ import { findKnownSpecies } from '../../../domain/species.ts';
 import type { Candidate } from './contextRecords.ts';
 import type { ContextSource } from './contextSource.ts';
 
+const EXAMPLE_ANIMAL_COUNT = 3;
+
 /** "Clover (Goat, tag 0412, archived)". Records repeat it, because the profile may not fit in the prompt. */
 export function formatAnimalLabel(records: GroupRecords, { id, name, species, tagId }: Animal): string {
   const details = [species, tagId && `tag ${tagId}`, getOpenArchivePeriod(records, id) && 'archived'];
@@ -20,9 +22,16 @@ export function listAnimalCountCandidates({ records, now }: ContextSource): Cand
     ({ species }) => findKnownSpecies(species) ?? species,
   );
   return [...animalsBySpecies].map(([species, animals]) => {
-    const archivedCount = animals.filter(({ id }) => getOpenArchivePeriod(records, id)).length;
+    const activeAnimals = animals.filter(({ id }) => !getOpenArchivePeriod(records, id));
+    const exampleAnimals = (activeAnimals.length > 0 ? activeAnimals : animals).slice(0, EXAMPLE_ANIMAL_COUNT);
     return {
-      record: { kind: 'animalCount', species, activeCount: animals.length - archivedCount, archivedCount },
+      record: {
+        kind: 'animalCount',
+        species,
+        activeCount: activeAnimals.length,
+        archivedCount: animals.length - activeAnimals.length,
+        exampleAnimalIds: exampleAnimals.map(({ id }) => id),
+      },
       animalIds: [],
       searchText: `${species} count total archived`,
       date: now.date,

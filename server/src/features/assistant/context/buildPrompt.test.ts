@@ -279,6 +279,13 @@ describe('a farm of 5,000 animals', () => {
     ]);
   });
 
+  test('counts every animal, with a citation', async () => {
+    const { answer } = await capturePrompt(farm, 'How many sheep do we have?');
+
+    expect(answer.answer).toBe('Sheep: 4999 active, 0 archived.');
+    expect(answer.citedRecordIds).toHaveLength(3);
+  });
+
   test('finds an old overdue vaccine when no animal is named', async () => {
     const { records } = await capturePrompt(farm, 'Which vaccines are due?');
 

@@ -13,6 +13,8 @@ export type AnimalCountRecord = {
   species: string;
   activeCount: number;
   archivedCount: number;
+  /** Lets an answer about the count carry a citation. */
+  exampleAnimalIds: string[];
 };
 
 /** `animal` is a label such as "Clover (Goat, tag 0412, archived)", here and below. */
