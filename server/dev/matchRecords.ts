@@ -65,7 +65,7 @@ function listStatements(record: ContextRecord): Statement[] {
         record.breed,
         record.birthDate && `born on ${formatDate(record.birthDate)}`,
         record.location && `kept in ${record.location}`,
-        record.archivePeriods?.at(-1)?.reason,
+        record.archivePeriods?.find(({ endDate }) => !endDate)?.reason,
       ].filter((detail) => typeof detail === 'string');
       const text = `${[record.animal, joinWithAnd(details)].filter(Boolean).join(': ')}. ${record.notes ?? ''}`;
       return [{ text: text.trim(), topics: 'old age breed live', citedIds: [record.id] }];
@@ -97,7 +97,9 @@ export function matchRecords({ question, records, today }: ModelInput): ModelRep
   const isCountQuestion = /how many/i.test(question);
 
   const statements = records
-    .filter(({ kind }) => (isCountQuestion ? kind === 'animalCount' || kind === 'careSummary' : kind !== 'animalCount'))
+    .filter(({ kind }) =>
+      isCountQuestion ? kind === 'animalCount' || kind === 'careSummary' : kind !== 'animalCount',
+    )
     .flatMap(listStatements)
     .filter(({ text, topics, date }) => {
       const statementKeywords = extractKeywords(`${text} ${topics}`);

@@ -23,7 +23,10 @@ export function listAnimalCountCandidates({ records, now }: ContextSource): Cand
   );
   return [...animalsBySpecies].map(([species, animals]) => {
     const activeAnimals = animals.filter(({ id }) => !getOpenArchivePeriod(records, id));
-    const exampleAnimals = (activeAnimals.length > 0 ? activeAnimals : animals).slice(0, EXAMPLE_ANIMAL_COUNT);
+    const exampleAnimals = (activeAnimals.length > 0 ? activeAnimals : animals).slice(
+      0,
+      EXAMPLE_ANIMAL_COUNT,
+    );
     return {
       record: {
         kind: 'animalCount',
