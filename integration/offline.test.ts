@@ -7,14 +7,26 @@ import { MILLISECONDS_PER_DAY } from '@domain/dates';
 import { AnimalModel } from '../server/src/features/animals/model';
 import { GroupModel, MembershipModel } from '../server/src/features/groups/model';
 import { writeDirectly } from './support/database';
-import { buildAnimalUpdate, buildCheckOff, buildCompletion, buildNote, buildUncheck, createFarm, fetchRecords, listCompletions, TODAY, waitUntil } from './support/scenario';
+import {
+  buildAnimalUpdate,
+  buildCheckOff,
+  buildCompletion,
+  buildNote,
+  buildUncheck,
+  createFarm,
+  fetchRecords,
+  listCompletions,
+  TODAY,
+  waitUntil,
+} from './support/scenario';
 import { useServer } from './support/useServer';
 
 const YEAR_MS = 365 * MILLISECONDS_PER_DAY;
 
 const changeMembership = (farm, { membershipId }, changes) =>
   writeDirectly(farm, () => MembershipModel.update(changes, { where: { id: membershipId } }));
-const listFailures = (phone) => phone.listWrites('failed').map(({ summary, state }) => [summary.text, state.errorCode]);
+const listFailures = (phone) =>
+  phone.listWrites('failed').map(({ summary, state }) => [summary.text, state.errorCode]);
 
 describe('queued writes against the real server', () => {
   const { server, openPhone } = useServer();
@@ -37,7 +49,10 @@ describe('queued writes against the real server', () => {
     alex.transport = transport;
     await alex.engine.syncNow();
 
-    assert.deepEqual(listCompletions(alex.records).map(({ id }) => id), [samCompletion.id]);
+    assert.deepEqual(
+      listCompletions(alex.records).map(({ id }) => id),
+      [samCompletion.id],
+    );
     assert.deepEqual([alex.conflicts, alex.engine.queue.writes, sam.conflicts], [[], [], []]);
   });
 
@@ -66,7 +81,12 @@ describe('queued writes against the real server', () => {
         conflictCount: alex.conflicts.length,
         queuedStates: alex.engine.queue.writes.map(({ state }) => state),
       },
-      { totalCount: 899, savedCount: 799, conflictCount: 100, queuedStates: [{ status: 'failed', errorCode: 'not_found' }] },
+      {
+        totalCount: 899,
+        savedCount: 799,
+        conflictCount: 100,
+        queuedStates: [{ status: 'failed', errorCode: 'not_found' }],
+      },
     );
   });
 
@@ -79,7 +99,10 @@ describe('queued writes against the real server', () => {
 
     await sam.engine.syncNow();
 
-    assert.deepEqual(listFailures(sam), texts.map((text) => [text, 'forbidden']));
+    assert.deepEqual(
+      listFailures(sam),
+      texts.map((text) => [text, 'forbidden']),
+    );
     assert.equal((await fetchRecords(server, farm.owner)).animalNotes.size, 0);
     assert.equal(sam.records.animalNotes.size, 0);
   });
@@ -114,7 +137,10 @@ describe('queued writes against the real server', () => {
 
   for (const [eventName, endAccess] of [
     ['removal', (farm) => changeMembership(farm, farm.sam, { status: 'removed' })],
-    ['deletion of the group', (farm) => writeDirectly(farm, () => GroupModel.destroy({ where: { id: farm.id } }))],
+    [
+      'deletion of the group',
+      (farm) => writeDirectly(farm, () => GroupModel.destroy({ where: { id: farm.id } })),
+    ],
   ]) {
     test(`${eventName} purges the records and lists the unsent write`, async () => {
       const farm = await createFarm(server);
@@ -124,8 +150,14 @@ describe('queued writes against the real server', () => {
 
       await sam.engine.syncNow();
 
-      assert.deepEqual(sam.listWrites('failed').map(({ summary }) => summary.text), ['Limping']);
-      assert.deepEqual([...sam.storage.values.keys()].filter((key) => key.includes(farm.id)), []);
+      assert.deepEqual(
+        sam.listWrites('failed').map(({ summary }) => summary.text),
+        ['Limping'],
+      );
+      assert.deepEqual(
+        [...sam.storage.values.keys()].filter((key) => key.includes(farm.id)),
+        [],
+      );
     });
   }
 
@@ -170,7 +202,10 @@ describe('queued writes against the real server', () => {
     const farm = await createFarm(server);
     const [alex, sam] = [await openPhone(farm.owner), await openPhone(farm.sam)];
     const [animalId] = farm.animalIds;
-    await alex.enqueueWrites({ kind: 'archiveAnimals', payload: { periods: [{ id: randomUUID(), animalId }], date: TODAY } });
+    await alex.enqueueWrites({
+      kind: 'archiveAnimals',
+      payload: { periods: [{ id: randomUUID(), animalId }], date: TODAY },
+    });
     await sam.enqueueWrites(
       buildAnimalUpdate(animalId, { name: 'Clover' }),
       buildNote(animalId, 'Limping'),
@@ -181,7 +216,12 @@ describe('queued writes against the real server', () => {
 
     const records = await fetchRecords(server, farm.owner);
     assert.deepEqual(
-      [records.animals.get(animalId).name, records.archivePeriods.size, records.animalNotes.size, listCompletions(records).length],
+      [
+        records.animals.get(animalId).name,
+        records.archivePeriods.size,
+        records.animalNotes.size,
+        listCompletions(records).length,
+      ],
       ['Clover', 1, 1, 1],
     );
   });

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 
 import { backUpDatabase } from './support/database';
-import { buildAnimalCreation, buildAnimalUpdate, buildNote, createFarm, fetchRecords } from './support/scenario';
+import {
+  buildAnimalCreation,
+  buildAnimalUpdate,
+  buildNote,
+  createFarm,
+  fetchRecords,
+} from './support/scenario';
 import { runServerCommand } from './support/ServerProcess';
 import { useServer } from './support/useServer';
 
@@ -19,14 +25,22 @@ describe('a server restored from a backup', () => {
 
   before(async () => {
     farm = await createFarm(server);
-    const [alex, sam, jo] = [await openPhone(farm.owner), await openPhone(farm.sam), await openPhone(farm.jo)];
+    const [alex, sam, jo] = [
+      await openPhone(farm.owner),
+      await openPhone(farm.sam),
+      await openPhone(farm.jo),
+    ];
     await saveWrites(alex, buildAnimalUpdate(farm.animalIds[0], { name: 'By Alex' }));
     await saveWrites(jo, buildAnimalUpdate(farm.animalIds[0], { name: 'By Jo' }));
     await server.kill();
     backup = await backUpDatabase(getDatabase());
     await server.start();
 
-    await saveWrites(alex, newAnimal, buildAnimalUpdate(newAnimalId, { name: 'Clover', location: 'Top barn' }));
+    await saveWrites(
+      alex,
+      newAnimal,
+      buildAnimalUpdate(newAnimalId, { name: 'Clover', location: 'Top barn' }),
+    );
     await saveWrites(sam, buildNote(newAnimalId, 'Limping'));
     await alex.enqueueWrites(buildAnimalUpdate(newAnimalId, { name: 'Juniper' }));
     await server.kill();
@@ -55,7 +69,10 @@ describe('a server restored from a backup', () => {
   });
 
   test("lists a lost write as failed when it needs another phone's lost write", () => {
-    assert.deepEqual(failuresOfSam.map(({ summary }) => summary.text), ['Limping']);
+    assert.deepEqual(
+      failuresOfSam.map(({ summary }) => summary.text),
+      ['Limping'],
+    );
   });
 
   test('ends equal to the phone', () => {

@@ -32,7 +32,8 @@ describe(`three phones on a faulty network, seed ${seed}`, () => {
       serverRestartCount: 0,
       sendsIdempotencyKey: false,
     });
-    context.diagnostic(`${violations.length} violations, such as: ${violations[0]}`);
-    assert.ok(violations.some((violation) => /was applied \d+ times/.test(violation)));
+    const repetitions = violations.filter((violation) => /was applied \d+ times/.test(violation));
+    context.diagnostic(`${violations.length} violations, ${repetitions.length} of them repeated writes`);
+    assert.notEqual(repetitions.length, 0);
   });
 });

@@ -5,7 +5,14 @@ import { groupBy } from '@domain/collections';
 
 import { fetchRecords } from '../support/scenario';
 
-const AUDITED_TABLES = ['animals', 'animal_notes', 'archive_periods', 'completions', 'health_entries', 'routine_revisions'];
+const AUDITED_TABLES = [
+  'animals',
+  'animal_notes',
+  'archive_periods',
+  'completions',
+  'health_entries',
+  'routine_revisions',
+];
 
 export async function installAuditLog(sequelize) {
   await sequelize.query(`
@@ -34,7 +41,8 @@ function listWriteViolations(phone, expectedChanges, rowsByKey) {
   for (const change of expectedChanges) {
     const key = getChangeKey(change);
     const rows = rowsByKey.get(key) ?? [];
-    const isListed = listedIds.has(change.writeId) || (change.operation === 'INSERT' && listedIds.has(change.id));
+    const isListed =
+      listedIds.has(change.writeId) || (change.operation === 'INSERT' && listedIds.has(change.id));
     if (rows.length > 1) violations.push(`${key} was applied ${rows.length} times`);
     if (change.operation === 'DELETE') {
       // Another phone may have deleted the row, and a check-off that lost never had one.
@@ -42,7 +50,8 @@ function listWriteViolations(phone, expectedChanges, rowsByKey) {
       if (wasInserted && rows.length === 0 && !isListed) violations.push(`${key} was lost`);
     } else if (!change.isOptional) {
       if (rows.length === 0 && !isListed) violations.push(`${key} was lost`);
-      if (rows.length > 0 && isListed) violations.push(`${key} was applied, but is listed as a conflict or failure`);
+      if (rows.length > 0 && isListed)
+        violations.push(`${key} was applied, but is listed as a conflict or failure`);
       if (rows[0]?.position < previousPosition) violations.push(`${key} was applied out of order`);
       previousPosition = rows[0]?.position ?? previousPosition;
     }

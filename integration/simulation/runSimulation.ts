@@ -8,8 +8,17 @@ import { createFaultyTransport } from './faultyTransport';
 import { createRandom } from './random';
 import { DUE_DATES, WRITE_GENERATORS } from './writeGenerators';
 
-const OPERATION_WEIGHTS = { write: 66, sync: 20, foreground: 4, toggleAirplaneMode: 4, restartApp: 5, deleteAnimal: 1 };
-const OPERATION_NAMES = Object.entries(OPERATION_WEIGHTS).flatMap(([name, weight]) => Array(weight).fill(name));
+const OPERATION_WEIGHTS = {
+  write: 66,
+  sync: 20,
+  foreground: 4,
+  toggleAirplaneMode: 4,
+  restartApp: 5,
+  deleteAnimal: 1,
+};
+const OPERATION_NAMES = Object.entries(OPERATION_WEIGHTS).flatMap(([name, weight]) =>
+  Array(weight).fill(name),
+);
 
 function createOperations({ farm, random, changesByPhone, counts }) {
   return {
@@ -17,7 +26,8 @@ function createOperations({ farm, random, changesByPhone, counts }) {
       const { records } = phone;
       const animalId = random.pickItem(records.animals.keys());
       const generateWrite = random.pickItem(WRITE_GENERATORS);
-      const [write, ...changes] = generateWrite({ farm, records, random, animalId, marker: `Write ${counts.writes}` }) ?? [];
+      const [write, ...changes] =
+        generateWrite({ farm, records, random, animalId, marker: `Write ${counts.writes}` }) ?? [];
       if (!write) return;
       counts.writes++;
       await phone.enqueueWrites(write);
@@ -38,7 +48,9 @@ function createOperations({ farm, random, changesByPhone, counts }) {
     /** Makes other phones' queued writes fail. Half of the routine's animals always remain. */
     deleteAnimal(phone) {
       const keptIds = farm.animalIds.slice(farm.animalIds.length / 2);
-      const id = random.pickItem([...phone.records.animals.keys()].filter((animalId) => !keptIds.includes(animalId)));
+      const id = random.pickItem(
+        [...phone.records.animals.keys()].filter((animalId) => !keptIds.includes(animalId)),
+      );
       return id && writeDirectly(farm, () => AnimalModel.destroy({ where: { id } }));
     },
   };
@@ -59,16 +71,31 @@ async function settlePhones(phones, duplicates, sendsIdempotencyKey) {
 }
 
 /** The seed fixes the choices, but not how the phones' concurrent requests interleave. */
-export async function runSimulation({ server, openPhone, getDatabase }, { seed, operationCount, serverRestartCount, sendsIdempotencyKey }) {
+export async function runSimulation(
+  { server, openPhone, getDatabase },
+  { seed, operationCount, serverRestartCount, sendsIdempotencyKey },
+) {
   const random = createRandom(seed);
   const farm = await createFarm(server, { animalCount: 6, startDate: DUE_DATES.at(-1) });
-  const counts = { writes: 0, droppedRequests: 0, lostResponses: 0, duplicatedRequests: 0, appRestarts: 0, serverRestarts: 0 };
+  const counts = {
+    writes: 0,
+    droppedRequests: 0,
+    lostResponses: 0,
+    duplicatedRequests: 0,
+    appRestarts: 0,
+    serverRestarts: 0,
+  };
   const duplicates = [];
   const phones = [];
   for (const member of [farm.owner, farm.sam, farm.jo]) {
     const phone = await openPhone(member);
     const networkRandom = createRandom(`${seed}/${phones.length}`);
-    phone.transport = createFaultyTransport({ random: networkRandom, counts, duplicates, sendsIdempotencyKey });
+    phone.transport = createFaultyTransport({
+      random: networkRandom,
+      counts,
+      duplicates,
+      sendsIdempotencyKey,
+    });
     phone.engine.start();
     phones.push(phone);
   }

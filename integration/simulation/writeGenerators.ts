@@ -3,21 +3,41 @@ import { randomUUID } from 'node:crypto';
 
 import { addDays } from '@domain/dates';
 
-import { buildAnimalCreation, buildAnimalUpdate, buildCheckOff, buildCompletion, buildNote, buildUncheck, listCompletions, TODAY } from '../support/scenario';
+import {
+  buildAnimalCreation,
+  buildAnimalUpdate,
+  buildCheckOff,
+  buildCompletion,
+  buildNote,
+  buildUncheck,
+  listCompletions,
+  TODAY,
+} from '../support/scenario';
 
 export const DUE_DATES = [0, -1, -2].map((dayOffset) => addDays(TODAY, dayOffset));
 
 /** `marker` is text that only this write contains. `isOptional` marks a change that another phone may have made first. */
-const describeChange = (table, operation, id, { marker = '', isOptional = false } = {}) => ({ table, operation, id, marker, isOptional });
+const describeChange = (table, operation, id, { marker = '', isOptional = false } = {}) => ({
+  table,
+  operation,
+  id,
+  marker,
+  isOptional,
+});
 
 function checkOff({ farm, records, random }) {
   const dueDate = random.pickItem(DUE_DATES);
-  const doneAnimalIds = [...(records.routineCompletionsByDate.get(dueDate)?.values() ?? [])].map(({ animalId }) => animalId);
+  const doneAnimalIds = [...(records.routineCompletionsByDate.get(dueDate)?.values() ?? [])].map(
+    ({ animalId }) => animalId,
+  );
   const completions = farm.animalIds
     .filter((id) => records.animals.has(id) && !doneAnimalIds.includes(id) && random.isBelow(0.4))
     .map((id) => buildCompletion(farm, id, dueDate));
   if (completions.length === 0) return null;
-  return [buildCheckOff(...completions), ...completions.map(({ id }) => describeChange('completions', 'INSERT', id))];
+  return [
+    buildCheckOff(...completions),
+    ...completions.map(({ id }) => describeChange('completions', 'INSERT', id)),
+  ];
 }
 
 function uncheck({ records, random }) {
@@ -31,7 +51,10 @@ function addAnimal({ marker }) {
 }
 
 function renameAnimal({ animalId, marker }) {
-  return [buildAnimalUpdate(animalId, { name: marker }), describeChange('animals', 'UPDATE', animalId, { marker })];
+  return [
+    buildAnimalUpdate(animalId, { name: marker }),
+    describeChange('animals', 'UPDATE', animalId, { marker }),
+  ];
 }
 
 function addNote({ animalId, marker }) {
@@ -41,7 +64,12 @@ function addNote({ animalId, marker }) {
 
 function editNote({ records, random, marker }) {
   const id = random.pickItem(records.animalNotes.keys());
-  return id && [{ kind: 'updateNote', payload: { id, changes: { text: marker } } }, describeChange('animal_notes', 'UPDATE', id, { marker })];
+  return (
+    id && [
+      { kind: 'updateNote', payload: { id, changes: { text: marker } } },
+      describeChange('animal_notes', 'UPDATE', id, { marker }),
+    ]
+  );
 }
 
 function deleteNote({ records, random }) {
@@ -57,17 +85,42 @@ function addHealthEntry({ animalId, marker }) {
 
 function editRoutine({ farm, marker }) {
   const changes = { revisionId: randomUUID(), instructions: marker };
-  return [{ kind: 'updateRoutine', payload: { id: farm.routine.id, changes } }, describeChange('routine_revisions', 'INSERT', changes.revisionId)];
+  return [
+    { kind: 'updateRoutine', payload: { id: farm.routine.id, changes } },
+    describeChange('routine_revisions', 'INSERT', changes.revisionId),
+  ];
 }
 
 function toggleArchive({ records, animalId }) {
-  const openPeriod = [...records.archivePeriods.values()].find((period) => period.animalId === animalId && !period.endDate);
+  const openPeriod = [...records.archivePeriods.values()].find(
+    (period) => period.animalId === animalId && !period.endDate,
+  );
   const id = openPeriod?.id ?? randomUUID();
   const write = openPeriod
     ? { kind: 'unarchiveAnimals', payload: { periodIds: [id], date: TODAY } }
     : { kind: 'archiveAnimals', payload: { periods: [{ id, animalId }], date: TODAY } };
-  return [write, describeChange('archive_periods', openPeriod ? 'UPDATE' : 'INSERT', id, { isOptional: true })];
+  return [
+    write,
+    describeChange('archive_periods', openPeriod ? 'UPDATE' : 'INSERT', id, { isOptional: true }),
+  ];
 }
 
 /** Repeated entries are chosen more often. */
-export const WRITE_GENERATORS = [checkOff, checkOff, checkOff, uncheck, uncheck, uncheck, addAnimal, renameAnimal, renameAnimal, addNote, addNote, editNote, deleteNote, addHealthEntry, editRoutine, toggleArchive];
+export const WRITE_GENERATORS = [
+  checkOff,
+  checkOff,
+  checkOff,
+  uncheck,
+  uncheck,
+  uncheck,
+  addAnimal,
+  renameAnimal,
+  renameAnimal,
+  addNote,
+  addNote,
+  editNote,
+  deleteNote,
+  addHealthEntry,
+  editRoutine,
+  toggleArchive,
+];

@@ -108,7 +108,9 @@ export class Phone {
     this.waitingRequestCount += waitingIncrement;
     try {
       return await this.transport({ method, path, headers, body, signal }, (outgoing) =>
-        this.server.url ? fetch(this.server.url + path, outgoing) : Promise.reject(new TypeError('Connection refused')),
+        this.server.url
+          ? fetch(this.server.url + path, outgoing)
+          : Promise.reject(new TypeError('Connection refused')),
       );
     } finally {
       this.waitingRequestCount -= waitingIncrement;

@@ -4,8 +4,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { createApiClient, readData } from '@/services/api/client';
 import { applySyncPages, fetchSyncPages } from '@/services/sync/syncPages';
 
-import { addEditor, createUser, writeDirectly } from './database';
 import { AnimalModel } from '../../server/src/features/animals/model';
+import { addEditor, createUser, writeDirectly } from './database';
 
 const WAIT_TIMEOUT_MS = 20_000;
 
@@ -39,7 +39,13 @@ export async function createFarm(server, { animalCount = 1, startDate = TODAY } 
     animalIds,
   };
   await readData(api.POST('/routines', { body: routine }));
-  return { ...group, animalIds, routine, sam: await addEditor(group, 'Sam'), jo: await addEditor(group, 'Jo') };
+  return {
+    ...group,
+    animalIds,
+    routine,
+    sam: await addEditor(group, 'Sam'),
+    jo: await addEditor(group, 'Jo'),
+  };
 }
 
 export function buildCompletion({ routine }, animalId, dueDate = TODAY) {

@@ -19,7 +19,7 @@ export class AccountStore {
   constructor(
     private readonly api: ApiClient,
     private readonly storage: UserStorage,
-    private readonly onChange: (account: Account) => Promise<void>,
+    private readonly onChange: (account: Account, previousAccount: Account | null) => Promise<void>,
   ) {}
 
   get hasPendingMembership(): boolean {
@@ -65,7 +65,8 @@ export class AccountStore {
   }
 
   private async publish(account: Account): Promise<void> {
+    const previousAccount = this.account;
     this.account = account;
-    await this.onChange(account);
+    await this.onChange(account, previousAccount);
   }
 }

@@ -34,7 +34,7 @@ export class GroupRegistry {
       ...groups.map((group) => () => group.writeLog.clear()),
       ...groups.map((group) => () => {
         this.dependencies.queryClient.setQueryData(QUERY_KEYS.isStorageFull, true);
-        return group.cache.clear();
+        return group.clearCache();
       }),
     ];
   }
@@ -70,6 +70,7 @@ export class GroupRegistry {
 
   private async showGroup(groupId: string | null): Promise<void> {
     this.selectedGroupId = groupId;
+    this.dependencies.queryClient.setQueryData(QUERY_KEYS.removedGroupName, null);
     await this.selectedGroup?.load();
     this.dependencies.queryClient.setQueryData(QUERY_KEYS.selectedGroupId, this.selectedGroupId);
   }

@@ -29,8 +29,8 @@ type PullResult = { affectsAccount: boolean };
 
 /** Holds one group's confirmed snapshot, pulls its changes, and publishes it with the queued writes applied. */
 export class GroupSync {
-  readonly cache: RecordCache;
   readonly writeLog: WriteLog;
+  private readonly cache: RecordCache;
   private snapshot: GroupSnapshot | null = null;
   private overlay: RecordOverlay | null = null;
   private loadPromise: Promise<void> | null = null;
@@ -92,7 +92,13 @@ export class GroupSync {
   close(): Promise<void> {
     this.isClosed = true;
     this.cancelWait();
-    return this.cache.clear();
+    return this.clearCache();
+  }
+
+  /** The records stay in memory, and the next pull stores them again. */
+  async clearCache(): Promise<void> {
+    await this.cache.clear();
+    await this.dependencies.storage.removeGroupCache(this.groupId);
   }
 
   publishRecords(): void {

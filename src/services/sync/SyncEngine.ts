@@ -50,7 +50,9 @@ export class SyncEngine {
     const storage = new UserStorage(device.storage, userId, () => this.groups.listEvictions());
     const queue = new WriteQueue(storage, () => this.publishWrites());
     const conflictStore = new ConflictStore(storage, queryClient);
-    const accountStore = new AccountStore(api, storage, (account) => this.publishAccount(account));
+    const accountStore = new AccountStore(api, storage, (account, previous) =>
+      this.publishAccount(account, previous),
+    );
     const syncApi = createApiClient(connection, SYNC_TIMEOUT_MS);
     const groups = new GroupRegistry({ api: syncApi, storage, queue, queryClient, clock });
     const sender = new WriteSender({ api, queue, conflictStore, groups, device });
@@ -147,13 +149,18 @@ export class SyncEngine {
   }
 
   /** Publishes before purging, so that a removed group's screens close before their records go. */
-  private async publishAccount(account: Account): Promise<void> {
+  private async publishAccount(account: Account, previousAccount: Account | null): Promise<void> {
+    const { queryClient } = this.options;
     const activeGroupIds = account.memberships
       .filter(({ status }) => status === 'active')
       .map(({ groupId }) => groupId);
     this.groups.addGroups(activeGroupIds);
-    this.options.queryClient.setQueryData(QUERY_KEYS.account, account);
+    queryClient.setQueryData(QUERY_KEYS.account, account);
     for (const group of this.groups.listGroups().filter(({ groupId }) => !activeGroupIds.includes(groupId))) {
+      if (group === this.groups.selectedGroup) {
+        const membership = previousAccount?.memberships.find(({ groupId }) => groupId === group.groupId);
+        queryClient.setQueryData(QUERY_KEYS.removedGroupName, membership?.groupName);
+      }
       await this.groups.removeGroup(group);
       await this.conflictStore.dismiss(group.groupId);
       this.options.onGroupRemoved?.();

@@ -68,6 +68,29 @@ export class SyncLoop {
   }
 
   async syncNow(): Promise<void> {
+    const wasLive = this.isLive;
+    try {
+      await this.syncAll();
+    } finally {
+      // A running loop is then in a backoff delay, or in a long poll whose connection may be dead.
+      if (!wasLive || !this.isLive) this.restartIfRunning();
+    }
+  }
+
+  async pullGroup(group: GroupSync, { shouldWait = false } = {}): Promise<void> {
+    const { accountStore, groups } = this.dependencies;
+    try {
+      const { affectsAccount } = await (shouldWait ? group.waitAndPull() : group.pull());
+      if (affectsAccount) await accountStore.refresh();
+    } catch (error) {
+      if (!isRejection(error)) throw error;
+      await accountStore.refresh();
+      // A rejection that the account does not explain is retried with backoff.
+      if (groups.findGroup(group.groupId) === group) throw error;
+    }
+  }
+
+  private async syncAll(): Promise<void> {
     const { signal } = this.controller;
     const { groups } = this.dependencies;
     // Pulling first detects a restored server, whose missing writes must precede the pending ones.
@@ -88,30 +111,18 @@ export class SyncLoop {
 
     await this.sendWrites(signal);
     for (const group of groups.listGroups()) {
+      if (signal.aborted) return;
       if (!pulledGroups.includes(group) || hasUnconfirmedWrites(group)) await this.pullGroup(group);
     }
     // Those pulls requeue the writes that a restored server lacks.
     await this.sendWrites(signal);
   }
 
-  async pullGroup(group: GroupSync, { shouldWait = false } = {}): Promise<void> {
-    const { accountStore, groups } = this.dependencies;
-    try {
-      const { affectsAccount } = await (shouldWait ? group.waitAndPull() : group.pull());
-      if (affectsAccount) await accountStore.refresh();
-    } catch (error) {
-      if (!isRejection(error)) throw error;
-      await accountStore.refresh();
-      // A rejection that the account does not explain is retried with backoff.
-      if (groups.findGroup(group.groupId) === group) throw error;
-    }
-  }
-
   private async runCycles(signal: AbortSignal): Promise<void> {
     let failureCount = 0;
     while (!signal.aborted) {
       try {
-        await this.syncNow();
+        await this.syncAll();
       } catch {
         await waitForDelay(RETRY_DELAYS_MS[failureCount++] ?? MAX_RETRY_DELAY_MS, signal);
         continue;

@@ -64,13 +64,24 @@ export class UserStorage {
     await this.removeValues(await this.listKeys(keyPrefix));
   }
 
+  /** Removes the group's values that the server can supply again. */
+  async removeGroupCache(groupId: string): Promise<void> {
+    const keys = await this.listKeys(getGroupKeyPrefix(groupId));
+    await this.removeValues(keys.filter((key) => !key.startsWith(getOwnDataKeyPrefix(groupId))));
+  }
+
   purge(): Promise<void> {
     this.isPurged = true;
     return this.removeByPrefix('');
   }
 }
 
-/** Values under this prefix are removed when the user stops being a member of the group. */
+/** For cached values. They are removed on a full disk, and when the session or the membership ends. */
 export function getGroupKeyPrefix(groupId: string): string {
   return `groups/${groupId}/`;
+}
+
+/** For what the user entered, such as drafts. It is removed when the membership ends, and outlasts an expired session. */
+export function getOwnDataKeyPrefix(groupId: string): string {
+  return `${getGroupKeyPrefix(groupId)}own/`;
 }

@@ -4,7 +4,7 @@ import { addDays } from '@domain/dates';
 import type { QueuedWrite } from './queuedWrite';
 import { isReadableWrite } from './queuedWrite';
 import type { UserStorage } from './UserStorage';
-import { getGroupKeyPrefix } from './UserStorage';
+import { getOwnDataKeyPrefix } from './UserStorage';
 import type { WriteQueue } from './WriteQueue';
 
 const RETENTION_DAYS = 7;
@@ -26,7 +26,7 @@ export class WriteLog {
     private readonly queue: WriteQueue,
     private readonly groupId: string,
   ) {
-    this.keyPrefix = `${getGroupKeyPrefix(groupId)}writeLog/`;
+    this.keyPrefix = `${getOwnDataKeyPrefix(groupId)}writeLog/`;
   }
 
   /** Moves the writes from the queue to the log. On a full disk they only leave the queue. */

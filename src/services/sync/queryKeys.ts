@@ -2,6 +2,8 @@
 export const QUERY_KEYS = {
   account: ['local', 'account'],
   selectedGroupId: ['local', 'selectedGroupId'],
+  /** Set when the user loses access to the group on screen. */
+  removedGroupName: ['local', 'removedGroupName'],
   isOffline: ['local', 'isOffline'],
   isStorageFull: ['local', 'isStorageFull'],
   unreadableWrites: ['local', 'unreadableWrites'],
