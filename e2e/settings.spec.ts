@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   expect,
   fillField,
@@ -89,7 +91,7 @@ test('an owner transfers one group and deletes another on the way to deleting th
 }) => {
   const group = await createGroup();
   const editor = await addMember(group, 'editor');
-  await callApi(group.owner, 'POST', '/groups', { id: crypto.randomUUID(), name: 'Barn', type: 'farm' });
+  await callApi(group.owner, 'POST', '/groups', { id: randomUUID(), name: 'Barn', type: 'farm' });
   const page = await openSettings(openPhone, group.owner);
   await tapButton(page, 'Delete account');
   await tapButton(page, 'Transfer Home');

@@ -51,6 +51,9 @@ test('invites', async ({ openPhone }) => {
   await captureScreen(page, 'invite-code');
   await tapButton(page, 'Close');
   await captureScreen(page, 'invites');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Transfer ownership');
+  await captureScreen(page, 'group-transfer-empty');
 });
 
 test('a rescue, seen by its coordinator and its applicants', async ({ openPhone }) => {

@@ -4,7 +4,7 @@ import { LIMITS } from '../../domain/limits.ts';
 import { HttpError } from '../../http/HttpError.ts';
 import type { UserContext } from '../../http/route.ts';
 import { GroupModel, MembershipModel } from '../groups/model.ts';
-import { PushMessageModel } from '../push/model.ts';
+import { listPushMessages } from '../push/service.ts';
 import { advanceGroupVersion } from '../sync/groupVersion.ts';
 import { UserModel } from './model.ts';
 import type { Account, OwnMembership, User, UserUpdate } from './schemas.ts';
@@ -53,21 +53,10 @@ async function listOwnMemberships(userId: string): Promise<OwnMembership[]> {
 }
 
 export async function getAccount({ user, dependencies }: UserContext): Promise<Account> {
-  const pushMessages = await PushMessageModel.findAll({
-    where: { userId: user.id, deliverAt: { [Op.gt]: dependencies.getNow() } },
-    order: ['deliverAt', 'id'],
-  });
   return {
     user: presentUser(user),
     memberships: await listOwnMemberships(user.id),
-    pushMessages: pushMessages.map(({ id, title, body, deliverAt, groupId, shiftId }) => ({
-      id,
-      title,
-      body,
-      deliverAt: deliverAt.toISOString(),
-      groupId,
-      shiftId,
-    })),
+    pushMessages: await listPushMessages(user.id, dependencies.getNow()),
   };
 }
 

@@ -12,7 +12,15 @@ import { SPACING } from '@/constants';
 import type { OwnMembership } from '@/services/sync/AccountStore';
 
 import { useLeaveGroup } from '../useLeaveGroup';
+import type { Consequence } from './ConsequenceList';
+import { ConsequenceList } from './ConsequenceList';
 import { GroupTypeAvatar } from './GroupTypeAvatar';
+
+const APPROVAL_STEPS: Consequence[] = [
+  { icon: 'checkmark-circle', text: 'Your application has been sent' },
+  { icon: 'hourglass-outline', text: 'A coordinator will look at it' },
+  { icon: 'calendar-outline', text: 'Once approved, you can see the animals and sign up for shifts' },
+];
 
 type ApplicationProps = { application: OwnMembership };
 
@@ -21,10 +29,7 @@ function PendingDetails({ application: { groupId, groupName } }: ApplicationProp
   const { send, ...requestState } = useLeaveGroup(groupId, 'Application withdrawn');
   return (
     <>
-      <StyledText color="textSecondary">
-        A coordinator will look at your application. Once you’re approved, you can see the animals and sign up
-        for shifts.
-      </StyledText>
+      <ConsequenceList items={APPROVAL_STEPS} />
       <Button
         label="Withdraw application"
         variant="outline"
@@ -64,7 +69,7 @@ function RejectedDetails({ application }: ApplicationProps): ReactNode {
 export function ApplicationCard({ application }: ApplicationProps): ReactNode {
   const isPending = application.status === 'pending';
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.header}>
         <GroupTypeAvatar type={application.groupType} />
         <View style={styles.titles}>
@@ -86,6 +91,7 @@ export function ApplicationCard({ application }: ApplicationProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
 });

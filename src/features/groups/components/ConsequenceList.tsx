@@ -9,7 +9,7 @@ import { SPACING } from '@/constants';
 
 export type Consequence = { icon: IconName; text: string; isLoss?: boolean };
 
-/** What an action will do, shown before it is confirmed. */
+/** What follows from an action, one line each. */
 export function ConsequenceList({ items }: { items: (Consequence | false)[] }): ReactNode {
   return (
     <Card tone="muted">

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { formatCount } from '@domain/text';
 import { CardList } from '@/components/common/Card';
+import { StyledText } from '@/components/common/StyledText';
 import { Sheet } from '@/components/modal/Sheet';
 import { ExportGroupRow } from '@/features/exports/components/ExportGroupRow';
 import { listActiveMembers } from '@/features/members/services/memberList';
@@ -51,6 +52,7 @@ export function DeleteGroupSheet({ group, onClose }: DeleteGroupSheetProps): Rea
           },
         ]}
       />
+      <StyledText variant="label">Keep a copy first</StyledText>
       <CardList>
         <ExportGroupRow groupId={groupId} groupName={groupName} />
       </CardList>

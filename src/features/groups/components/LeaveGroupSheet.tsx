@@ -38,7 +38,7 @@ export function LeaveGroupSheet({ group, onClose }: LeaveGroupSheetProps): React
           { icon: 'time-outline', text: 'The care you gave stays in its history, with your name' },
         ]}
       />
-      {unsentWarning && <Notice message={unsentWarning} />}
+      {unsentWarning && <Notice tone="danger" message={unsentWarning} />}
     </ConfirmSheet>
   );
 }

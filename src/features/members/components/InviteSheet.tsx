@@ -17,7 +17,7 @@ import { useGroup } from '@/services/session/GroupContext';
 
 import { useCreateInvite, useRevokeInvite } from '../hooks/useInvites';
 import type { Invite } from '../services/memberLabels';
-import { buildInviteMessage, ROLE_DESCRIPTIONS, ROLE_PHRASES } from '../services/memberLabels';
+import { buildInviteMessage, ROLE_PHRASES } from '../services/memberLabels';
 import { InviteCodeCard } from './InviteCodeCard';
 import { RoleField } from './RoleField';
 
@@ -41,7 +41,9 @@ function InviteForm({ onCreate }: { onCreate: (invite: Invite) => void }): React
       {group.role === 'owner' ? (
         <RoleField value={role} onChange={setRole} />
       ) : (
-        <StyledText color="textSecondary">You can invite volunteers. {ROLE_DESCRIPTIONS[role]}</StyledText>
+        <StyledText color="textSecondary">
+          You can invite volunteers. Once approved, they can sign up for shifts and see the animals.
+        </StyledText>
       )}
       <ConsequenceList
         items={[

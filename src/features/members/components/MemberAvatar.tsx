@@ -2,14 +2,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StyledText } from '@/components/common/StyledText';
+import type { ColorName } from '@/constants';
 import { AVATAR_COLORS, COLORS, RADIUS, SIZE } from '@/constants';
 
 import { getInitials } from '../services/memberLabels';
 
-type MemberAvatarProps = { userId: string; displayName: string; size?: number };
+type MemberAvatarProps = { userId: string; displayName: string; size?: number; color?: ColorName };
 
-export function MemberAvatar({ userId, displayName, size = SIZE.avatar }: MemberAvatarProps): ReactNode {
-  const color = AVATAR_COLORS[parseInt(userId.slice(-2), 16) % AVATAR_COLORS.length] ?? 'creamStrong';
+function getAvatarColor(userId: string): ColorName {
+  return AVATAR_COLORS[parseInt(userId.slice(-2), 16) % AVATAR_COLORS.length] ?? 'creamStrong';
+}
+
+export function MemberAvatar({
+  userId,
+  displayName,
+  size = SIZE.avatar,
+  color = getAvatarColor(userId),
+}: MemberAvatarProps): ReactNode {
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: COLORS[color] }]}>
       <StyledText variant={size > SIZE.avatar ? 'sheetTitle' : 'bodyStrong'} maxFontSizeMultiplier={1}>

@@ -9,7 +9,10 @@ import { CardSegment } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { SearchField } from '@/components/form/SearchField';
 import { SPACING } from '@/constants';
+import { useLocalDay } from '@/services/device/ClockContext';
 import { useSession } from '@/services/session/SessionContext';
+import { formatDate } from '@/utils/dateFormat';
+import { toDeviceLocalTime } from '@/utils/deviceTime';
 
 import { searchMembers } from '../services/memberList';
 import { MemberAvatar } from './MemberAvatar';
@@ -31,6 +34,7 @@ export function MemberList({
   footer,
 }: MemberListProps): ReactNode {
   const { userId } = useSession();
+  const { today, timezone } = useLocalDay();
   const [query, setQuery] = useState('');
   const matchingMembers = searchMembers(members, query);
   return (
@@ -53,7 +57,7 @@ export function MemberList({
           <CardSegment isFirst={index === 0} isLast={index === matchingMembers.length - 1}>
             <ListRow
               title={member.userId === userId ? `${member.displayName} (you)` : member.displayName}
-              subtitle={member.email ?? undefined}
+              subtitle={`Joined ${formatDate(toDeviceLocalTime(member.joinedAt, timezone).date, today)}`}
               leading={<MemberAvatar userId={member.userId} displayName={member.displayName} />}
               badge={<RoleBadge role={member.role} />}
               hasChevron={isSelectable(member)}

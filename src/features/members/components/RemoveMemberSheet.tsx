@@ -34,7 +34,7 @@ export function RemoveMemberSheet({
         items={[
           {
             icon: 'lock-closed-outline',
-            text: 'They lose access, and their calendar link stops',
+            text: 'Their access and calendar link end',
             isLoss: true,
           },
           groupType === 'rescue' && {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { getFormerOwnerRole } from '@domain/ownership';
 import type { Membership } from '@domain/records';
+import { joinDetails } from '@domain/text';
 import { BlankState } from '@/components/common/BlankState';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
@@ -87,7 +88,7 @@ export function TransferOwnershipSheet({
   return (
     <Sheet
       title={recipient ? `Make ${recipient.displayName} the owner?` : 'Choose the new owner'}
-      subtitle={group.groupName}
+      subtitle={joinDetails([group.groupName, recipient?.email])}
       isFullHeight={!recipient && Boolean(candidates?.length)}
       onClose={onClose}
     >

@@ -21,9 +21,9 @@ import { OwnedGroupList } from './OwnedGroupList';
 
 const ERROR_MESSAGES = { owns_groups: 'You still own a group. Transfer or delete it first.' };
 const DELETED_DATA: Consequence[] = [
-  { icon: 'person-outline', text: 'Your name, e-mail address and memberships', isLoss: true },
+  { icon: 'person-outline', text: 'Your name, e-mail and memberships', isLoss: true },
   { icon: 'calendar-outline', text: 'Your upcoming shifts and calendar links', isLoss: true },
-  { icon: 'chatbubble-outline', text: 'Your assistant questions, and notes about you', isLoss: true },
+  { icon: 'chatbubble-outline', text: 'Your questions, and notes about you', isLoss: true },
 ];
 const RETAINED_DATA: Consequence[] = [
   {
@@ -51,12 +51,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
     />
   );
   return (
-    <Sheet
-      title="Delete your account?"
-      subtitle="You'll be signed out everywhere. This can't be undone."
-      onClose={onClose}
-      footer={footer}
-    >
+    <Sheet title="Delete your account?" subtitle="This can't be undone." onClose={onClose} footer={footer}>
       {isBlocked && (
         <>
           <Notice

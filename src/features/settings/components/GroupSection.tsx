@@ -7,7 +7,7 @@ import { Badge } from '@/components/common/Badge';
 import { ListRow } from '@/components/common/ListRow';
 import { GroupSwitcherSheet } from '@/features/groups/components/GroupSwitcherSheet';
 import { GroupTypeAvatar } from '@/features/groups/components/GroupTypeAvatar';
-import { ROLE_PHRASES } from '@/features/members/services/memberLabels';
+import { ROLE_LABELS } from '@/features/groups/groupLabels';
 import { countApplicants, listActiveMembers } from '@/features/members/services/memberList';
 import { SyncStatusRow } from '@/features/sync/components/SyncStatusRow';
 import { useGroup, usePermission } from '@/services/session/GroupContext';
@@ -30,7 +30,7 @@ export function GroupSection(): ReactNode {
       <SettingsSection title="Your group">
         <ListRow
           title={groupName}
-          subtitle={joinDetails([`You're ${ROLE_PHRASES[role]}`, 'Switch group'])}
+          subtitle={joinDetails([ROLE_LABELS[role], 'Switch group'])}
           leading={<GroupTypeAvatar type={groupType} size={38} />}
           hasChevron
           onPress={() => setIsSwitching(true)}

@@ -44,7 +44,7 @@ export function ProfileCard(): ReactNode {
       >
         <Card tone="periwinkle" style={styles.card}>
           <View style={styles.avatarRing}>
-            <MemberAvatar userId={user.id} displayName={user.displayName} size={54} />
+            <MemberAvatar userId={user.id} displayName={user.displayName} size={54} color="creamStrong" />
           </View>
           <View style={styles.text}>
             <StyledText variant="cardTitle" numberOfLines={2}>

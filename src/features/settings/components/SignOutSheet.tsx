@@ -13,7 +13,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <ConfirmSheet
       title="Sign out?"
-      message="Your groups' records and reminders are removed from this phone. They come back when you sign in."
+      message="Your records and reminders leave this phone until you sign in again."
       confirmLabel={unsentWarning ? 'Sign out anyway' : 'Sign out'}
       cancelLabel="Stay signed in"
       isDestructive={unsentWarning !== null}

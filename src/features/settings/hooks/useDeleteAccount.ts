@@ -10,7 +10,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const showToast = useToast();
   return useMutation({
     async mutationFn() {
-      // A running sync would get 401 first and end the session as expired, which keeps the cache.
+      // A running sync would get 401 first, and the sign-in screen would report an expired session.
       engine.stop();
       await readData(api.DELETE('/me'));
       await signOut();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { TabScreenFrame } from '@/features/groups/components/TabScreenFrame';
 import { ReminderSettings } from '@/features/reminders/components/ReminderSettings';
@@ -14,9 +13,7 @@ export function SettingsScreen(): ReactNode {
     <TabScreenFrame title="Settings" isScrollable needsRecords={false}>
       <ProfileCard />
       <GroupSection />
-      <View>
-        <ReminderSettings />
-      </View>
+      <ReminderSettings />
       <ManageGroupSection />
       <AccountSections />
     </TabScreenFrame>
