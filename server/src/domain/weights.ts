@@ -20,3 +20,13 @@ export function formatWeight(weightKg: number, unit: WeightUnit): string {
   const value = fromKilograms(weightKg, unit);
   return `${value < 10 ? value : Number(value.toFixed(2))} ${unit}`;
 }
+
+/** Accepts a decimal point or a decimal comma. Returns null for anything but one plain number. */
+export function parseWeight(text: string, unit: WeightUnit): number | null {
+  const decimal = text.trim().replace(',', '.');
+  return /^(\d+\.?\d*|\.\d+)$/.test(decimal) ? toKilograms(Number(decimal), unit) : null;
+}
+
+export function isWithinWeightLimits(weightKg: number): boolean {
+  return weightKg >= WEIGHT_LIMITS_KG.minimum && weightKg <= WEIGHT_LIMITS_KG.maximum;
+}
