@@ -7,6 +7,7 @@ export const browserFileTransfer: FileTransfer = {
     for (const [name, value] of Object.entries(fields)) form.append(name, value);
     form.append('file', await (await fetch(file.uri)).blob(), file.name);
 
+    signal?.throwIfAborted();
     return new Promise((resolve, reject) => {
       const request = new XMLHttpRequest();
       request.open('POST', url);

@@ -1,5 +1,6 @@
 import type { LocalFile } from '@/services/device/fileTransfer';
 import type { MediaPicker } from '@/services/device/mediaPicker';
+import { expoMediaPicker } from '@/services/device/mediaPicker';
 
 function chooseFiles(mimeTypes: string[], allowsMultiple: boolean): Promise<LocalFile[]> {
   return new Promise((resolve) => {
@@ -22,6 +23,11 @@ function chooseFiles(mimeTypes: string[], allowsMultiple: boolean): Promise<Loca
   });
 }
 
+/** The file dialog stands in for the camera and the photo library. */
 export const browserMediaPicker: MediaPicker = {
   pickFile: async (mimeTypes) => (await chooseFiles(mimeTypes, false))[0] ?? null,
+  pickPhotos: (maxCount) => chooseFiles(['image/*'], maxCount > 1),
+  takePhoto: () => chooseFiles(['image/*'], false),
+  readPendingPhotos: () => Promise.resolve([]),
+  convertToJpeg: expoMediaPicker.convertToJpeg,
 };

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Animal } from '@domain/records';
-import { AVATAR_COLORS, SIZE } from '@/constants';
+import { AVATAR_COLORS, RADIUS, SIZE } from '@/constants';
+import { getPhotoPath } from '@/services/api/filePaths';
 
+import { ApiImage } from './ApiImage';
 import { SpeciesBubble } from './SpeciesBubble';
 
 type AnimalAvatarProps = {
@@ -11,7 +14,15 @@ type AnimalAvatarProps = {
   ringWidth?: number;
 };
 
+/** The species illustration stays visible until the cover photo has loaded over it. */
 export function AnimalAvatar({ animal, size = SIZE.avatar, ringWidth }: AnimalAvatarProps): ReactNode {
   const color = AVATAR_COLORS[parseInt(animal.id.slice(-2), 16) % AVATAR_COLORS.length] ?? 'creamStrong';
-  return <SpeciesBubble species={animal.species} size={size} color={color} ringWidth={ringWidth} />;
+  const [coverId] = animal.photoIds;
+  return (
+    <SpeciesBubble species={animal.species} size={size} color={color} ringWidth={ringWidth}>
+      {coverId && <ApiImage path={getPhotoPath(animal.id, coverId, 'thumbnail')} style={styles.photo} />}
+    </SpeciesBubble>
+  );
 }
+
+const styles = StyleSheet.create({ photo: { position: 'absolute', inset: 0, borderRadius: RADIUS.full } });

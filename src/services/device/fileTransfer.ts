@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
+const MAX_FILE_NAME_BYTES = 255;
+
 export type LocalFile = { uri: string; name: string; mimeType: string | null; sizeBytes: number | null };
 
 type TransferRequest = { url: string; headers: Record<string, string>; signal?: AbortSignal };
@@ -22,6 +24,13 @@ export type FileTransfer = {
 
 const getDownloadsDirectory = (): Directory => new Directory(Paths.cache, 'downloads');
 
+/** Keeps the end of the name, which holds the extension, within the file system's limit. */
+function toSafeFileName(fileName: string): string {
+  const characters = [...fileName.replace(/[/\\:*?"<>|%#\t\r\n]/g, '_')];
+  while (new TextEncoder().encode(characters.join('')).length > MAX_FILE_NAME_BYTES) characters.shift();
+  return characters.join('');
+}
+
 export const expoFileTransfer: FileTransfer = {
   uploadFile: ({ url, headers, file, fields, signal, onProgress }) =>
     new File(file.uri).upload(url, {
@@ -38,7 +47,7 @@ export const expoFileTransfer: FileTransfer = {
     const directory = new Directory(getDownloadsDirectory(), randomUUID());
     directory.create({ intermediates: true });
     try {
-      const destination = new File(directory, fileName.replace(/[/\\:*?"<>|%#]/g, '_'));
+      const destination = new File(directory, toSafeFileName(fileName));
       const file = await File.downloadFileAsync(url, destination, { headers, signal });
       return { uri: file.uri, name: fileName, mimeType, sizeBytes: file.size };
     } catch (error) {

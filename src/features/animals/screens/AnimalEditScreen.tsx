@@ -6,26 +6,34 @@ import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { listAnimalRoutines } from '@domain/schedule';
+import { Notice } from '@/components/common/Notice';
 import { useToast } from '@/components/common/ToastContext';
 import { FormFrame, INVALID_FORM_MESSAGE } from '@/components/layout/FormFrame';
+import { PhotoStrip } from '@/features/photos/components/PhotoStrip';
+import { useUploadPhotos } from '@/features/photos/hooks/usePhotoUploads';
 import { RoutineChoices } from '@/features/routines/components/RoutineChoices';
 import { buildAssignmentWrites } from '@/features/routines/services/assignmentWrites';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useDevice } from '@/services/device/DeviceContext';
-import { useGroupRecords } from '@/services/sync/hooks';
+import { useGroupRecords, useIsOffline } from '@/services/sync/hooks';
 import { useEnqueueWrite } from '@/services/sync/useEnqueueWrite';
 import type { Write } from '@/services/sync/writes';
 import { pickChangedFields } from '@/utils/pickChangedFields';
 
 import { AnimalFields } from '../components/AnimalFields';
-import type { AnimalFormOutput } from '../services/animalForm';
+import type { AnimalFormOutput, AnimalFormValues } from '../services/animalForm';
 import { createAnimalFormSchema, toAnimalFormValues } from '../services/animalForm';
 
-export function AnimalEditScreen({ route }: StaticScreenProps<{ animalId?: string }>): ReactNode {
-  const { animalId } = route.params;
+/** `draft` restores what was entered before the app was destroyed behind the camera. */
+type AnimalEditParams = { animalId?: string; draft?: Partial<AnimalFormValues> };
+
+export function AnimalEditScreen({ route }: StaticScreenProps<AnimalEditParams>): ReactNode {
+  const { animalId, draft } = route.params;
   const navigation = useNavigation();
   const records = useGroupRecords();
   const enqueueWrite = useEnqueueWrite();
+  const uploadPhotos = useUploadPhotos();
+  const isOffline = useIsOffline();
   const showToast = useToast();
   const { createId } = useDevice();
   // Changes are measured against the animal as it was opened, so that they do not undo another member's edit.
@@ -34,18 +42,27 @@ export function AnimalEditScreen({ route }: StaticScreenProps<{ animalId?: strin
     listAnimalRoutines(records, animalId ?? '').map(({ routine }) => routine.id),
   );
   const [addedCount, setAddedCount] = useState(0);
-  const { control, handleSubmit, reset, formState } = useForm({
+  const { control, handleSubmit, getValues, reset, formState } = useForm({
     resolver: zodResolver(createAnimalFormSchema(useLocalDay().today)),
-    defaultValues: toAnimalFormValues(initialAnimal ?? {}, initialRoutineIds),
+    defaultValues: { ...toAnimalFormValues(initialAnimal ?? {}, initialRoutineIds), ...draft },
   });
 
-  function saveAnimal({ routineIds, ...fields }: AnimalFormOutput): Promise<boolean> {
-    const id = initialAnimal?.id ?? createId();
+  function enqueueChanges(
+    id: string,
+    { routineIds, ...fields }: Omit<AnimalFormOutput, 'newPhotos'>,
+  ): Promise<boolean> {
     const writes: Write[] = buildAssignmentWrites(id, initialRoutineIds, routineIds, createId);
     if (!initialAnimal) return enqueueWrite({ kind: 'createAnimal', payload: { id, ...fields } }, ...writes);
     const changes = pickChangedFields(initialAnimal, fields);
     if (Object.keys(changes).length > 0) writes.unshift({ kind: 'updateAnimal', payload: { id, changes } });
     return enqueueWrite(...writes);
+  }
+
+  async function saveAnimal({ newPhotos, ...values }: AnimalFormOutput): Promise<boolean> {
+    const id = initialAnimal?.id ?? createId();
+    const isSaved = await enqueueChanges(id, values);
+    if (isSaved) uploadPhotos(id, newPhotos);
+    return isSaved;
   }
 
   async function saveAndClose(values: AnimalFormOutput): Promise<void> {
@@ -64,7 +81,7 @@ export function AnimalEditScreen({ route }: StaticScreenProps<{ animalId?: strin
       // Remounting scrolls the emptied form back to the top.
       key={addedCount}
       title={initialAnimal ? `Edit ${initialAnimal.name}` : 'New animal'}
-      hasUnsavedChanges={formState.isDirty}
+      hasUnsavedChanges={formState.isDirty || (draft !== undefined && addedCount === 0)}
       errorMessage={Object.keys(formState.errors).length > 0 ? INVALID_FORM_MESSAGE : null}
       primaryAction={{ label: 'Save animal', onSubmit: handleSubmit(saveAndClose) }}
       secondaryAction={
@@ -73,6 +90,27 @@ export function AnimalEditScreen({ route }: StaticScreenProps<{ animalId?: strin
           : { label: 'Save and add another', onSubmit: handleSubmit(saveAndAddAnother) }
       }
     >
+      <Controller
+        control={control}
+        name="newPhotos"
+        render={({ field }) => (
+          <>
+            <PhotoStrip
+              animal={records.animals.get(animalId ?? '')}
+              chosenFiles={field.value}
+              getDraft={() => ({ purpose: 'photos', animalId, values: getValues() })}
+              onAdd={(files) => field.onChange([...field.value, ...files])}
+              onRemove={({ uri }) => field.onChange(field.value.filter((file) => file.uri !== uri))}
+            />
+            {isOffline && field.value.length > 0 && (
+              <Notice
+                icon="cloud-offline-outline"
+                message="Photos need a connection. Everything else will be saved."
+              />
+            )}
+          </>
+        )}
+      />
       <AnimalFields control={control} animalId={animalId} />
       <Controller
         control={control}

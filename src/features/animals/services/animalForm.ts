@@ -5,6 +5,7 @@ import { LIMITS } from '@domain/limits';
 import type { Animal } from '@domain/records';
 import { SEXES } from '@domain/records';
 import { findKnownSpecies } from '@domain/species';
+import type { LocalFile } from '@/services/device/fileTransfer';
 import { createTextSchema } from '@/utils/formSchemas';
 
 const optionalNameSchema = createTextSchema(LIMITS.nameLength).transform((text) => text || null);
@@ -21,6 +22,7 @@ const animalFormSchema = z.object({
   location: optionalNameSchema,
   notes: createTextSchema(LIMITS.noteLength),
   routineIds: z.array(z.string()),
+  newPhotos: z.array(z.custom<LocalFile>()),
 });
 
 export type AnimalFormValues = z.input<typeof animalFormSchema>;
@@ -46,5 +48,6 @@ export function toAnimalFormValues(animal: Partial<Animal>, routineIds: string[]
     location: animal.location ?? '',
     notes: animal.notes ?? '',
     routineIds,
+    newPhotos: [],
   };
 }

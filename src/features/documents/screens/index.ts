@@ -1,1 +1,4 @@
-export const documentScreens = {};
+import { DocumentUploadScreen } from './DocumentUploadScreen';
+import { DocumentViewerScreen } from './DocumentViewerScreen';
+
+export const documentScreens = { DocumentUpload: DocumentUploadScreen, DocumentViewer: DocumentViewerScreen };

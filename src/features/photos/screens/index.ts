@@ -1,1 +1,3 @@
-export const photoScreens = {};
+import { PhotoViewerScreen } from './PhotoViewerScreen';
+
+export const photoScreens = { PhotoViewer: PhotoViewerScreen };

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/common/IconButton';
+import { StyledText } from '@/components/common/StyledText';
+import { COLORS, SIZE, SPACING } from '@/constants';
+
+type ViewerFrameProps = { title: string; action?: ReactNode; children: ReactNode };
+
+/** A dark, full-screen frame for looking at an image. */
+export function ViewerFrame({ title, action, children }: ViewerFrameProps): ReactNode {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <StatusBar style="light" />
+      <View style={styles.header}>
+        <IconButton icon="close" label="Close" color="textOnAction" onPress={() => navigation.goBack()} />
+        <StyledText
+          role="heading"
+          variant="cardTitle"
+          color="textOnAction"
+          isCentered
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </StyledText>
+        <View style={styles.action}>{action}</View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLORS.text },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm },
+  title: { flex: 1 },
+  action: { minWidth: SIZE.touchTarget },
+});
