@@ -9,6 +9,7 @@ import {
 } from './support/notifications';
 import {
   expect,
+  fillField,
   findControl,
   findText,
   pickDateTime,
@@ -103,6 +104,17 @@ test("a routine's reminder is withdrawn when another member gives the dose", asy
 
   await createCompletion(group.owner, routine, animal);
   await expect.poll(() => listPendingTitles(page)).toEqual([]);
+});
+
+test('a reminder turned on before the routine is saved starts once it is saved', async ({ openPhone }) => {
+  const group = await createGroup();
+  await createAnimal(group);
+  const page = await openPhone(group.owner);
+  await tapButton(page, 'Add a routine');
+  await fillField(page, 'Title', 'Insulin');
+  await findControl(page, 'switch', 'Remind me each time').click();
+  await tapButton(page, 'Save routine');
+  await expect.poll(() => listPendingTitles(page)).toContainEqual(expect.stringMatching(/^Insulin at /));
 });
 
 test('the banner leads to the system settings and then disappears', async ({ openPhone }) => {

@@ -8,6 +8,9 @@ test('reminders without permission', async ({ openPhone }) => {
   await expect(findText(page, 'Reminders are off')).toBeVisible();
   await captureScreen(page, 'reminders-banner');
   await tapTab(page, 'Settings');
+  await findControl(page, 'button', 'Calendar subscription').evaluate((row) =>
+    row.scrollIntoView({ block: 'center' }),
+  );
   await captureScreen(page, 'reminders-settings-denied');
   await tapButton(page, 'Reminder time');
   await captureScreen(page, 'reminders-time');

@@ -16,9 +16,9 @@ export function FeedSummaryCard(): ReactNode {
     <Card tone="periwinkle" style={styles.card}>
       <IconCircle icon="calendar" size={52} />
       <View style={styles.text}>
-        <StyledText variant="cardTitle">{groupName} in your calendar</StyledText>
+        <StyledText variant="cardTitle">Care in your calendar</StyledText>
         <StyledText variant="detail">
-          {contents} for the next {PREVIEW_WINDOW_DAYS} days
+          {contents} at {groupName}, {PREVIEW_WINDOW_DAYS} days ahead
         </StyledText>
       </View>
     </Card>

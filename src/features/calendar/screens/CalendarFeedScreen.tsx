@@ -63,9 +63,9 @@ export function CalendarFeedScreen(): ReactNode {
       isScrollable
     >
       <FeedSummaryCard />
-      <FeedLinkCard feedUrl={feedUrl} />
       <PillTabs options={APP_OPTIONS} value={appId} onChange={setAppId} />
       <SubscriptionSteps steps={steps} />
+      <FeedLinkCard feedUrl={feedUrl} />
       <Notice icon="time-outline" message={`${refreshNote} Check Today before you give a dose.`} />
     </ScreenFrame>
   );

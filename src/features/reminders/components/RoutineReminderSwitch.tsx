@@ -26,7 +26,7 @@ export function RoutineReminderSwitch({ routineId }: { routineId: string }): Rea
       <CardList>
         <SwitchRow
           title="Remind me each time"
-          subtitle="On this phone, unless it's already done"
+          subtitle="On this phone, if not done yet"
           leading={<IconCircle icon="notifications-outline" />}
           isOn={isOn}
           onChange={setIsOn}
