@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import {
   chooseAnimalAction,
   createNote,
@@ -38,6 +40,28 @@ async function openHistory(page) {
 }
 
 const findCareRows = (page) => page.getByRole('button', { name: /^Feed.*Done by Alex/ });
+
+test('scrolling pages back through five years of daily care', async ({ openPhone }) => {
+  const group = await createGroup();
+  const animal = await createAnimal(group);
+  const routine = await createRoutine(group, [animal], { startDate: getDate(-1826) });
+  const daysAgoList = Array.from({ length: 1826 }, (_, index) => index + 1);
+  await createPastCompletions(group, routine, animal, daysAgoList.slice(0, 1000));
+  await createPastCompletions(group, routine, animal, daysAgoList.slice(1000));
+  const page = await openPhone(group.owner);
+  await openHistory(page);
+  await expect(findText(page, /^1826$/)).toBeVisible();
+
+  const firstMonth = page.getByRole('heading', {
+    name: dayjs(getDate(-1826)).format('MMMM YYYY'),
+    exact: true,
+  });
+  await findText(page, /^care tasks$/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5_000);
+    await expect(firstMonth).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [100] });
+});
 
 test('pages already seen stay readable offline after a restart', async ({ openPhone }) => {
   const page = await openPhone((await createScenario()).group.owner);
@@ -94,10 +118,7 @@ test('an editor adds, edits and deletes a note', async ({ openPhone }) => {
   await tapButton(page, 'Save note');
   await expect.poll(listTexts).toEqual(['Eating well', 'Older note']);
 
-  await page
-    .getByRole('button', { name: /^Edit note/ })
-    .first()
-    .click();
+  await findText(page, 'Eating well').locator('..').getByRole('button', { name: 'Edit note' }).click();
   await fillField(page, 'Note', 'Eating less');
   await tapButton(page, 'Save note');
   await expect.poll(listTexts).toEqual(['Eating less', 'Older note']);

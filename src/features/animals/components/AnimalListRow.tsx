@@ -32,11 +32,13 @@ export function AnimalListRow({
   const { today } = useLocalDay();
   const canEdit = usePermission('editRecords');
   const { selectedIds, setSelected } = selection;
+  // The breed gives way to the badge, so that the subtitle stays on one line.
+  const activeSubtitle = describeAnimal(overdueCount > 0 ? { ...animal, breed: null } : animal, today);
   const content = {
     title: animal.name,
     subtitle: openPeriod
       ? joinDetails([describePeriod(openPeriod, today), animal.species, formatTag(animal)])
-      : describeAnimal(animal, today),
+      : activeSubtitle,
     leading: <AnimalAvatar animal={animal} size={52} />,
     badge: overdueCount > 0 && <Badge tone="danger" label={`${overdueCount} overdue`} />,
   };

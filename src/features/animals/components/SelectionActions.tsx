@@ -19,18 +19,13 @@ export function SelectionActions({ animals, status, onDone }: SelectionActionsPr
   const [sheetAnimals, setSheetAnimals] = useState<readonly Animal[] | null>(null);
   const ActionSheet = status === 'active' ? ArchiveSheet : UnarchiveSheet;
 
-  function logHealthEntry(): void {
-    navigation.navigate('HealthEntryEdit', { animalIds: animals.map(({ id }) => id) });
-    onDone();
-  }
-
   return (
     <View style={styles.actions}>
       <Button
         label="Log health entry"
         variant="secondary"
         isDisabled={animals.length === 0}
-        onPress={logHealthEntry}
+        onPress={() => navigation.navigate('HealthEntryEdit', { animalIds: animals.map(({ id }) => id) })}
         style={styles.action}
       />
       <Button
@@ -47,6 +42,6 @@ export function SelectionActions({ animals, status, onDone }: SelectionActionsPr
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -69,7 +69,9 @@ export function AnimalsScreen(): ReactNode {
         icon="download-outline"
         onPress={() => navigation.navigate('ImportAnimals')}
       />
-      <HeaderButton label="Select" icon="checkmark-circle-outline" onPress={() => setSelected([], true)} />
+      {list.animalsByStatus[filter.status].length > 0 && (
+        <HeaderButton label="Select" icon="checkmark-circle-outline" onPress={() => setSelected([], true)} />
+      )}
     </View>
   );
 

@@ -73,7 +73,7 @@ export function ArchiveBanner({ animal }: { animal: Animal }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.md, paddingRight: SPACING.sm, gap: SPACING.xs },
+  card: { paddingVertical: SPACING.md, paddingRight: SPACING.sm, gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1, paddingLeft: SPACING.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },

@@ -4,6 +4,7 @@ import { getCompletionTitle, getMemberName } from '@domain/groupRecords';
 import type { Animal, Completion } from '@domain/records';
 import { Notice } from '@/components/common/Notice';
 import { StyledText } from '@/components/common/StyledText';
+import { FieldFrame } from '@/components/form/FieldFrame';
 import { Sheet } from '@/components/modal/Sheet';
 import { PeriodEditSheet } from '@/features/archive/components/PeriodEditSheet';
 import { describePeriod } from '@/features/archive/services/archiveLabels';
@@ -42,7 +43,11 @@ function CompletionSheet({
         message={`${isDone ? 'Done' : 'Skipped'} ${byline}`}
       />
       {revision && <RoutineSteps revision={revision} checklistDone={completion.checklistDone} />}
-      {completion.note ? <StyledText selectable>{completion.note}</StyledText> : null}
+      {completion.note ? (
+        <FieldFrame label="Note">
+          <StyledText selectable>{completion.note}</StyledText>
+        </FieldFrame>
+      ) : null}
     </Sheet>
   );
 }

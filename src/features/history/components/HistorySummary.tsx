@@ -15,7 +15,8 @@ import { describePeriod, getPeriodDetails } from '@/features/archive/services/ar
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useGroup } from '@/services/session/GroupContext';
 import { useGroupRecords } from '@/services/sync/hooks';
-import { formatFullDate } from '@/utils/dateFormat';
+import { formatMonthAndYear } from '@/utils/dateFormat';
+import { useIsCompact } from '@/utils/useIsCompact';
 
 import type { CareHistory } from '../hooks/useCareHistory';
 import { countDaysInCare } from '../services/timelineLabels';
@@ -31,10 +32,12 @@ export function HistorySummary({ animal, care, firstDate }: HistorySummaryProps)
   const records = useGroupRecords();
   const { today } = useLocalDay();
   const { groupType } = useGroup();
+  const isCompact = useIsCompact();
   const period = getOpenArchivePeriod(records, animal.id);
   const isMuted = period !== undefined && getPeriodDetails(period).tone === 'neutral';
   const archivedTone = isMuted ? 'plain' : 'cream';
   const dayCount = countDaysInCare(listByAnimal(records.archivePeriods, animal.id), firstDate, today);
+  const unarchiveButton = period && period.reason !== 'died' && <UnarchiveButton animal={animal} />;
   const totals = [
     {
       count: care.doneCount,
@@ -62,10 +65,10 @@ export function HistorySummary({ animal, care, firstDate }: HistorySummaryProps)
             {/* Only a rescue's records start on arrival. A pet may have lived at home for years before its first one. */}
             {groupType === 'rescue' && dayCount > 0
               ? `With you for ${formatCount(dayCount, 'day')}`
-              : `Records since ${formatFullDate(firstDate)}`}
+              : `Records since ${formatMonthAndYear(firstDate)}`}
           </StyledText>
         </View>
-        {period && period.reason !== 'died' && <UnarchiveButton animal={animal} />}
+        {!isCompact && unarchiveButton}
       </View>
       <View style={styles.totals}>
         {totals.map(({ count, suffix = '', singular, plural }) => (
@@ -77,20 +80,15 @@ export function HistorySummary({ animal, care, firstDate }: HistorySummaryProps)
           </View>
         ))}
       </View>
+      {isCompact && unarchiveButton}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 14, gap: SPACING.md },
-  identity: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.md,
-    rowGap: SPACING.xs,
-  },
-  text: { flexGrow: 1, flexBasis: 130 },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
   totals: { flexDirection: 'row', gap: SPACING.sm },
   total: {
     flex: 1,

@@ -46,8 +46,8 @@ test('an expanded run lists its items', () => {
   expect(listTitles({ filter: 'Care', expandedRunKeys: ['2027-01/care/0'] })).toEqual([
     '2027-01',
     '2 care tasks done',
-    'Feed',
-    'Feed',
+    'Feed · 2 units',
+    'Feed · 2 units',
   ]);
 });
 
@@ -96,7 +96,7 @@ test('periods that start and end on one date stay in order', () => {
 test('an item shows the instructions that applied when it was checked off', () => {
   const { builder, routine, listLabels } = createScenario(['2027-01-05']);
   builder.updateRoutine(routine, '2027-01-05', { title: 'Insulin', instructions: '3 units' });
-  expect(listLabels()[1]).toMatchObject({ title: 'Feed', subtitle: expect.stringContaining('2 units') });
+  expect(listLabels()[1]).toMatchObject({ title: 'Feed · 2 units' });
 });
 
 test('a weight is compared with the previous weight, not the previous entry', () => {

@@ -9,7 +9,9 @@ import { formatWeight } from '@domain/weights';
 import type { IconName } from '@/components/common/Icon';
 import type { Tone } from '@/constants';
 import { getPeriodDetails } from '@/features/archive/services/archiveLabels';
+import { formatFileSize } from '@/features/files/services/fileMessages';
 import { HEALTH_TYPE_DETAILS } from '@/features/health/healthEntryTypes';
+import { getEntryTitle } from '@/features/health/services/entryLabels';
 import { describeNote } from '@/features/notes/noteLabels';
 import { formatDate, formatTime } from '@/utils/dateFormat';
 import { toDeviceLocalTime } from '@/utils/deviceTime';
@@ -36,6 +38,12 @@ function describeCareRun({ events }: CareRun, { records }: LabelContext): ItemLa
   const dates = [events.at(-1), events[0]].flatMap((event) =>
     event ? formatDate(event.date, event.date) : [],
   );
+  const authors =
+    otherAuthorIds.length > 0 ? `${otherAuthorIds.length + 1} people` : getMemberName(records, authorId);
+  const exceptions = joinDetails([
+    doneCount > 0 && skippedCount > 0 && `${skippedCount} skipped`,
+    noteCount > 0 && formatCount(noteCount, 'note'),
+  ]);
   return {
     icon: doneCount > 0 ? 'checkmark-done' : 'remove',
     tone: doneCount > 0 ? 'success' : 'warning',
@@ -43,12 +51,7 @@ function describeCareRun({ events }: CareRun, { records }: LabelContext): ItemLa
       doneCount > 0
         ? `${formatCount(doneCount, 'care task')} done`
         : `${formatCount(skippedCount, 'care task')} skipped`,
-    subtitle: joinDetails([
-      [...new Set(dates)].join(' – '),
-      otherAuthorIds.length > 0 ? `${otherAuthorIds.length + 1} people` : getMemberName(records, authorId),
-      doneCount > 0 && skippedCount > 0 && `${skippedCount} skipped`,
-      noteCount > 0 && formatCount(noteCount, 'note'),
-    ]),
+    subtitle: `${[...new Set(dates)].join(' – ')} · ${authors}\n${exceptions}`.trim(),
   };
 }
 
@@ -64,10 +67,12 @@ function describeCompletion(
   return {
     icon: isDone ? 'checkmark' : 'remove',
     tone: isDone ? 'success' : 'warning',
-    title: getCompletionTitle(records, completion),
+    title: joinDetails([
+      getCompletionTitle(records, completion),
+      records.routineRevisions.get(completion.revisionId ?? '')?.instructions,
+    ]),
     subtitle: joinDetails([
       formatDate(date, date),
-      records.routineRevisions.get(completion.revisionId ?? '')?.instructions,
       `${isDone ? 'Done' : 'Skipped'} by ${author}${checkedDay} at ${formatTime(checkedAt.timeOfDay)}`,
     ]),
     quote: completion.note,
@@ -90,7 +95,7 @@ function describeHealthEntry(
   return {
     icon,
     tone,
-    title: weightKg === null ? entry.title : formatWeight(weightKg, weightUnit),
+    title: getEntryTitle(entry, weightUnit),
     subtitle: joinDetails([
       formatDate(entry.date, entry.date),
       weightKg === null || previousWeightKg === null
@@ -141,7 +146,11 @@ export function describeTimelineItem(item: HistoryEvent | CareRun, context: Labe
         icon: 'document-text-outline',
         tone: 'action',
         title: item.document.fileName,
-        subtitle: formatByline('Added', item.document.uploadedBy),
+        subtitle: joinDetails([
+          dateText,
+          formatFileSize(item.document.sizeBytes),
+          getMemberName(records, item.document.uploadedBy),
+        ]),
       };
     case 'note':
       return {

@@ -41,11 +41,9 @@ export function NotesTab({ animal, header }: AnimalTabProps): ReactNode {
           <BlankState
             icon="chatbox-outline"
             tone="medication"
-            title="No notes yet"
+            title="No notes"
             message={
-              canEdit
-                ? `Write down anything the others should know about ${animal.name}.`
-                : 'Notes appear here once an editor adds them.'
+              canEdit ? `Add anything worth remembering about ${animal.name}.` : 'Only editors can add notes.'
             }
           />
         }
