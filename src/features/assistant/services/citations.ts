@@ -3,11 +3,11 @@ import type { GroupRecords } from '@domain/groupRecords';
 import type { Animal, WeightUnit } from '@domain/records';
 import { getRoutinesById } from '@domain/schedule';
 import { joinDetails } from '@domain/text';
-import { formatWeight } from '@domain/weights';
 import type { IconName } from '@/components/common/Icon';
 import type { Tone } from '@/constants';
 import type { AnimalTabName } from '@/features/animals/screens/AnimalDetailScreen';
 import { HEALTH_TYPE_DETAILS } from '@/features/health/healthEntryTypes';
+import { getEntryTitle } from '@/features/health/services/entryLabels';
 import { formatDate } from '@/utils/dateFormat';
 
 export type CitationTarget =
@@ -35,7 +35,7 @@ function resolveHealthEntry(
   const { icon, tone } = HEALTH_TYPE_DETAILS[entry.type];
   return {
     id,
-    title: entry.weightKg === null ? entry.title : formatWeight(entry.weightKg, weightUnit),
+    title: getEntryTitle(entry, weightUnit),
     subtitle: joinDetails([records.animals.get(entry.animalId)?.name, formatDate(entry.date, today)]),
     picture: { icon, tone },
     target: { screen: 'HealthEntryDetail', entryId: id },
