@@ -37,7 +37,7 @@ export function ConflictSheet({ conflicts, onDismiss, onClose }: ConflictSheetPr
   return (
     <Sheet
       title="Checked off twice"
-      subtitle="These animals may have had their care twice. The history keeps the first check-off."
+      subtitle="These animals may have had their care twice. The history keeps the first."
       isFullHeight
       footer={<Button label="Got it" onPress={onDismiss} />}
       onClose={onClose}
