@@ -33,7 +33,7 @@ async function* readTitledCompletions({
   for await (const completions of readRecordPages(access, 'completions')) {
     const id = completions.flatMap(({ healthEntryId }) => healthEntryId ?? []);
     const { healthEntries } = createGroupRecords({
-      healthEntries: await listRecords(access, 'healthEntries', { where: { id } }),
+      healthEntries: id.length > 0 ? await listRecords(access, 'healthEntries', { where: { id } }) : [],
     });
     const titleRecords = { healthEntries, routineRevisions: records.routineRevisions };
     yield completions.map((completion) => ({
@@ -54,10 +54,7 @@ export function listCsvFiles(context: ExportContext): CsvFile[] {
     Animal: ({ animalId }) => getAnimalName(animalId),
     Tag: ({ animalId }) => animalsById.get(animalId)?.tagId,
   };
-  const idColumns: Columns<{ id: string; animalId: string }> = {
-    'Animal ID': ({ animalId }) => animalId,
-    'Record ID': ({ id }) => id,
-  };
+  const animalIdColumn: Columns<{ animalId: string }> = { 'Animal ID': ({ animalId }) => animalId };
 
   return [
     defineFile(ANIMALS_FILE_NAME, readPages('animals'), {
@@ -85,7 +82,7 @@ export function listCsvFiles(context: ExportContext): CsvFile[] {
       'Archived by': ({ archivedBy }) => getMemberName(records, archivedBy),
       'Unarchived on': ({ endDate }) => endDate,
       'Unarchived by': ({ endDate, unarchivedBy }) => endDate && getMemberName(records, unarchivedBy),
-      ...idColumns,
+      ...animalIdColumn,
     }),
     defineFile('health-entries.csv', readPages('healthEntries'), {
       ...animalColumns,
@@ -98,14 +95,14 @@ export function listCsvFiles(context: ExportContext): CsvFile[] {
       Vet: ({ vetName }) => vetName,
       Notes: ({ notes }) => notes,
       'Logged by': ({ createdBy }) => getMemberName(records, createdBy),
-      ...idColumns,
+      ...animalIdColumn,
     }),
     defineFile('notes.csv', readPages('animalNotes'), {
       ...animalColumns,
       Date: ({ date }) => date,
       Note: ({ text }) => text,
       'Written by': ({ createdBy }) => getMemberName(records, createdBy),
-      ...idColumns,
+      ...animalIdColumn,
     }),
     defineFile('routines.csv', readPages('routineRevisions'), {
       Routine: ({ title }) => title,
@@ -122,7 +119,6 @@ export function listCsvFiles(context: ExportContext): CsvFile[] {
         return deletedAt && formatLocalTimestamp(deletedAt, timezone);
       },
       'Routine ID': ({ routineId }) => routineId,
-      'Record ID': ({ id }) => id,
     }),
     defineFile('routine-animals.csv', readPages('routineAssignments'), {
       ...animalColumns,
@@ -131,7 +127,7 @@ export function listCsvFiles(context: ExportContext): CsvFile[] {
       'Added on': ({ routineId, startDate }) => startDate ?? getStartDate(routineId),
       'Removed on': ({ endDate }) => endDate,
       'Routine ID': ({ routineId }) => routineId,
-      ...idColumns,
+      ...animalIdColumn,
     }),
     defineFile('completions.csv', readTitledCompletions(context), {
       ...animalColumns,
@@ -150,7 +146,7 @@ export function listCsvFiles(context: ExportContext): CsvFile[] {
           ?.checklist.filter((_, index) => checklistDone[index])
           .join('\n'),
       'Routine ID': ({ routineId }) => routineId,
-      ...idColumns,
+      ...animalIdColumn,
     }),
     defineFile('documents.csv', readPages('documents'), {
       ...animalColumns,
@@ -159,7 +155,7 @@ export function listCsvFiles(context: ExportContext): CsvFile[] {
       [`Added at (${timezone})`]: ({ uploadedAt }) => formatLocalTimestamp(uploadedAt, timezone),
       'Added by': ({ uploadedBy }) => getMemberName(records, uploadedBy),
       File: (document) => getDocumentPath(getAnimalName(document.animalId), document),
-      ...idColumns,
+      ...animalIdColumn,
     }),
   ];
 }

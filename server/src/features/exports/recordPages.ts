@@ -5,7 +5,8 @@ import type { GroupAccess } from '../groups/access.ts';
 import { readSourceRows } from '../sync/recordSource.ts';
 import { RECORD_SOURCES } from '../sync/recordSources.ts';
 
-const PAGE_SIZE = 2_000;
+/** Small enough for a page's objects to be collected young, which keeps the heap from growing. */
+const PAGE_SIZE = 500;
 
 /**
  * Reads all records of one type by keyset pages on the sync index. No connection is held between

@@ -38,7 +38,7 @@ function drawIdentity(document: RecordDocument, { animal, groupName, today }: An
   document.drawText('Health and care record', 'accent', { ...box, y: PAGE.top + 8 });
   document.drawText(animal.name, titleStyle, { ...box, y: document.y });
   document.drawText(joinDetails([animal.species, animal.breed]), 'subtitle', { ...box, y: document.y });
-  document.drawText(`Kept by ${groupName}, as of ${formatDate(today)}`, 'detail', {
+  document.drawText(`From the records of ${groupName}, ${formatDate(today)}`, 'detail', {
     ...box,
     y: document.y + 6,
   });

@@ -1,4 +1,7 @@
 import { getOpenArchivePeriod } from '../../../domain/animals.ts';
+import type { DateString } from '../../../domain/dates.ts';
+import { getLaterDate } from '../../../domain/dates.ts';
+import type { RoutineDetails } from '../../../domain/schedule.ts';
 import { listLatestHealthEntries } from '../../../domain/dueItems.ts';
 import type { HealthEntry, HealthEntryType } from '../../../domain/records/index.ts';
 import { isPausedOn } from '../../../domain/recurrence.ts';
@@ -48,22 +51,34 @@ export function listHealthSections(record: AnimalRecord): ListSection[] {
   }));
 }
 
+/** The date from which the routine's present settings have applied to this animal. */
+function getStartDate({ routine, latestRevision, assignments }: RoutineDetails): DateString {
+  const revisionDate = latestRevision.id === routine.id ? null : latestRevision.effectiveDate;
+  return [revisionDate, ...assignments.map(({ startDate }) => startDate)]
+    .filter((date) => date !== null)
+    .reduce(getLaterDate, routine.startDate);
+}
+
+function buildRoutineItem(details: RoutineDetails, today: DateString): ListItem {
+  const { routine, latestRevision: revision } = details;
+  const steps = revision.checklist.map((step) => `•  ${step}`);
+  return {
+    label: `From ${formatDate(getStartDate(details))}`,
+    title: revision.title,
+    details: joinDetails([
+      describeSchedule(revision, routine.startDate),
+      revision.endDate && `Until ${formatDate(revision.endDate)}`,
+    ]),
+    notes: [revision.instructions, ...steps].filter(Boolean).join('\n'),
+    status: isPausedOn(revision, today) ? { text: 'Paused', style: 'detail' } : undefined,
+  };
+}
+
 function buildRoutineSection({ animal, records, today }: AnimalRecord): ListSection {
   const archiveDate = getOpenArchivePeriod(records, animal.id)?.startDate;
   const items = listAnimalRoutines(records, animal.id)
     .filter(({ latestRevision: { endDate } }) => endDate === null || endDate >= (archiveDate ?? today))
-    .map(({ routine, latestRevision: revision }): ListItem => ({
-      label: `From ${formatDate(routine.startDate)}`,
-      title: revision.title,
-      details: joinDetails([
-        describeSchedule(revision, routine.startDate),
-        revision.endDate && `Until ${formatDate(revision.endDate)}`,
-      ]),
-      notes: [revision.instructions, ...revision.checklist.map((step) => `•  ${step}`)]
-        .filter(Boolean)
-        .join('\n'),
-      status: isPausedOn(revision, today) ? { text: 'Paused', style: 'detail' } : undefined,
-    }));
+    .map((details) => buildRoutineItem(details, today));
   return { title: archiveDate ? 'Routines' : 'Current routines', items, emptyText: 'None.' };
 }
 
