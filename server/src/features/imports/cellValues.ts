@@ -33,19 +33,23 @@ const SEX_PATTERNS: [RegExp, Sex][] = [
   ],
 ];
 
-/** `active` is tested first, because "Adoption pending" and "Not sold" contain an outcome. */
+/** The first match applies: "Adoption pending" is no outcome, and "Adopted by foster" is one. */
 const OUTCOME_PATTERNS: [RegExp, ArchiveReason | 'active' | 'archived'][] = [
   [
-    /\b(active|alive|current|available|adoptable|pending|hold|foster\w*|quarantine|reserved|for sale|for adoption|not|in care|on farm|transfer(red)? in|no|false)\b|^0$/,
-    'active',
+    /(?<!to be )\b(died|dead|death|deceased|doa|euthan\w*|put to sleep|culled|slaughtered|butchered)\b/,
+    'died',
   ],
-  [/\b(died|dead|death|deceased|doa|euthan\w*|put to sleep|culled|slaughter\w*|butchered)\b/, 'died'],
+  [/\b(not|pending|hold|trial|for (sale|adoption)|to be|transfer(red)? in)\b/, 'active'],
   [/\badopt(ed|ion)\b/, 'adopted'],
   [/\bre ?homed\b/, 'rehomed'],
   [/\b(sold|sale)\b/, 'sold'],
   [/\btransfer(r?ed)?\b/, 'transferred'],
   [/\b(lost|missing|escaped|stolen)\b/, 'lost'],
   [/^other$|\b(return(ed)? to owner|reclaimed|released?)\b/, 'other'],
+  [
+    /\b(active|alive|current|available|adoptable|foster\w*|quarantine|reserved|in care|on farm)\b|^(no|false|0)$/,
+    'active',
+  ],
   [/^(archived|inactive|yes|true|1)$/, 'archived'],
 ];
 

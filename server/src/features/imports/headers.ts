@@ -9,7 +9,7 @@ export const HEADER_SEARCH_ROW_COUNT = 50;
 const ALIASES_BY_FIELD: Record<ImportField, string> = {
   name: "name, animal's name, pet's name, call name",
   tagId: `tag, tag id, id tag, id or tag, tag number, tag no, ear tag, ear tag number, ear tag no, id, code,
-    petstablished id, shelter code, id number, number, no, eid, microchip, microchip number, chip`,
+    petstablished id, shelter code, id number, number, eid, microchip, microchip number, chip`,
   species: 'species, type, kind, animal',
   breed: 'breed, primary breed, breed 1, species breed',
   sex: 'sex, gender',
@@ -28,7 +28,7 @@ const ALIASES_BY_FIELD: Record<ImportField, string> = {
 function normalizeHeader(header: string): string {
   return normalizeText(header)
     .replace(/\([^()]*\)$/, '')
-    .replaceAll('#', 'number')
+    .replace(/(?<=.)#/, 'number')
     .replace(/[^\p{L}\d]/gu, '')
     .replace(/^(animal|pet)(?=.{2})/, '');
 }

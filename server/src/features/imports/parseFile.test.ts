@@ -149,6 +149,7 @@ describe('exports of other products', () => {
       'name,animal_type,birthdate,sex,notes,archived',
       'name,species,birthDate,sex,notes,outcomeDate',
     ],
+    ['a sheet with numbered rows', '#,Name', ',name'],
     ['a sheet with two identifiers', 'Microchip,Ear tag,Name', ',tagId,name'],
   ])('matches the headers of %s', async (_, header, expectedFields) => {
     const { columns } = await parseContent(`${header}\nPip`);
@@ -197,6 +198,8 @@ describe('outcomes', () => {
     [{ Outcome: 'Adoption', 'Outcome date': '2026-05-20' }, 'adopted'],
     [{ Status: 'SOLD', 'Date sold': '2026-05-20' }, 'sold'],
     [{ Outcome: 'Euthanasia', 'Outcome date': '2026-05-20' }, 'died'],
+    [{ Outcome: 'Died in care', 'Outcome date': '2026-05-20' }, 'died'],
+    [{ Outcome: 'Adopted by foster', 'Outcome date': '2026-05-20' }, 'adopted'],
     [{ Outcome: 'Service out', 'Outcome date': '2026-05-20' }, 'other'],
     [{ Status: 'Available', 'Date of death': '2026-05-20' }, 'died'],
     [{ archived: '2026-05-20T09:30:00+00:00' }, null],
@@ -204,12 +207,15 @@ describe('outcomes', () => {
     expect((await parseCells(cells)).archivePeriod).toEqual({ reason, startDate: '2026-05-20', note: '' });
   });
 
-  test.each([{ Status: 'Adoption pending' }, { Status: 'For\u00a0sale' }, { Status: 'NOT_SOLD' }, { archived: '0' }])(
-    '%j stays active',
-    async (cells) => {
-      expect(await parseCells(cells)).toMatchObject({ status: 'new', archivePeriod: null, warnings: [] });
-    },
-  );
+  test.each([
+    { Status: 'Adoption pending' },
+    { Status: 'For\u00a0sale' },
+    { Status: 'NOT_SOLD' },
+    { Status: 'To be culled' },
+    { archived: '0' },
+  ])('%j stays active', async (cells) => {
+    expect(await parseCells(cells)).toMatchObject({ status: 'new', archivePeriod: null, warnings: [] });
+  });
 
   test('an outcome without a date is dated today, with a warning', async () => {
     expect(await parseCells({ Status: 'Adopted' })).toMatchObject({

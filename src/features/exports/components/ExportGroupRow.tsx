@@ -39,8 +39,8 @@ export function ExportGroupRow({ groupId, groupName }: { groupId: string; groupN
     <View>
       <ListRow
         title={TITLE}
-        subtitle="Spreadsheets, photos and documents in a ZIP"
-        leading={<IconCircle icon="download-outline" />}
+        subtitle="All records and files, as a ZIP"
+        leading={<IconCircle icon="share-outline" />}
         hasChevron
         onPress={startSharing}
       />

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DateOrder } from '@domain/imports';
-import { formatCount } from '@domain/text';
+import { formatCount, joinDetails } from '@domain/text';
+import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { CardList } from '@/components/common/Card';
 import { IconCircle } from '@/components/common/IconCircle';
@@ -54,17 +55,13 @@ export function ColumnsStep({ animalImport, draft, onContinue }: ColumnsStepProp
         <CardList>
           <ListRow
             title={file.name}
-            subtitle={`${formatCount(preview.rows.length, 'animal')} below the headings in row ${preview.headerRowNumber}`}
+            subtitle={joinDetails([
+              formatCount(preview.rows.length, 'animal'),
+              `Headings in row ${preview.headerRowNumber}`,
+            ])}
             leading={<IconCircle icon="grid-outline" tone="success" />}
-            control={
-              <Button
-                label="Change"
-                accessibilityLabel="Change file"
-                variant="plain"
-                size="pill"
-                onPress={chooseFile}
-              />
-            }
+            badge={<Badge label="Change" />}
+            onPress={chooseFile}
           />
         </CardList>
         {sheetNames.length > 1 && (

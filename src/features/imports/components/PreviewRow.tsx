@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { capitalizeText, joinDetails } from '@domain/text';
 import { Badge } from '@/components/common/Badge';
+import type { IconName } from '@/components/common/Icon';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { SpeciesBubble } from '@/components/common/SpeciesBubble';
 import { StyledText } from '@/components/common/StyledText';
+import type { ColorName } from '@/constants';
 import { AVATAR_COLORS, SIZE, SPACING } from '@/constants';
 import { SEX_LABELS } from '@/features/animals/services/animalLabels';
 import { formatFullDate } from '@/utils/dateFormat';
@@ -14,21 +16,31 @@ import { formatFullDate } from '@/utils/dateFormat';
 import type { ImportColumn, ImportRow } from '../services/importDraft';
 import { describeProblem } from '../services/importLabels';
 
-function describeRow({ animal, archivePeriod, existingName, status }: ImportRow): string {
+function describeRow({ animal, existingName }: ImportRow): string {
   if (existingName && existingName !== animal.name) return `Already here as ${existingName}`;
-  return joinDetails([
+  const profileLine = joinDetails([
     animal.species,
     animal.breed,
     animal.sex !== 'unknown' && SEX_LABELS[animal.sex],
-    animal.tagId && `Tag ${animal.tagId}`,
-    animal.birthDate && `Born ${formatFullDate(animal.birthDate)}`,
-    status === 'new' && archivePeriod && `Archived ${formatFullDate(archivePeriod.startDate)}`,
+    animal.tagId && `Tag\u00a0${animal.tagId}`,
   ]);
+  const birthLine = animal.birthDate && `Born ${formatFullDate(animal.birthDate)}`;
+  return [profileLine, birthLine].filter(Boolean).join('\n');
 }
 
-function RowBadge({ row }: { row: ImportRow }): ReactNode {
-  if (row.status === 'invalid') return <Badge tone="danger" label="Left out" />;
-  return <Badge tone="neutral" label={capitalizeText(row.archivePeriod?.reason ?? 'archived')} />;
+function describeArchivePeriod({ reason, startDate }: NonNullable<ImportRow['archivePeriod']>): string {
+  return `Arrives archived: ${joinDetails([reason && capitalizeText(reason), formatFullDate(startDate)])}`;
+}
+
+function Remark({ icon, color, text }: { icon: IconName; color: ColorName; text: string }): ReactNode {
+  return (
+    <View style={styles.remark}>
+      <Icon name={icon} size={18} color={color} />
+      <StyledText variant="detailMedium" color={color} style={styles.remarkText}>
+        {text}
+      </StyledText>
+    </View>
+  );
 }
 
 export function PreviewRow({
@@ -39,8 +51,6 @@ export function PreviewRow({
   columns: readonly ImportColumn[];
 }): ReactNode {
   const isInvalid = row.status === 'invalid';
-  const problemColor = isInvalid ? 'danger' : 'warning';
-  const hasBadge = isInvalid || (row.status === 'new' && row.archivePeriod !== null);
   return (
     <View>
       <ListRow
@@ -53,25 +63,28 @@ export function PreviewRow({
             color={AVATAR_COLORS[row.rowNumber % AVATAR_COLORS.length] ?? 'creamStrong'}
           />
         }
-        badge={hasBadge && <RowBadge row={row} />}
+        badge={isInvalid && <Badge tone="danger" label="Left out" />}
       />
+      {row.status === 'new' && row.archivePeriod && (
+        <Remark
+          icon="archive-outline"
+          color="textSecondary"
+          text={describeArchivePeriod(row.archivePeriod)}
+        />
+      )}
       {(isInvalid ? row.validationErrors : row.warnings).map((problem, index) => (
-        <View key={index} style={styles.problem}>
-          <Icon
-            name={isInvalid ? 'alert-circle-outline' : 'information-circle-outline'}
-            size={18}
-            color={problemColor}
-          />
-          <StyledText variant="detailMedium" color={problemColor} style={styles.problemText}>
-            {describeProblem(problem, columns)}
-          </StyledText>
-        </View>
+        <Remark
+          key={index}
+          icon="alert-circle-outline"
+          color={isInvalid ? 'danger' : 'warning'}
+          text={describeProblem(problem, columns)}
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  problem: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: 14, paddingBottom: SPACING.md },
-  problemText: { flex: 1 },
+  remark: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: 14, paddingBottom: SPACING.md },
+  remarkText: { flex: 1 },
 });

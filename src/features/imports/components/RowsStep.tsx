@@ -34,7 +34,7 @@ function describeRows(rows: ReturnType<typeof partitionRows>): string {
     rows.invalid.length > 0 &&
       `${formatCount(rows.invalid.length, 'row needs', 'rows need')} fixing in the file.`,
   ];
-  return sentences.filter(Boolean).join(' ') || 'Nothing is added until you import.';
+  return sentences.filter(Boolean).join('\n') || 'Nothing is added until you import.';
 }
 
 export function RowsStep({

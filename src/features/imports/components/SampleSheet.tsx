@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
 import { StyledText } from '@/components/common/StyledText';
-import { COLORS, RADIUS, SHADOWS, SPACING } from '@/constants';
+import { COLORS, RADIUS, SPACING } from '@/constants';
 
 const HEADERS = ['Name', 'Species', 'Tag'];
 const ROWS = [
@@ -60,7 +60,7 @@ export function SampleSheet(): ReactNode {
 
 const styles = StyleSheet.create({
   backdrop: { padding: SPACING.screen, borderRadius: RADIUS.sheet, backgroundColor: COLORS.cream },
-  sheet: { borderRadius: RADIUS.input, backgroundColor: COLORS.card, ...SHADOWS.soft },
+  sheet: { borderRadius: RADIUS.input, backgroundColor: COLORS.card },
   row: { minHeight: 36, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md },
   headerRow: {
     borderTopLeftRadius: RADIUS.input,

@@ -24,7 +24,7 @@ export const FIELD_LABELS: Record<ImportField, { label: string; description?: st
   tendfoldId: { label: 'Tendfold ID', description: 'From a Tendfold export' },
 };
 
-const formatMegabytes = (byteCount: number): string => `${byteCount / 1024 / 1024} MB`;
+const formatMegabytes = (byteCount: number): string => `${byteCount / 1024 / 1024}\u00a0MB`;
 const MAX_ROWS_TEXT = `${IMPORT_LIMITS.rowCount.toLocaleString('en')} rows`;
 
 export const LIMITS_TEXT = `CSV or Excel (.xlsx), up to ${MAX_ROWS_TEXT} and ${formatMegabytes(IMPORT_LIMITS.fileBytes)}`;
@@ -96,7 +96,7 @@ export function describeResult({ archivedCount, existingCount, invalidCount }: I
     archivedCount > 0 && `${archivedCount} arrived archived.`,
     existingCount > 0 && `${formatCount(existingCount, 'was', 'were')} already here.`,
     invalidCount > 0 &&
-      `${formatCount(invalidCount, 'row was', 'rows were')} left out. Fix the file and import it again to add the rest.`,
+      `${formatCount(invalidCount, 'row was', 'rows were')} left out, to fix and import again.`,
   ];
-  return sentences.filter(Boolean).join(' ') || 'Everyone in the group can see them now.';
+  return sentences.filter(Boolean).join('\n') || 'Everyone in the group can see them now.';
 }

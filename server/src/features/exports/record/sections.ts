@@ -1,11 +1,11 @@
 import { getOpenArchivePeriod } from '../../../domain/animals.ts';
 import type { DateString } from '../../../domain/dates.ts';
 import { getLaterDate } from '../../../domain/dates.ts';
-import type { RoutineDetails } from '../../../domain/schedule.ts';
 import { listLatestHealthEntries } from '../../../domain/dueItems.ts';
 import type { HealthEntry, HealthEntryType } from '../../../domain/records/index.ts';
 import { isPausedOn } from '../../../domain/recurrence.ts';
 import { describeSchedule } from '../../../domain/routineSummary.ts';
+import type { RoutineDetails } from '../../../domain/schedule.ts';
 import { listAnimalRoutines } from '../../../domain/schedule.ts';
 import { joinDetails } from '../../../domain/text.ts';
 import type { AnimalRecord } from './animalRecord.ts';
