@@ -1,23 +1,8 @@
-import {
-  expect,
-  fillField,
-  findText,
-  pickOption,
-  setAirplaneMode,
-  tapButton,
-  tapTab,
-  test,
-} from './support/phone';
+import { expect, fillField, findText, pickOption, setAirplaneMode, tapButton, test } from './support/phone';
 import { addMember, callApi, createGroup, createUser, listRecords, sendRequest } from './support/server';
+import { openMembers } from './support/settings';
 
 const CODE_PATTERN = /^[2-9A-Z]{4}-[2-9A-Z]{4}$/;
-
-async function openMembers(openPhone, member) {
-  const page = await openPhone(member);
-  await tapTab(page, 'Settings');
-  await tapButton(page, 'Members');
-  return page;
-}
 
 async function createCode(page) {
   await tapButton(page, 'Create code');

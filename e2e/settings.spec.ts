@@ -20,12 +20,7 @@ import {
   createUser,
   sendRequest,
 } from './support/server';
-
-async function openSettings(openPhone, member) {
-  const page = await openPhone(member);
-  await tapTab(page, 'Settings');
-  return page;
-}
+import { openSettings } from './support/settings';
 
 async function confirmAccountDeletion(page) {
   await fillField(page, 'Type DELETE', 'DELETE');
@@ -73,6 +68,19 @@ test('deleting the account purges the phone', async ({ openPhone }) => {
   await tapButton(page, 'Delete account');
   await confirmAccountDeletion(page);
   expect(await listUserKeys()).toEqual([]);
+});
+
+test("deleting the account signs out the user's other phone and removes its records", async ({
+  openPhone,
+}) => {
+  const editor = await addMember(await createGroup(), 'editor');
+  const page = await openPhone(editor);
+  const listGroupKeys = async () =>
+    (await listStoredKeys(page)).filter((key) => key.includes(editor.groupId));
+  await expect.poll(listGroupKeys).not.toEqual([]);
+  await callApi(editor, 'DELETE', '/me');
+  await expect(findText(page, 'Send code')).toBeVisible();
+  expect(await listGroupKeys()).toEqual([]);
 });
 
 test('a user with no group can delete their account only after typing DELETE', async ({ openPhone }) => {

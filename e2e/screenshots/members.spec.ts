@@ -1,15 +1,9 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, findText, pickOption, setAirplaneMode, tapButton, tapTab, test } from '../support/phone';
 import { addMember, callApi, createGroup, getDemoMember } from '../support/server';
+import { openMembers } from '../support/settings';
 
 const LONG_NAME = 'Anastasia Wolfeschlegelsteinhausen-Featherstonehaugh';
-
-async function openMembers(openPhone, member) {
-  const page = await openPhone(member);
-  await tapTab(page, 'Settings');
-  await tapButton(page, 'Members');
-  return page;
-}
 
 test('members and their sheets', async ({ openPhone }) => {
   const page = await openMembers(openPhone, await getDemoMember('Alex', 'Home'));

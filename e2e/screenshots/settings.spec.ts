@@ -1,15 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
-import {
-  expect,
-  fillField,
-  findControl,
-  findText,
-  setAirplaneMode,
-  tapButton,
-  tapTab,
-  test,
-} from '../support/phone';
-import { corruptAccount } from '../support/renderError';
+import { expect, fillField, findControl, setAirplaneMode, tapButton, tapTab, test } from '../support/phone';
 import {
   addMember,
   createAnimal,
@@ -18,6 +8,7 @@ import {
   getDemoMember,
   getServerUrl,
 } from '../support/server';
+import { openRecoveryScreen } from '../support/settings';
 
 test("an owner's settings", async ({ openPhone }) => {
   const page = await openPhone(await getDemoMember('Alex', 'Harbour Cat Rescue'));
@@ -74,8 +65,6 @@ test('account settings', async ({ openPhone }) => {
 });
 
 test('recovery', async ({ openPhone }) => {
-  const page = await openPhone((await createGroup()).owner, { beforeLaunch: corruptAccount });
-  await tapTab(page, 'Settings');
-  await expect(findText(page, 'Something went wrong')).toBeVisible();
+  const { page } = await openRecoveryScreen(openPhone);
   await captureScreen(page, 'recovery');
 });
