@@ -1,3 +1,9 @@
+import { VolunteerDetailScreen } from './VolunteerDetailScreen';
+import { VolunteerNoteEditScreen } from './VolunteerNoteEditScreen';
 import { VolunteersScreen } from './VolunteersScreen';
 
-export const volunteerScreens = { Volunteers: VolunteersScreen };
+export const volunteerScreens = {
+  Volunteers: VolunteersScreen,
+  VolunteerDetail: VolunteerDetailScreen,
+  VolunteerNoteEdit: VolunteerNoteEditScreen,
+};

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { getMemberName } from '@domain/groupRecords';
+import type { Shift, ShiftSignup } from '@domain/records';
+import { getShiftTitle, hasShiftEnded } from '@domain/shifts';
+import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
+import { readData } from '@/services/api/client';
+import { useLocalDay } from '@/services/device/ClockContext';
+import { useGroupRecords } from '@/services/sync/hooks';
+
+import { useOnlineWrite } from '../hooks/useOnlineWrite';
+import { useShiftContext } from '../hooks/useShiftContext';
+import { describeShiftError } from '../services/shiftErrors';
+import { formatDayAndTimes } from '../services/shiftLabels';
+
+type CancelSignupSheetProps = { shift: Shift; signup: ShiftSignup; onClose: () => void };
+
+/** Cancels the user's own signup, or another member's for a coordinator. */
+export function CancelSignupSheet({ shift, signup, onClose }: CancelSignupSheetProps): ReactNode {
+  const { userId, now } = useShiftContext();
+  const name = getMemberName(useGroupRecords(), signup.userId);
+  const isOwnSignup = signup.userId === userId;
+  const shiftSummary = `${getShiftTitle(shift)} · ${formatDayAndTimes(shift, useLocalDay())}`;
+  const cancellation = useOnlineWrite(
+    (api) => readData(api.POST('/signups/{id}/cancel', { params: { path: { id: signup.id } } })),
+    isOwnSignup ? 'Your sign-up is cancelled' : `${name} is off the shift`,
+  );
+  const upcomingEffect = isOwnSignup ? 'Your place opens up for someone else.' : "Their place opens up, and they're told by e-mail.";
+  const effect = hasShiftEnded(shift, now) ? 'The attendance and checklist will no longer be shown.' : upcomingEffect;
+
+  return (
+    <ConfirmSheet
+      title={isOwnSignup ? 'Cancel your sign-up?' : `Take ${name} off this shift?`}
+      message={`${shiftSummary}\n${effect}`}
+      confirmLabel={isOwnSignup ? 'Cancel sign-up' : 'Take off shift'}
+      cancelLabel={isOwnSignup ? 'Keep my place' : 'Keep on shift'}
+      isDestructive
+      isBusy={cancellation.isPending}
+      errorMessage={cancellation.error && describeShiftError(cancellation.error, 'Connect to cancel a sign-up.')}
+      onConfirm={() => cancellation.mutate(undefined, { onSuccess: onClose })}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Shift } from '@domain/records';
+import { hasShiftStarted } from '@domain/shifts';
+import { Icon } from '@/components/common/Icon';
+import { StyledText } from '@/components/common/StyledText';
+import { Touchable } from '@/components/common/Touchable';
+import { COLORS, RADIUS, SIZE, SPACING } from '@/constants';
+import { useLocalDay } from '@/services/device/ClockContext';
+
+import { formatDayAndTimes } from '../services/shiftLabels';
+
+export function NextShiftCard({ shift, now }: { shift: Shift; now: Date }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Touchable onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })} style={styles.card}>
+      <View style={styles.iconCircle}>
+        <Icon name="alarm-outline" color="action" />
+      </View>
+      <View style={styles.text}>
+        <StyledText variant="detail" color="textSecondary">
+          {hasShiftStarted(shift, now) ? 'Your shift is on now' : 'Your next shift'}
+        </StyledText>
+        <StyledText variant="bodyStrong">{formatDayAndTimes(shift, useLocalDay())}</StyledText>
+      </View>
+      <Icon name="chevron-forward" color="action" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: COLORS.periwinkleSoft,
+  },
+  iconCircle: {
+    width: SIZE.chip,
+    height: SIZE.chip,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: COLORS.card,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+
+import { getShiftTitle } from '@domain/shifts';
+import { formatCount } from '@domain/text';
+import { IconButton } from '@/components/common/IconButton';
+import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
+import { MenuSheet } from '@/components/modal/MenuSheet';
+import { readData } from '@/services/api/client';
+import { useLocalDay } from '@/services/device/ClockContext';
+
+import { useOnlineWrite } from '../hooks/useOnlineWrite';
+import type { Roster } from '../services/rosters';
+import { describeShiftError } from '../services/shiftErrors';
+import { formatDayAndTimes } from '../services/shiftLabels';
+import { isUpcoming } from '../services/shiftState';
+
+type ShiftMenuProps = { roster: Roster; now: Date };
+
+function CancelShiftSheet({ roster, now, onClose }: ShiftMenuProps & { onClose: () => void }): ReactNode {
+  const { shift, signups } = roster;
+  const cancellation = useOnlineWrite(
+    (api) => readData(api.POST('/shifts/{id}/cancel', { params: { path: { id: shift.id } } })),
+    'Shift cancelled',
+  );
+  const mailNotice =
+    signups.length > 0 && isUpcoming(roster, now) ? `${formatCount(signups.length, 'person', 'people')} will be told by e-mail. ` : '';
+  return (
+    <ConfirmSheet
+      title={`Cancel ${getShiftTitle(shift)}?`}
+      message={`${formatDayAndTimes(shift, useLocalDay())}\n${mailNotice}This can't be undone.`}
+      confirmLabel="Cancel shift"
+      cancelLabel="Keep shift"
+      isDestructive
+      isBusy={cancellation.isPending}
+      errorMessage={cancellation.error && describeShiftError(cancellation.error, 'Connect to cancel a shift.')}
+      onConfirm={() => cancellation.mutate(undefined, { onSuccess: onClose })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function ShiftMenu({ roster, now }: ShiftMenuProps): ReactNode {
+  const navigation = useNavigation();
+  const { shift } = roster;
+  const localDay = useLocalDay();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'cancellation' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label="Shift options" onPress={() => setOpenSheet('menu')} />
+      {openSheet === 'menu' && (
+        <MenuSheet
+          title={getShiftTitle(shift)}
+          subtitle={formatDayAndTimes(shift, localDay)}
+          onClose={closeSheet}
+          items={[
+            !shift.cancelledAt && { label: 'Edit shift', icon: 'create-outline', onPress: () => navigation.navigate('ShiftEdit', { shiftId: shift.id }) },
+            {
+              label: 'Duplicate',
+              description: 'Copy it to another day',
+              icon: 'copy-outline',
+              onPress: () => navigation.navigate('ShiftEdit', { copiedShiftId: shift.id }),
+            },
+            {
+              label: 'Repeat weekly',
+              description: 'Copy it to the coming weeks',
+              icon: 'repeat',
+              onPress: () => navigation.navigate('ShiftEdit', { copiedShiftId: shift.id, isRepeated: true }),
+            },
+            !shift.cancelledAt && { label: 'Cancel shift', icon: 'close-circle-outline', isDestructive: true, onPress: () => setOpenSheet('cancellation') },
+          ]}
+        />
+      )}
+      {openSheet === 'cancellation' && <CancelShiftSheet roster={roster} now={now} onClose={closeSheet} />}
+    </>
+  );
+}

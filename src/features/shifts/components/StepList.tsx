@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { IconCircle } from '@/components/common/IconCircle';
+import { StyledText } from '@/components/common/StyledText';
+import { COLORS, RADIUS, SPACING } from '@/constants';
+
+const MARK_SIZE = 28;
+
+/** A read-only checklist: numbered, or with each step's result when `checklistDone` is given. */
+export function StepList({ steps, checklistDone }: { steps: string[]; checklistDone?: boolean[] }): ReactNode {
+  if (steps.length === 0) return null;
+  return (
+    <Card style={styles.card}>
+      {steps.map((step, index) => (
+        <View key={index} style={styles.step}>
+          {checklistDone ? (
+            <View accessible role="img" aria-label={checklistDone[index] ? 'Done' : 'Not done'}>
+              <IconCircle icon={checklistDone[index] ? 'checkmark' : 'close'} tone={checklistDone[index] ? 'success' : 'danger'} size={MARK_SIZE} />
+            </View>
+          ) : (
+            <View style={styles.number}>
+              <StyledText variant="badge" color="action" maxFontSizeMultiplier={1.3}>
+                {index + 1}
+              </StyledText>
+            </View>
+          )}
+          <StyledText style={styles.text}>{step}</StyledText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  number: {
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    borderRadius: RADIUS.full,
+    backgroundColor: COLORS.periwinkleFaint,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+import type { DateString, LocalTime } from '@domain/dates';
+import { countDaysBetween } from '@domain/dates';
+import { memoize } from '@domain/memoize';
+import type { Shift } from '@domain/records';
+import { capitalizeText } from '@domain/text';
+import { formatLongWeekday, formatRelativeDay, formatShortWeekday, formatTime } from '@/utils/dateFormat';
+import { toDeviceLocalTime } from '@/utils/deviceTime';
+
+export type LocalDay = { today: DateString; timezone: string };
+
+/** Cached, because time zone conversion is slow on Hermes. */
+export const getLocalPeriod = memoize((shift: Shift, { timezone }: LocalDay): { start: LocalTime; end: LocalTime } => ({
+  start: toDeviceLocalTime(shift.start, timezone),
+  end: toDeviceLocalTime(shift.end, timezone),
+}));
+
+/** "08:00–10:00", or "22:00–Sat 06:00" across midnight. */
+export function formatTimeRange(shift: Shift, localDay: LocalDay): string {
+  const { start, end } = getLocalPeriod(shift, localDay);
+  const endWeekday = end.date === start.date ? '' : `${formatShortWeekday(end.date)} `;
+  return `${formatTime(start.timeOfDay)}–${endWeekday}${formatTime(end.timeOfDay)}`;
+}
+
+/** "Today, 08:00–10:00", "Thursday, 08:00–10:00" within the coming week, or with the date. */
+export function formatDayAndTimes(shift: Shift, localDay: LocalDay): string {
+  const { date } = getLocalPeriod(shift, localDay).start;
+  const dayOffset = countDaysBetween(localDay.today, date);
+  const day = dayOffset > 1 && dayOffset < 7 ? formatLongWeekday(date) : formatRelativeDay(date, localDay.today);
+  return `${capitalizeText(day)}, ${formatTimeRange(shift, localDay)}`;
+}
+
+/** Elapsed time, which differs from the wall-clock difference across a daylight saving change. */
+export function formatDuration({ start, end }: Shift): string {
+  const totalMinutes = Math.ceil((Date.parse(end) - Date.parse(start)) / 60_000);
+  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+  return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
+}
+
+export function formatStepProgress(checklistDone: readonly boolean[]): string {
+  return `${checklistDone.filter(Boolean).length} of ${checklistDone.length} done`;
+}

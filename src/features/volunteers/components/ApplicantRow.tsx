@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Membership } from '@domain/records';
+import { Button } from '@/components/common/Button';
+import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
+import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
+import { SPACING } from '@/constants';
+import { MemberAvatar } from '@/features/members/components/MemberAvatar';
+import { useOnlineWrite } from '@/features/shifts/hooks/useOnlineWrite';
+import { readData } from '@/services/api/client';
+import { describeError } from '@/services/api/errorMessages';
+import { useLocalDay } from '@/services/device/ClockContext';
+import { formatRelativeDay } from '@/utils/dateFormat';
+import { toDeviceLocalTime } from '@/utils/deviceTime';
+
+const ERROR_MESSAGES = {
+  offline: 'Connect to answer an application.',
+  not_an_applicant: 'This application has already been answered or withdrawn.',
+};
+
+/** A pending applicant, or a rejected one who can still be approved. */
+export function ApplicantRow({ applicant }: { applicant: Membership }): ReactNode {
+  const { id, userId, displayName, email, status, joinedAt } = applicant;
+  const { today, timezone } = useLocalDay();
+  const [isRejecting, setIsRejecting] = useState(false);
+  const options = { params: { path: { id } } };
+  const approval = useOnlineWrite((api) => readData(api.POST('/memberships/{id}/approve', options)), `${displayName} can now sign up for shifts`);
+  const rejection = useOnlineWrite((api) => readData(api.POST('/memberships/{id}/reject', options)), 'Application rejected');
+  const applicationDay = formatRelativeDay(toDeviceLocalTime(joinedAt, timezone).date, today);
+
+  return (
+    <>
+      <ListRow title={displayName} subtitle={`${email}\nApplied ${applicationDay}`} leading={<MemberAvatar userId={userId} name={displayName} />} />
+      <View style={styles.footer}>
+        {approval.error && <Notice tone="danger" message={describeError(approval.error, ERROR_MESSAGES)} />}
+        <View style={styles.buttons}>
+          {status === 'pending' && (
+            <Button
+              label="Reject"
+              accessibilityLabel={`Reject ${displayName}`}
+              variant="outline"
+              size="pill"
+              isDisabled={approval.isPending}
+              onPress={() => setIsRejecting(true)}
+              style={styles.button}
+            />
+          )}
+          <Button
+            label="Approve"
+            accessibilityLabel={`Approve ${displayName}`}
+            variant={status === 'pending' ? 'primary' : 'secondary'}
+            size="pill"
+            isBusy={approval.isPending}
+            onPress={() => approval.mutate()}
+            style={styles.button}
+          />
+        </View>
+      </View>
+      {isRejecting && (
+        <ConfirmSheet
+          title={`Reject ${displayName}?`}
+          message="They're told by e-mail and can't see the group. You can still approve them later."
+          confirmLabel="Reject application"
+          isDestructive
+          isBusy={rejection.isPending}
+          errorMessage={rejection.error && describeError(rejection.error, ERROR_MESSAGES)}
+          onConfirm={() => rejection.mutate(undefined, { onSuccess: () => setIsRejecting(false) })}
+          onClose={() => setIsRejecting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: 14, paddingBottom: SPACING.md, gap: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { StyledText } from '@/components/common/StyledText';
+import { Touchable } from '@/components/common/Touchable';
+import { COLORS, RADIUS, SIZE, SPACING } from '@/constants';
+import { useGroupRecords } from '@/services/sync/hooks';
+
+import { listVolunteers } from '../services/volunteers';
+
+/** Opens Volunteers, and shows how many applicants are waiting. */
+export function VolunteersButton(): ReactNode {
+  const navigation = useNavigation();
+  const applicantCount = listVolunteers(useGroupRecords(), 'pending').length;
+  return (
+    <Touchable
+      aria-label={applicantCount > 0 ? `Volunteers, ${applicantCount} waiting for approval` : 'Volunteers'}
+      onPress={() => navigation.navigate('Volunteers')}
+      style={styles.target}
+    >
+      <View style={styles.surface}>
+        <Icon name="people-outline" />
+      </View>
+      {applicantCount > 0 && (
+        <View style={styles.badge}>
+          <StyledText variant="badge" color="textOnAction" isCentered maxFontSizeMultiplier={1.2}>
+            {applicantCount}
+          </StyledText>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { alignItems: 'center', marginRight: SPACING.xs },
+  surface: {
+    width: SIZE.chip,
+    height: SIZE.chip,
+    borderWidth: 1,
+    borderColor: COLORS.inputBorder,
+    borderRadius: RADIUS.full,
+    backgroundColor: COLORS.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  badge: {
+    position: 'absolute',
+    top: -SPACING.xxs,
+    right: -SPACING.xxs,
+    minWidth: 18,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.full,
+    backgroundColor: COLORS.danger,
+  },
+});

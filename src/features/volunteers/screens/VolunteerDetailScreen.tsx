@@ -1,0 +1,76 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getShiftTitle, getSignupStatus } from '@domain/shifts';
+import { Badge } from '@/components/common/Badge';
+import { CardSegment } from '@/components/common/Card';
+import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
+import { ScreenFrame, screenStyles } from '@/components/layout/ScreenFrame';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { SPACING } from '@/constants';
+import { useShiftContext } from '@/features/shifts/hooks/useShiftContext';
+import { findUserSignup, listRosters } from '@/features/shifts/services/rosters';
+import { formatDayAndTimes } from '@/features/shifts/services/shiftLabels';
+import { SIGNUP_BADGES } from '@/features/shifts/services/shiftState';
+import { useLocalDay } from '@/services/device/ClockContext';
+import { useGroupRecords } from '@/services/sync/hooks';
+
+import { VolunteerNotes } from '../components/VolunteerNotes';
+import { VolunteerProfile } from '../components/VolunteerProfile';
+import { countAttendanceByUser, EMPTY_COUNTS, listVolunteers } from '../services/volunteers';
+
+export function VolunteerDetailScreen({ route }: StaticScreenProps<{ userId: string }>): ReactNode {
+  const { userId } = route.params;
+  const navigation = useNavigation();
+  const records = useGroupRecords();
+  const localDay = useLocalDay();
+  const { now } = useShiftContext();
+  const volunteer = listVolunteers(records, 'active').find((membership) => membership.userId === userId);
+  if (!volunteer) return <MissingRecordScreen recordName="volunteer" />;
+
+  const rosters = listRosters(records);
+  const rows = rosters
+    .flatMap((roster) => {
+      const signup = findUserSignup(roster, userId);
+      return signup && !roster.shift.cancelledAt ? { shift: roster.shift, signup } : [];
+    })
+    .reverse();
+
+  return (
+    <ScreenFrame header={<StackHeader title="Volunteer" />}>
+      <FlashList
+        data={rows}
+        keyExtractor={({ signup }) => signup.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={screenStyles.listContent}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <VolunteerProfile volunteer={volunteer} counts={countAttendanceByUser(rosters, now).get(userId) ?? EMPTY_COUNTS} />
+            <VolunteerNotes volunteerId={userId} />
+            <SectionTitle title="Shifts" />
+          </View>
+        }
+        ListEmptyComponent={<Notice icon="calendar-clear-outline" tone="neutral" message="No sign-ups yet." />}
+        renderItem={({ item: { shift, signup }, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+            <ListRow
+              title={getShiftTitle(shift)}
+              subtitle={formatDayAndTimes(shift, localDay)}
+              badge={<Badge {...SIGNUP_BADGES[getSignupStatus(signup)]} />}
+              hasChevron
+              onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+            />
+          </CardSegment>
+        )}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: SPACING.sm, gap: SPACING.xs } });
