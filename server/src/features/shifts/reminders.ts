@@ -9,8 +9,6 @@ import { buildChangeMessage, buildReminder } from './messages.ts';
 import type { ShiftModel, ShiftSignupModel } from './model.ts';
 
 const REMINDER_LEAD_HOURS = [24, 2];
-/** A phone schedules only future messages, so it needs time to fetch one. */
-const CHANGE_MESSAGE_DELAY_MS = 60_000;
 
 /** The signups of one shift that a write affects. */
 type AffectedSignups = { access: GroupAccess; shift: ShiftModel; signups: ShiftSignupModel[] };
@@ -81,11 +79,10 @@ export async function announceChange(
   if (hasShiftEnded(shift, now) && hasShiftEnded(previousPeriod, now)) return [];
 
   const target = { groupId: shift.groupId, shiftId: shift.id };
-  const deliverAt = new Date(now.getTime() + CHANGE_MESSAGE_DELAY_MS);
   const mailMessages: MailMessage[] = [];
   for (const { id, email, timezone } of await listRecipients(affected)) {
     const { title, body } = buildChangeMessage({ shift, groupName: access.groupName, timezone }, change);
-    if (id !== access.userId) await pushSender.send(id, title, body, deliverAt, target);
+    if (id !== access.userId) await pushSender.send(id, title, body, now, target);
     mailMessages.push({ to: email, subject: title, text: `${body}\n\nOpen Tendfold to see your shifts.` });
   }
   return mailMessages;

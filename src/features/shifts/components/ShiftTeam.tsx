@@ -66,7 +66,7 @@ export function ShiftTeam({ roster, context }: { roster: Roster; context: ShiftC
             key={signup.id}
             title={signup.userId === context.userId ? `${name} (you)` : name}
             subtitle={context.canCoordinate && !shift.cancelledAt ? describeSignup(signup) : undefined}
-            leading={<MemberAvatar userId={signup.userId} name={name} />}
+            leading={<MemberAvatar userId={signup.userId ?? signup.id} displayName={name} />}
             trailing={<PendingMark recordId={signup.id} />}
             control={isMarking && <AttendanceButtons signup={signup} name={name} />}
             hasChevron={context.canCoordinate && !isMarking}

@@ -33,7 +33,7 @@ export function ApplicantRow({ applicant }: { applicant: Membership }): ReactNod
 
   return (
     <>
-      <ListRow title={displayName} subtitle={`${email}\nApplied ${applicationDay}`} leading={<MemberAvatar userId={userId} name={displayName} />} />
+      <ListRow title={displayName} subtitle={`${email}\nApplied ${applicationDay}`} leading={<MemberAvatar userId={userId} displayName={displayName} />} />
       <View style={styles.footer}>
         {approval.error && <Notice tone="danger" message={describeError(approval.error, ERROR_MESSAGES)} />}
         <View style={styles.buttons}>

@@ -20,7 +20,7 @@ export function VolunteerProfile({ volunteer, counts }: { volunteer: Membership;
     <Card tone="cream" style={styles.card}>
       <View style={styles.identity}>
         <View style={styles.avatarRing}>
-          <MemberAvatar userId={userId} name={displayName} size={52} />
+          <MemberAvatar userId={userId} displayName={displayName} size={52} />
         </View>
         <View style={styles.names}>
           <StyledText role="heading" variant="sheetTitle">

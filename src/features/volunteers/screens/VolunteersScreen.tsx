@@ -81,7 +81,7 @@ export function VolunteersScreen(): ReactNode {
               <ListRow
                 title={displayName}
                 subtitle={describeAttendance(countsByUserId.get(userId) ?? EMPTY_COUNTS)}
-                leading={<MemberAvatar userId={userId} name={displayName} />}
+                leading={<MemberAvatar userId={userId} displayName={displayName} />}
                 badge={noteCount ? <Badge label={formatCount(noteCount, 'note')} tone="neutral" /> : null}
                 hasChevron
                 onPress={() => navigation.navigate('VolunteerDetail', { userId })}
