@@ -1,6 +1,16 @@
 import dayjs from 'dayjs';
 
-import { expect, fillField, findControl, findText, pickDateTime, setAirplaneMode, tapButton, tapTab, test } from './support/phone';
+import {
+  expect,
+  fillField,
+  findControl,
+  findText,
+  pickDateTime,
+  setAirplaneMode,
+  tapButton,
+  tapTab,
+  test,
+} from './support/phone';
 import { callApi, getDate, listRecords } from './support/server';
 import { addVolunteer, createRescue, createShift, createSignup, endShift } from './support/shifts';
 
@@ -23,7 +33,9 @@ async function openShiftMenuItem(page, label) {
   await tapButton(page, label);
 }
 
-test('acceptance 9: a full shift accepts no second volunteer and is no longer highlighted', async ({ openPhone }) => {
+test('acceptance 9: a full shift accepts no second volunteer and is no longer highlighted', async ({
+  openPhone,
+}) => {
   const group = await createRescue();
   await createShift(group, { slotsNeeded: 1 });
   const coordinatorPhone = await openShiftsTab(openPhone, group.owner);
@@ -63,7 +75,9 @@ test('signing up offline says that it needs a connection', async ({ openPhone })
   await expect(findText(page, 'Connect to sign up for a shift.')).toBeVisible();
 });
 
-test('checklist progress survives an offline restart, and its submission syncs later', async ({ openPhone }) => {
+test('checklist progress survives an offline restart, and its submission syncs later', async ({
+  openPhone,
+}) => {
   const { group, volunteer } = await createScenario({ hourOffset: 0 });
   const page = await openPhone(volunteer);
   await tapButton(page, 'Open checklist');
@@ -79,7 +93,9 @@ test('checklist progress survives an offline restart, and its submission syncs l
   await expect(findText(page, /^Completed$/)).toBeVisible();
 
   await setAirplaneMode(page, false);
-  await expect.poll(() => listRecords(group, 'shiftSignups')).toMatchObject([{ checklistDone: [true, false], note: 'The scales are broken' }]);
+  await expect
+    .poll(() => listRecords(group, 'shiftSignups'))
+    .toMatchObject([{ checklistDone: [true, false], note: 'The scales are broken' }]);
 });
 
 test('a coordinator creates a weekly shift across midnight', async ({ openPhone }) => {
@@ -91,7 +107,9 @@ test('a coordinator creates a weekly shift across midnight', async ({ openPhone 
   await tapButton(page, 'Save shift');
 
   await expect(findText(page, /^23:00–\w+ 01:00/)).toBeVisible();
-  const endTimes = (await listRecords(group, 'shifts')).map(({ end }) => dayjs(end).format('YYYY-MM-DD HH:mm'));
+  const endTimes = (await listRecords(group, 'shifts')).map(({ end }) =>
+    dayjs(end).format('YYYY-MM-DD HH:mm'),
+  );
   expect(endTimes.sort()).toEqual([1, 8, 15, 22].map((dayOffset) => `${getDate(dayOffset)} 01:00`));
 });
 
@@ -149,7 +167,10 @@ test('marking the rest attended keeps a no-show', async ({ openPhone }) => {
 
 test('a coordinator reads a submitted checklist', async ({ openPhone }) => {
   const { group, volunteer, signupId } = await createScenario({ hourOffset: 0 });
-  await callApi(volunteer, 'PUT', `/signups/${signupId}/checklist`, { checklistDone: [true, false], note: 'No scales' });
+  await callApi(volunteer, 'PUT', `/signups/${signupId}/checklist`, {
+    checklistDone: [true, false],
+    note: 'No scales',
+  });
   const page = await openShiftsTab(openPhone, group.owner);
   await tapButton(page, 'Kitten room');
   await tapButton(page, 'Tom');

@@ -9,7 +9,9 @@ async function openVolunteers(openPhone, group) {
   return page;
 }
 
-test('acceptance 8: a volunteer who joins with a code can sign up only after approval', async ({ openPhone }) => {
+test('acceptance 8: a volunteer who joins with a code can sign up only after approval', async ({
+  openPhone,
+}) => {
   const group = await createRescue();
   const shift = await createShift(group);
   const { code } = await callApi(group.owner, 'POST', `/groups/${group.id}/invites`, { role: 'volunteer' });

@@ -1,5 +1,15 @@
 import { captureScreen } from '../support/captureScreen';
-import { expect, fillField, findControl, findText, pickDateTime, setAirplaneMode, tapButton, tapTab, test } from '../support/phone';
+import {
+  expect,
+  fillField,
+  findControl,
+  findText,
+  pickDateTime,
+  setAirplaneMode,
+  tapButton,
+  tapTab,
+  test,
+} from '../support/phone';
 import { addMember, callApi, getDemoMember } from '../support/server';
 import { addVolunteer, createRescue, createShift, createSignup, endShift } from '../support/shifts';
 
@@ -62,13 +72,19 @@ test('empty and invalid', async ({ openPhone }) => {
 
 test('attendance with long names', async ({ openPhone }) => {
   const group = await createRescue();
-  const shift = await createShift(group, { title: 'Quarantine room deep clean and medication round', slotsNeeded: 4 });
+  const shift = await createShift(group, {
+    title: 'Quarantine room deep clean and medication round',
+    slotsNeeded: 4,
+  });
   const volunteer = await addVolunteer(group, LONG_NAME);
   const signupId = await createSignup(volunteer, shift);
   await createSignup(await addVolunteer(group, 'Tom'), shift);
   await createSignup(await addVolunteer(group, 'Mei'), shift);
   await endShift(group, shift);
-  await callApi(volunteer, 'PUT', `/signups/${signupId}/checklist`, { checklistDone: [true, false], note: 'The scales need a new battery.' });
+  await callApi(volunteer, 'PUT', `/signups/${signupId}/checklist`, {
+    checklistDone: [true, false],
+    note: 'The scales need a new battery.',
+  });
 
   const page = await openPhone(group.owner);
   await tapTab(page, 'Shifts');

@@ -101,6 +101,13 @@ describe('cancelling', () => {
       .toEqual(['Morning care is cancelled']);
   });
 
+  test('a cancellation withdraws the message about an earlier move', async () => {
+    const { group, shift, volunteer } = await createSignupScenario();
+    await group.owner.client.patch(`/shifts/${shift.id}`).send(NEW_PERIOD).expect(200);
+    await group.owner.client.post(`/shifts/${shift.id}/cancel`).expect(200);
+    expect(await fetchPushTitles(volunteer)).toEqual(['Morning care is cancelled']);
+  });
+
   test('a removed signup withdraws the reminders and tells the volunteer', async () => {
     const { group, volunteer, signupId } = await createSignupScenario();
     await group.owner.client.post(`/signups/${signupId}/cancel`).expect(200);

@@ -14,7 +14,10 @@ const REMINDER_LEAD_HOURS = [24, 2];
 type AffectedSignups = { access: GroupAccess; shift: ShiftModel; signups: ShiftSignupModel[] };
 
 /** Omits users who have left the group or deleted their account. */
-async function listRecipients({ access, signups }: AffectedSignups): Promise<UserModel[]> {
+async function listRecipients({
+  access,
+  signups,
+}: AffectedSignups): Promise<{ user: UserModel; signup: ShiftSignupModel }[]> {
   const memberships = await MembershipModel.findAll({
     where: {
       groupId: access.groupId,
@@ -22,7 +25,10 @@ async function listRecipients({ access, signups }: AffectedSignups): Promise<Use
       userId: signups.flatMap(({ userId }) => userId ?? []),
     },
   });
-  return UserModel.findAll({ where: { id: memberships.map(({ userId }) => userId) } });
+  const users = await UserModel.findAll({ where: { id: memberships.map(({ userId }) => userId) } });
+  return signups.flatMap((signup) =>
+    users.filter(({ id }) => id === signup.userId).map((user) => ({ user, signup })),
+  );
 }
 
 export async function withdrawReminders(
@@ -45,20 +51,14 @@ export async function rescheduleReminders(
     leadHours,
     deliverAt: new Date(shift.start.getTime() - leadHours * MILLISECONDS_PER_HOUR),
   })).filter(({ deliverAt }) => deliverAt > dependencies.getNow());
-  const recipients = await listRecipients(affected);
 
   await withdrawReminders(dependencies, signups);
-  for (const signup of signups) {
-    const user = recipients.find(({ id }) => id === signup.userId);
+  for (const { user, signup } of await listRecipients(affected)) {
+    const subject = { shift, groupName: access.groupName, timezone: user.timezone };
     const reminderMessageIds: string[] = [];
-    if (user && !shift.cancelledAt && !signup.cancelledAt) {
-      for (const { leadHours, deliverAt } of upcomingReminders) {
-        const { title, body } = buildReminder(
-          { shift, groupName: access.groupName, timezone: user.timezone },
-          leadHours,
-        );
-        reminderMessageIds.push(await dependencies.pushSender.send(user.id, title, body, deliverAt, target));
-      }
+    for (const { leadHours, deliverAt } of shift.cancelledAt || signup.cancelledAt ? [] : upcomingReminders) {
+      const { title, body } = buildReminder(subject, leadHours);
+      reminderMessageIds.push(await dependencies.pushSender.send(user.id, title, body, deliverAt, target));
     }
     await signup.update({ reminderMessageIds });
   }
@@ -80,10 +80,20 @@ export async function announceChange(
 
   const target = { groupId: shift.groupId, shiftId: shift.id };
   const mailMessages: MailMessage[] = [];
-  for (const { id, email, timezone } of await listRecipients(affected)) {
-    const { title, body } = buildChangeMessage({ shift, groupName: access.groupName, timezone }, change);
-    if (id !== access.userId) await pushSender.send(id, title, body, now, target);
-    mailMessages.push({ to: email, subject: title, text: `${body}\n\nOpen Tendfold to see your shifts.` });
+  for (const { user, signup } of await listRecipients(affected)) {
+    const { title, body } = buildChangeMessage(
+      { shift, groupName: access.groupName, timezone: user.timezone },
+      change,
+    );
+    mailMessages.push({
+      to: user.email,
+      subject: title,
+      text: `${body}\n\nOpen Tendfold to see your shifts.`,
+    });
+    if (user.id === access.userId) continue;
+    // Stored with the reminders, so that the next change withdraws it from a phone that has not synced.
+    const messageId = await pushSender.send(user.id, title, body, now, target);
+    await signup.update({ reminderMessageIds: [...signup.reminderMessageIds, messageId] });
   }
   return mailMessages;
 }

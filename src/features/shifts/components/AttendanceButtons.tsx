@@ -28,7 +28,10 @@ export function AttendanceButtons({ signup, name }: { signup: ShiftSignup; name:
             onPress={() => void markAttendance([signup], isSelected ? null : attendance)}
           >
             <View style={[styles.circle, isSelected && { backgroundColor: color, borderColor: color }]}>
-              <Icon name={attendance === 'attended' ? 'checkmark' : 'close'} color={isSelected ? 'textOnAction' : 'textSecondary'} />
+              <Icon
+                name={attendance === 'attended' ? 'checkmark' : 'close'}
+                color={isSelected ? 'textOnAction' : 'textSecondary'}
+              />
             </View>
           </Touchable>
         );

@@ -25,8 +25,12 @@ export function CancelSignupSheet({ shift, signup, onClose }: CancelSignupSheetP
     (api) => readData(api.POST('/signups/{id}/cancel', { params: { path: { id: signup.id } } })),
     isOwnSignup ? 'Your sign-up is cancelled' : `${name} is off the shift`,
   );
-  const upcomingEffect = isOwnSignup ? 'Your place opens up for someone else.' : "Their place opens up, and they're told by e-mail.";
-  const effect = hasShiftEnded(shift, now) ? 'The attendance and checklist will no longer be shown.' : upcomingEffect;
+  const upcomingEffect = isOwnSignup
+    ? 'Your place opens up for someone else.'
+    : "Their place opens up, and they're told by e-mail.";
+  const effect = hasShiftEnded(shift, now)
+    ? 'The attendance and checklist will no longer be shown.'
+    : upcomingEffect;
 
   return (
     <ConfirmSheet
@@ -36,7 +40,9 @@ export function CancelSignupSheet({ shift, signup, onClose }: CancelSignupSheetP
       cancelLabel={isOwnSignup ? 'Keep my place' : 'Keep on shift'}
       isDestructive
       isBusy={cancellation.isPending}
-      errorMessage={cancellation.error && describeShiftError(cancellation.error, 'Connect to cancel a sign-up.')}
+      errorMessage={
+        cancellation.error && describeShiftError(cancellation.error, 'Connect to cancel a sign-up.')
+      }
       onConfirm={() => cancellation.mutate(undefined, { onSuccess: onClose })}
       onClose={onClose}
     />

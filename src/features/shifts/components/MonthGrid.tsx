@@ -25,12 +25,21 @@ function listMonthWeeks(date: DateString): (DateString | null)[][] {
   const dates = listDates(firstDate, addDays(firstDate, countDaysInMonth(date) - 1));
   const leadingCount = listWeekDates(firstDate).indexOf(firstDate);
   const cellCount = Math.ceil((leadingCount + dates.length) / 7) * 7;
-  return splitIntoChunks(Array.from({ length: cellCount }, (_, index) => dates[index - leadingCount] ?? null), 7);
+  return splitIntoChunks(
+    Array.from({ length: cellCount }, (_, index) => dates[index - leadingCount] ?? null),
+    7,
+  );
 }
 
 function MarkerDot({ marker, isInverted }: { marker: DayMarker | null; isInverted?: boolean }): ReactNode {
   const color = marker ? COLORS[isInverted ? 'card' : marker.color] : COLORS.transparent;
-  return <View style={marker?.isRing ? [styles.ring, { borderColor: color }] : [styles.dot, { backgroundColor: color }]} />;
+  return (
+    <View
+      style={
+        marker?.isRing ? [styles.ring, { borderColor: color }] : [styles.dot, { backgroundColor: color }]
+      }
+    />
+  );
 }
 
 export function MonthGrid({ selectedDate, today, onSelect, getMarker }: MonthGridProps): ReactNode {
@@ -42,13 +51,19 @@ export function MonthGrid({ selectedDate, today, onSelect, getMarker }: MonthGri
       <Touchable
         key={date}
         role="tab"
-        aria-label={[formatLongDay(date), date === today && 'today', marker?.description].filter(Boolean).join(', ')}
+        aria-label={[formatLongDay(date), date === today && 'today', marker?.description]
+          .filter(Boolean)
+          .join(', ')}
         aria-selected={isSelected}
         onPress={() => onSelect(date)}
         style={styles.cell}
       >
         <View style={[styles.day, date === today && styles.today, isSelected && styles.selectedDay]}>
-          <StyledText variant="bodyStrong" color={isSelected ? 'textOnAction' : 'text'} maxFontSizeMultiplier={1.4}>
+          <StyledText
+            variant="bodyStrong"
+            color={isSelected ? 'textOnAction' : 'text'}
+            maxFontSizeMultiplier={1.4}
+          >
             {getDayOfMonth(date)}
           </StyledText>
           <MarkerDot marker={marker} isInverted={isSelected} />
@@ -61,7 +76,14 @@ export function MonthGrid({ selectedDate, today, onSelect, getMarker }: MonthGri
     <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {listWeekDates(selectedDate).map((date) => (
-          <StyledText key={date} variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.2} style={styles.cell}>
+          <StyledText
+            key={date}
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={1.2}
+            style={styles.cell}
+          >
             {formatShortWeekday(date)}
           </StyledText>
         ))}
@@ -91,7 +113,13 @@ const styles = StyleSheet.create({
   grid: { marginHorizontal: -SPACING.md, gap: SPACING.xs },
   week: { flexDirection: 'row' },
   cell: { flex: 1, alignItems: 'center' },
-  day: { width: 42, minHeight: 42, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.input + 2 },
+  day: {
+    width: 42,
+    minHeight: 42,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.input + 2,
+  },
   today: { backgroundColor: COLORS.periwinkleSoft },
   selectedDay: { backgroundColor: COLORS.action },
   dot: { width: 6, height: 6, margin: 1, borderRadius: RADIUS.full },

@@ -41,7 +41,10 @@ export function RepeatFields({ control }: { control: Control<ShiftFormValues> })
           minimum={MIN_REPEAT_WEEK_COUNT}
           maximum={SHIFT_LIMITS.weekCount}
           value={weekCount}
-          hint={lastDate && `From ${formatDate(date, today)} to ${formatDate(lastDate, today)}. Each shift can then be changed on its own.`}
+          hint={
+            lastDate &&
+            `From ${formatDate(date, today)} to ${formatDate(lastDate, today)}. Each shift can then be changed on its own.`
+          }
           error={error?.message}
           onChange={setWeekCount}
         />

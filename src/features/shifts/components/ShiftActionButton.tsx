@@ -15,7 +15,15 @@ import { SignUpButton } from './SignUpButton';
 
 type ButtonSize = 'large' | 'pill';
 
-function CancelButton({ shift, signup, size }: { shift: Shift; signup: ShiftSignup; size: ButtonSize }): ReactNode {
+function CancelButton({
+  shift,
+  signup,
+  size,
+}: {
+  shift: Shift;
+  signup: ShiftSignup;
+  size: ButtonSize;
+}): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -26,7 +34,9 @@ function CancelButton({ shift, signup, size }: { shift: Shift; signup: ShiftSign
         size={size}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && <CancelSignupSheet shift={shift} signup={signup} onClose={() => setIsConfirming(false)} />}
+      {isConfirming && (
+        <CancelSignupSheet shift={shift} signup={signup} onClose={() => setIsConfirming(false)} />
+      )}
     </>
   );
 }

@@ -26,7 +26,13 @@ type ShiftCalendarProps = {
   onSelect: (date: DateString) => void;
 };
 
-export function ShiftCalendar({ rosters, context, range, selectedDate, onSelect }: ShiftCalendarProps): ReactNode {
+export function ShiftCalendar({
+  rosters,
+  context,
+  range,
+  selectedDate,
+  onSelect,
+}: ShiftCalendarProps): ReactNode {
   const localDay = useLocalDay();
   const { today } = localDay;
   const Days = range === 'week' ? WeekStrip : MonthGrid;
@@ -40,10 +46,28 @@ export function ShiftCalendar({ rosters, context, range, selectedDate, onSelect 
           {formatMonthAndYear(selectedDate)}
         </StyledText>
         {selectedDate !== today && (
-          <Button label="Today" accessibilityLabel="Go to today" variant="plain" size="pill" onPress={() => onSelect(today)} />
+          <Button
+            label="Today"
+            accessibilityLabel="Go to today"
+            variant="plain"
+            size="pill"
+            onPress={() => onSelect(today)}
+          />
         )}
-        <IconButton icon="chevron-back" label={`Previous ${range}`} size={20} color="action" onPress={() => moveSelection(-1)} />
-        <IconButton icon="chevron-forward" label={`Next ${range}`} size={20} color="action" onPress={() => moveSelection(1)} />
+        <IconButton
+          icon="chevron-back"
+          label={`Previous ${range}`}
+          size={20}
+          color="action"
+          onPress={() => moveSelection(-1)}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label={`Next ${range}`}
+          size={20}
+          color="action"
+          onPress={() => moveSelection(1)}
+        />
       </View>
       <Days
         selectedDate={selectedDate}

@@ -26,7 +26,10 @@ export function ShiftCard({ roster, context }: { roster: Roster; context: ShiftC
   const { shift } = roster;
   const ownSignup = findUserSignup(roster, context.userId);
   const stepCount = shift.checklist.length;
-  const details = joinDetails([formatTimeRange(shift, useLocalDay()), stepCount > 0 && formatCount(stepCount, 'step')]);
+  const details = joinDetails([
+    formatTimeRange(shift, useLocalDay()),
+    stepCount > 0 && formatCount(stepCount, 'step'),
+  ]);
   const openShift = (): void => navigation.navigate('ShiftDetail', { shiftId: shift.id });
 
   return (
@@ -34,7 +37,11 @@ export function ShiftCard({ roster, context }: { roster: Roster; context: ShiftC
       <Touchable onPress={openShift}>
         <View style={styles.row}>
           <View style={styles.growing}>
-            <StyledText variant="cardTitle" color={shift.cancelledAt ? 'textSecondary' : 'text'} numberOfLines={2}>
+            <StyledText
+              variant="cardTitle"
+              color={shift.cancelledAt ? 'textSecondary' : 'text'}
+              numberOfLines={2}
+            >
               {getShiftTitle(shift)}
             </StyledText>
             <StyledText variant="detail" color="textSecondary">
@@ -48,7 +55,12 @@ export function ShiftCard({ roster, context }: { roster: Roster; context: ShiftC
       {!shift.cancelledAt && (
         <View style={styles.row}>
           {/* Widens the touch target; screen readers use the button above. */}
-          <Pressable accessible={false} tabIndex={-1} onPress={openShift} style={({ pressed }) => [styles.growing, pressed && PRESSED_STYLE]}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={openShift}
+            style={({ pressed }) => [styles.growing, pressed && PRESSED_STYLE]}
+          >
             <SlotProgress roster={roster} />
           </Pressable>
           {/* The key resets the button's state when the list recycles this card. */}
@@ -67,6 +79,12 @@ export function ShiftCard({ roster, context }: { roster: Roster; context: ShiftC
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md, paddingVertical: 14 },
   unfilledCard: { borderColor: COLORS.warningMarker },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md, rowGap: SPACING.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
   growing: { flexGrow: 1, flexBasis: 110 },
 });

@@ -20,7 +20,10 @@ export function ShiftChecklist({ roster, context }: { roster: Roster; context: S
   const signup = findUserSignup(roster, context.userId);
 
   if (signup?.submittedAt) {
-    const editAction = { label: 'Edit', onPress: () => navigation.navigate('ShiftRun', { signupId: signup.id }) };
+    const editAction = {
+      label: 'Edit',
+      onPress: () => navigation.navigate('ShiftRun', { signupId: signup.id }),
+    };
     return (
       <View>
         <SectionTitle title="What you submitted" action={context.canJoin ? editAction : undefined} />

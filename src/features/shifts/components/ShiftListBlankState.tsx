@@ -18,13 +18,33 @@ type ShiftListBlankStateProps = {
   onChangeView: (view: ShiftView) => void;
 };
 
-export function ShiftListBlankState({ view, rosters, selectedDate, onSelectDate, onChangeView }: ShiftListBlankStateProps): ReactNode {
+export function ShiftListBlankState({
+  view,
+  rosters,
+  selectedDate,
+  onSelectDate,
+  onChangeView,
+}: ShiftListBlankStateProps): ReactNode {
   const localDay = useLocalDay();
   switch (view) {
     case 'unfilled':
-      return <BlankState icon="checkmark-done" tone="success" title="No open places" message="No upcoming shift needs more people." />;
+      return (
+        <BlankState
+          icon="checkmark-done"
+          tone="success"
+          title="No open places"
+          message="No upcoming shift needs more people."
+        />
+      );
     case 'attendance':
-      return <BlankState icon="checkmark-done" tone="success" title="Attendance is up to date" message="Shifts appear here once they end." />;
+      return (
+        <BlankState
+          icon="checkmark-done"
+          tone="success"
+          title="Attendance is up to date"
+          message="Shifts appear here once they end."
+        />
+      );
     case 'own':
       return (
         <BlankState
@@ -36,9 +56,19 @@ export function ShiftListBlankState({ view, rosters, selectedDate, onSelectDate,
     case 'calendar': {
       const nextDate = findNextShiftDate(rosters, selectedDate, localDay);
       return (
-        <BlankState icon="calendar-clear-outline" tone="neutral" title="No shifts on this day" message={nextDate ? undefined : 'Nothing is planned after it yet.'}>
+        <BlankState
+          icon="calendar-clear-outline"
+          tone="neutral"
+          title="No shifts on this day"
+          message={nextDate ? undefined : 'Nothing is planned after it yet.'}
+        >
           {nextDate && (
-            <Button label={`Next shift: ${formatRelativeDay(nextDate, localDay.today)}`} variant="outline" size="pill" onPress={() => onSelectDate(nextDate)} />
+            <Button
+              label={`Next shift: ${formatRelativeDay(nextDate, localDay.today)}`}
+              variant="outline"
+              size="pill"
+              onPress={() => onSelectDate(nextDate)}
+            />
           )}
         </BlankState>
       );

@@ -25,7 +25,9 @@ function CancelShiftSheet({ roster, now, onClose }: ShiftMenuProps & { onClose: 
     'Shift cancelled',
   );
   const mailNotice =
-    signups.length > 0 && isUpcoming(roster, now) ? `${formatCount(signups.length, 'person', 'people')} will be told by e-mail. ` : '';
+    signups.length > 0 && isUpcoming(roster, now)
+      ? `${formatCount(signups.length, 'person', 'people')} will be told by e-mail. `
+      : '';
   return (
     <ConfirmSheet
       title={`Cancel ${getShiftTitle(shift)}?`}
@@ -34,7 +36,9 @@ function CancelShiftSheet({ roster, now, onClose }: ShiftMenuProps & { onClose: 
       cancelLabel="Keep shift"
       isDestructive
       isBusy={cancellation.isPending}
-      errorMessage={cancellation.error && describeShiftError(cancellation.error, 'Connect to cancel a shift.')}
+      errorMessage={
+        cancellation.error && describeShiftError(cancellation.error, 'Connect to cancel a shift.')
+      }
       onConfirm={() => cancellation.mutate(undefined, { onSuccess: onClose })}
       onClose={onClose}
     />
@@ -56,7 +60,11 @@ export function ShiftMenu({ roster, now }: ShiftMenuProps): ReactNode {
           subtitle={formatDayAndTimes(shift, localDay)}
           onClose={closeSheet}
           items={[
-            !shift.cancelledAt && { label: 'Edit shift', icon: 'create-outline', onPress: () => navigation.navigate('ShiftEdit', { shiftId: shift.id }) },
+            !shift.cancelledAt && {
+              label: 'Edit shift',
+              icon: 'create-outline',
+              onPress: () => navigation.navigate('ShiftEdit', { shiftId: shift.id }),
+            },
             {
               label: 'Duplicate',
               description: 'Copy it to another day',
@@ -69,7 +77,12 @@ export function ShiftMenu({ roster, now }: ShiftMenuProps): ReactNode {
               icon: 'repeat',
               onPress: () => navigation.navigate('ShiftEdit', { copiedShiftId: shift.id, isRepeated: true }),
             },
-            !shift.cancelledAt && { label: 'Cancel shift', icon: 'close-circle-outline', isDestructive: true, onPress: () => setOpenSheet('cancellation') },
+            !shift.cancelledAt && {
+              label: 'Cancel shift',
+              icon: 'close-circle-outline',
+              isDestructive: true,
+              onPress: () => setOpenSheet('cancellation'),
+            },
           ]}
         />
       )}

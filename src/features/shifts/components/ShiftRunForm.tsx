@@ -62,23 +62,47 @@ export function ShiftRunForm({ shift, signup, draftStore }: ShiftRunFormProps): 
     <FormFrame
       title={getShiftTitle(shift)}
       hasUnsavedChanges={false}
-      errorMessage={signup.cancelledAt ? "You're no longer on this shift, so this can't be submitted." : noteError && INVALID_FORM_MESSAGE}
-      primaryAction={{ label: checklist.length > 0 ? 'Submit checklist' : 'Finish shift', onSubmit: submitChecklist }}
+      errorMessage={
+        signup.cancelledAt
+          ? "You're no longer on this shift, so this can't be submitted."
+          : noteError && INVALID_FORM_MESSAGE
+      }
+      primaryAction={{
+        label: checklist.length > 0 ? 'Submit checklist' : 'Finish shift',
+        onSubmit: submitChecklist,
+      }}
     >
       <Card>
         <StyledText variant="detail" color="textSecondary">
           {formatDayAndTimes(shift, useLocalDay())}
         </StyledText>
-        <StyledText variant="cardTitle">{checklist.length > 0 ? formatStepProgress(checklistDone) : 'No steps to tick off'}</StyledText>
-        {checklist.length > 0 && <ProgressBar value={checklistDone.filter(Boolean).length} total={checklist.length} label="Steps done" />}
+        <StyledText variant="cardTitle">
+          {checklist.length > 0 ? formatStepProgress(checklistDone) : 'No steps to tick off'}
+        </StyledText>
+        {checklist.length > 0 && (
+          <ProgressBar
+            value={checklistDone.filter(Boolean).length}
+            total={checklist.length}
+            label="Steps done"
+          />
+        )}
         {checklist.map((step, index) => (
-          <Checkbox key={index} label={step} isChecked={checklistDone[index] ?? false} onChange={(isDone) => setStep(index, isDone)} />
+          <Checkbox
+            key={index}
+            label={step}
+            isChecked={checklistDone[index] ?? false}
+            onChange={(isDone) => setStep(index, isDone)}
+          />
         ))}
       </Card>
       <NoteCard label="Good to know" text={shift.notes} />
       <TextField
         label="Note for the coordinators"
-        placeholder={checklistDone.includes(false) ? "Anything you noticed, or a step you couldn't do" : 'Anything you noticed'}
+        placeholder={
+          checklistDone.includes(false)
+            ? "Anything you noticed, or a step you couldn't do"
+            : 'Anything you noticed'
+        }
         hint="Your ticks and note stay on this phone until you submit."
         multiline
         value={draft.note}

@@ -31,8 +31,12 @@ export function ShiftSummary({ roster, context }: { roster: Roster; context: Shi
       <View style={styles.row}>
         <IconCircle icon="calendar-outline" size={44} />
         <View style={styles.period}>
-          <StyledText variant="bodyStrong">{formatLongDay(getLocalPeriod(shift, localDay).start.date)}</StyledText>
-          <StyledText color="textSecondary">{joinDetails([formatTimeRange(shift, localDay), formatDuration(shift)])}</StyledText>
+          <StyledText variant="bodyStrong">
+            {formatLongDay(getLocalPeriod(shift, localDay).start.date)}
+          </StyledText>
+          <StyledText color="textSecondary">
+            {joinDetails([formatTimeRange(shift, localDay), formatDuration(shift)])}
+          </StyledText>
         </View>
       </View>
       {!shift.cancelledAt && <SlotProgress roster={roster} />}

@@ -27,7 +27,11 @@ import { SignupSheet } from './SignupSheet';
 function describeSignup(signup: ShiftSignup): string {
   const { label } = SIGNUP_BADGES[getSignupStatus(signup)];
   if (!signup.submittedAt) return label;
-  return joinDetails([label, signup.checklistDone.length > 0 && formatStepProgress(signup.checklistDone), signup.note && `“${signup.note}”`]);
+  return joinDetails([
+    label,
+    signup.checklistDone.length > 0 && formatStepProgress(signup.checklistDone),
+    signup.note && `“${signup.note}”`,
+  ]);
 }
 
 export function ShiftTeam({ roster, context }: { roster: Roster; context: ShiftContext }): ReactNode {
@@ -59,7 +63,10 @@ export function ShiftTeam({ roster, context }: { roster: Roster; context: ShiftC
 
   return (
     <View>
-      <SectionTitle title={isMarking ? 'Attendance' : "Who's on it"} action={isMarking && unmarkedSignups.length > 0 ? bulkAction : undefined} />
+      <SectionTitle
+        title={isMarking ? 'Attendance' : "Who's on it"}
+        action={isMarking && unmarkedSignups.length > 0 ? bulkAction : undefined}
+      />
       <CardList>
         {members.map(({ signup, name }) => (
           <ListRow
@@ -77,7 +84,13 @@ export function ShiftTeam({ roster, context }: { roster: Roster; context: ShiftC
           <ListRow
             title={hasFreeSlots ? formatCount(freeSlotCount, 'open place') : 'Nobody signed up'}
             titleColor="textSecondary"
-            leading={<IconCircle icon="person-add-outline" tone={hasFreeSlots ? 'warning' : 'neutral'} size={SIZE.avatar} />}
+            leading={
+              <IconCircle
+                icon="person-add-outline"
+                tone={hasFreeSlots ? 'warning' : 'neutral'}
+                size={SIZE.avatar}
+              />
+            }
           />
         )}
       </CardList>

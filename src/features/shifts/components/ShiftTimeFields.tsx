@@ -34,12 +34,22 @@ export function ShiftTimeFields({ control }: { control: Control<ShiftFormValues>
       <DateField
         label="Date"
         value={date}
-        hint={hasShiftEnded(toPeriod(localPeriod, timezone), now) ? 'This time has passed, so nobody can sign up.' : undefined}
+        hint={
+          hasShiftEnded(toPeriod(localPeriod, timezone), now)
+            ? 'This time has passed, so nobody can sign up.'
+            : undefined
+        }
         onChange={setDate}
       />
       <FieldRow>
         <TimeField label="Starts" value={startTime} onChange={moveStart} />
-        <TimeField label="Ends" value={endTime} hint={endTime < startTime ? 'On the next day' : undefined} error={endTimeError?.message} onChange={setEndTime} />
+        <TimeField
+          label="Ends"
+          value={endTime}
+          hint={endTime < startTime ? 'On the next day' : undefined}
+          error={endTimeError?.message}
+          onChange={setEndTime}
+        />
       </FieldRow>
     </>
   );

@@ -36,7 +36,9 @@ export function SignUpButton({ roster, size }: { roster: Roster; size: 'large' |
     // `mutateAsync` also reports an error after the filled shift has unmounted this button.
     signup
       .mutateAsync()
-      .catch((error: unknown) => showToast({ message: describeShiftError(error, 'Connect to sign up for a shift.') }));
+      .catch((error: unknown) =>
+        showToast({ message: describeShiftError(error, 'Connect to sign up for a shift.') }),
+      );
   }
 
   function checkAndSendSignup(): void {
@@ -54,7 +56,13 @@ export function SignUpButton({ roster, size }: { roster: Roster; size: 'large' |
 
   return (
     <>
-      <Button label="Sign up" accessibilityLabel={`Sign up for ${title}`} size={size} isBusy={signup.isPending} onPress={checkAndSendSignup} />
+      <Button
+        label="Sign up"
+        accessibilityLabel={`Sign up for ${title}`}
+        size={size}
+        isBusy={signup.isPending}
+        onPress={checkAndSendSignup}
+      />
       {warning && (
         <ConfirmSheet
           title={`Sign up for ${title}?`}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 
 import { getMemberName } from '@domain/groupRecords';
 import type { Shift, ShiftSignup } from '@domain/records';
@@ -14,7 +15,6 @@ import { SIGNUP_BADGES } from '../services/shiftState';
 import { CancelSignupSheet } from './CancelSignupSheet';
 import { NoteCard } from './NoteCard';
 import { StepList } from './StepList';
-import { useState } from 'react';
 
 type SignupSheetProps = { shift: Shift; signup: ShiftSignup; onClose: () => void };
 
@@ -32,7 +32,11 @@ export function SignupSheet({ shift, signup, onClose }: SignupSheetProps): React
       title={getMemberName(useGroupRecords(), signup.userId)}
       subtitle={subtitle}
       onClose={onClose}
-      footer={!shift.cancelledAt && <Button label="Take off this shift" variant="dangerSoft" onPress={() => setIsRemoving(true)} />}
+      footer={
+        !shift.cancelledAt && (
+          <Button label="Take off this shift" variant="dangerSoft" onPress={() => setIsRemoving(true)} />
+        )
+      }
     >
       {submittedAt ? (
         <>

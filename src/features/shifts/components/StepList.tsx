@@ -9,7 +9,13 @@ import { COLORS, RADIUS, SPACING } from '@/constants';
 const MARK_SIZE = 28;
 
 /** A read-only checklist: numbered, or with each step's result when `checklistDone` is given. */
-export function StepList({ steps, checklistDone }: { steps: string[]; checklistDone?: boolean[] }): ReactNode {
+export function StepList({
+  steps,
+  checklistDone,
+}: {
+  steps: string[];
+  checklistDone?: boolean[];
+}): ReactNode {
   if (steps.length === 0) return null;
   return (
     <Card style={styles.card}>
@@ -17,7 +23,11 @@ export function StepList({ steps, checklistDone }: { steps: string[]; checklistD
         <View key={index} style={styles.step}>
           {checklistDone ? (
             <View accessible role="img" aria-label={checklistDone[index] ? 'Done' : 'Not done'}>
-              <IconCircle icon={checklistDone[index] ? 'checkmark' : 'close'} tone={checklistDone[index] ? 'success' : 'danger'} size={MARK_SIZE} />
+              <IconCircle
+                icon={checklistDone[index] ? 'checkmark' : 'close'}
+                tone={checklistDone[index] ? 'success' : 'danger'}
+                size={MARK_SIZE}
+              />
             </View>
           ) : (
             <View style={styles.number}>

@@ -32,7 +32,9 @@ export function useDraftStore(signupId: string): DraftStore {
     saveDraft(draft) {
       storage
         .writeValue(key, draft)
-        .catch(() => showToast({ message: "Couldn't save your progress. This phone's storage may be full." }));
+        .catch(() =>
+          showToast({ message: "Couldn't save your progress. This phone's storage may be full." }),
+        );
     },
     removeDraft: () => storage.removeValues([key]),
   };

@@ -28,14 +28,29 @@ export function ShiftDetailScreen({ route }: StaticScreenProps<{ shiftId: string
   return (
     <ScreenFrame
       isScrollable
-      header={<StackHeader title="Shift" action={context.canCoordinate && <ShiftMenu roster={roster} now={context.now} />} />}
-      footer={getShiftAction(roster, context) && <ShiftActionButton roster={roster} context={context} size="large" />}
+      header={
+        <StackHeader
+          title="Shift"
+          action={context.canCoordinate && <ShiftMenu roster={roster} now={context.now} />}
+        />
+      }
+      footer={
+        getShiftAction(roster, context) && (
+          <ShiftActionButton roster={roster} context={context} size="large" />
+        )
+      }
     >
       <ShiftSummary roster={roster} context={context} />
       {roster.shift.cancelledAt && (
-        <Notice icon="close-circle-outline" tone="neutral" message="A coordinator has cancelled this shift. Nobody needs to come in." />
+        <Notice
+          icon="close-circle-outline"
+          tone="neutral"
+          message="A coordinator has cancelled this shift. Nobody needs to come in."
+        />
       )}
-      {isCancellationClosed(roster, context) && <Notice icon="time-outline" tone="action" message={CANCELLATION_CLOSED_MESSAGE} />}
+      {isCancellationClosed(roster, context) && (
+        <Notice icon="time-outline" tone="action" message={CANCELLATION_CLOSED_MESSAGE} />
+      )}
       <NoteCard label="Good to know" text={roster.shift.notes} />
       <ShiftTeam roster={roster} context={context} />
       <ShiftChecklist roster={roster} context={context} />

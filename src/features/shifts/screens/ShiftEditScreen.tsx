@@ -27,7 +27,13 @@ import { useOnlineWrite } from '../hooks/useOnlineWrite';
 import { findRoster } from '../services/rosters';
 import { describeShiftError } from '../services/shiftErrors';
 import type { ShiftFormValues } from '../services/shiftForm';
-import { createShiftFormSchema, getBlankFormValues, toCopyFormValues, toFormValues, toShiftFields } from '../services/shiftForm';
+import {
+  createShiftFormSchema,
+  getBlankFormValues,
+  toCopyFormValues,
+  toFormValues,
+  toShiftFields,
+} from '../services/shiftForm';
 
 /** Edits `shiftId`, copies `copiedShiftId`, or starts a new shift on `date`. */
 type ShiftEditParams = { shiftId?: string; copiedShiftId?: string; isRepeated?: boolean; date?: DateString };
@@ -46,7 +52,9 @@ export function ShiftEditScreen({ route }: StaticScreenProps<ShiftEditParams>): 
   const [initialValues] = useState(() => {
     if (roster) return toFormValues(roster.shift, localDay);
     const copiedShift = records.shifts.get(copiedShiftId ?? '');
-    return copiedShift ? { ...toCopyFormValues(copiedShift, localDay), isRepeated } : getBlankFormValues(date ?? localDay.today);
+    return copiedShift
+      ? { ...toCopyFormValues(copiedShift, localDay), isRepeated }
+      : getBlankFormValues(date ?? localDay.today);
   });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createShiftFormSchema(timezone, filledCount)),
@@ -66,7 +74,8 @@ export function ShiftEditScreen({ route }: StaticScreenProps<ShiftEditParams>): 
   }
 
   const shiftWrite = useOnlineWrite(sendShift, shiftId ? 'Shift updated' : 'Added to the calendar');
-  const requestErrorMessage = shiftWrite.error && describeShiftError(shiftWrite.error, 'Connect to save this shift.');
+  const requestErrorMessage =
+    shiftWrite.error && describeShiftError(shiftWrite.error, 'Connect to save this shift.');
 
   async function saveAndClose(values: ShiftFormValues): Promise<void> {
     await shiftWrite.mutateAsync(values);
@@ -80,10 +89,19 @@ export function ShiftEditScreen({ route }: StaticScreenProps<ShiftEditParams>): 
       errorMessage={Object.keys(errors).length > 0 ? INVALID_FORM_MESSAGE : requestErrorMessage}
       primaryAction={{ label: 'Save shift', onSubmit: handleSubmit(saveAndClose) }}
     >
-      <FormTextField control={control} name="title" label="Title (optional)" placeholder="Morning care" returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title (optional)"
+        placeholder="Morning care"
+        returnKeyType="done"
+      />
       <ShiftTimeFields control={control} />
       {isMoved && filledCount > 0 && (
-        <Notice icon="mail-outline" message={`${formatCount(filledCount, 'person', 'people')} will stay signed up and be told the new time by e-mail.`} />
+        <Notice
+          icon="mail-outline"
+          message={`${formatCount(filledCount, 'person', 'people')} will stay signed up and be told the new time by e-mail.`}
+        />
       )}
       <Controller
         control={control}
@@ -104,9 +122,17 @@ export function ShiftEditScreen({ route }: StaticScreenProps<ShiftEditParams>): 
       <Controller
         control={control}
         name="checklist"
-        render={({ field, fieldState }) => <ChecklistEditor steps={field.value} error={fieldState.error?.message} onChange={field.onChange} />}
+        render={({ field, fieldState }) => (
+          <ChecklistEditor steps={field.value} error={fieldState.error?.message} onChange={field.onChange} />
+        )}
       />
-      <FormTextField control={control} name="notes" label="Notes for volunteers (optional)" placeholder="Where to park, which door to use" multiline />
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes for volunteers (optional)"
+        placeholder="Where to park, which door to use"
+        multiline
+      />
     </FormFrame>
   );
 }

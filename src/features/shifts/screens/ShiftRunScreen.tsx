@@ -15,5 +15,9 @@ export function ShiftRunScreen({ route }: StaticScreenProps<{ signupId: string }
   const signup = records.shiftSignups.get(signupId);
   const shift = signup && records.shifts.get(signup.shiftId);
   if (!signup || !shift) return <MissingRecordScreen recordName="shift" />;
-  return draftStore.isLoading ? <LoadingScreen /> : <ShiftRunForm shift={shift} signup={signup} draftStore={draftStore} />;
+  return draftStore.isLoading ? (
+    <LoadingScreen />
+  ) : (
+    <ShiftRunForm shift={shift} signup={signup} draftStore={draftStore} />
+  );
 }

@@ -43,7 +43,8 @@ export function ShiftsScreen(): ReactNode {
   const [chosenDate, setChosenDate] = useState<DateString | null>(null);
   const selectedDate = chosenDate ?? localDay.today;
   const selectDate = (date: DateString): void => setChosenDate(date === localDay.today ? null : date);
-  const addShift = (): void => navigation.navigate('ShiftEdit', { date: getLaterDate(selectedDate, localDay.today) });
+  const addShift = (): void =>
+    navigation.navigate('ShiftEdit', { date: getLaterDate(selectedDate, localDay.today) });
   const volunteersButton = context.canCoordinate && <VolunteersButton />;
 
   if (rosters.length === 0) {
@@ -51,7 +52,11 @@ export function ShiftsScreen(): ReactNode {
       <TabScreenFrame title="Shifts" actions={volunteersButton} isScrollable>
         <BlankState
           title="No shifts yet"
-          message={context.canCoordinate ? 'Add a shift with its checklist, and volunteers can sign up.' : 'Shifts appear here once a coordinator adds them.'}
+          message={
+            context.canCoordinate
+              ? 'Add a shift with its checklist, and volunteers can sign up.'
+              : 'Shifts appear here once a coordinator adds them.'
+          }
           action={context.canCoordinate ? { label: 'Add a shift', onPress: addShift } : undefined}
         />
       </TabScreenFrame>
@@ -60,7 +65,8 @@ export function ShiftsScreen(): ReactNode {
 
   const rostersByFilter = filterRosters(rosters, context);
   const [nextRoster] = listOwnUpcomingRosters(rosters, context);
-  const listedRosters = view === 'calendar' ? listRostersOn(rosters, selectedDate, localDay) : rostersByFilter[view];
+  const listedRosters =
+    view === 'calendar' ? listRostersOn(rosters, selectedDate, localDay) : rostersByFilter[view];
   const actions = (
     <>
       {volunteersButton}
@@ -87,18 +93,39 @@ export function ShiftsScreen(): ReactNode {
           <View style={styles.header}>
             {nextRoster && <NextShiftCard shift={nextRoster.shift} now={context.now} />}
             <View>
-              <ShiftViewTabs rostersByFilter={rostersByFilter} context={context} view={view} onChange={setView} />
+              <ShiftViewTabs
+                rostersByFilter={rostersByFilter}
+                context={context}
+                view={view}
+                onChange={setView}
+              />
               {view === 'calendar' && (
-                <ShiftCalendar rosters={rosters} context={context} range={range} selectedDate={selectedDate} onSelect={selectDate} />
+                <ShiftCalendar
+                  rosters={rosters}
+                  context={context}
+                  range={range}
+                  selectedDate={selectedDate}
+                  onSelect={selectDate}
+                />
               )}
             </View>
           </View>
         }
         ListEmptyComponent={
-          <ShiftListBlankState view={view} rosters={rosters} selectedDate={selectedDate} onSelectDate={selectDate} onChangeView={setView} />
+          <ShiftListBlankState
+            view={view}
+            rosters={rosters}
+            selectedDate={selectedDate}
+            onSelectDate={selectDate}
+            onChangeView={setView}
+          />
         }
         renderItem={({ item: row }) =>
-          typeof row === 'string' ? <SectionTitle title={formatLongDay(row)} /> : <ShiftCard roster={row} context={context} />
+          typeof row === 'string' ? (
+            <SectionTitle title={formatLongDay(row)} />
+          ) : (
+            <ShiftCard roster={row} context={context} />
+          )
         }
       />
       {context.canCoordinate && <FloatingButton label="Add a shift" onPress={addShift} />}

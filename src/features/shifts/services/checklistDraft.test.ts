@@ -1,6 +1,9 @@
 import { toChecklistDone, toDoneStepKeys } from './checklistDraft';
 
-const buildDraft = (checklist, checklistDone) => ({ doneStepKeys: toDoneStepKeys(checklist, checklistDone), note: '' });
+const buildDraft = (checklist, checklistDone) => ({
+  doneStepKeys: toDoneStepKeys(checklist, checklistDone),
+  note: '',
+});
 
 test('a tick stays on its step when the checklist is edited', () => {
   const draft = buildDraft(['Feed', 'Sweep'], [true, false]);
@@ -9,5 +12,9 @@ test('a tick stays on its step when the checklist is edited', () => {
 
 test('steps with the same text are ticked separately', () => {
   const checklist = ['Wash hands', 'Feed', 'Wash hands'];
-  expect(toChecklistDone(checklist, buildDraft(checklist, [false, false, true]))).toEqual([false, false, true]);
+  expect(toChecklistDone(checklist, buildDraft(checklist, [false, false, true]))).toEqual([
+    false,
+    false,
+    true,
+  ]);
 });

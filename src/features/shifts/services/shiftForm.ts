@@ -31,7 +31,10 @@ const fieldsSchema = z.object({
 export type ShiftFormValues = z.input<typeof fieldsSchema>;
 
 /** An end time before the start time is on the next day. */
-export function toPeriod({ date, startTime, endTime }: LocalPeriodValues, timezone: string): Pick<Shift, 'start' | 'end'> {
+export function toPeriod(
+  { date, startTime, endTime }: LocalPeriodValues,
+  timezone: string,
+): Pick<Shift, 'start' | 'end'> {
   const endDate = endTime < startTime ? addDays(date, 1) : date;
   return {
     start: toDeviceInstant(date, startTime, timezone).toISOString(),
@@ -66,11 +69,27 @@ export function createShiftFormSchema(timezone: string, filledCount: number): ty
 
 export function toShiftFields(values: ShiftFormValues, timezone: string): Omit<Shift, 'id' | 'cancelledAt'> {
   const { title, slotsNeeded, checklist, notes } = values;
-  return { title: title || null, ...toPeriod(values, timezone), slotsNeeded: Number(slotsNeeded), checklist, notes };
+  return {
+    title: title || null,
+    ...toPeriod(values, timezone),
+    slotsNeeded: Number(slotsNeeded),
+    checklist,
+    notes,
+  };
 }
 
 export function getBlankFormValues(date: DateString): ShiftFormValues {
-  return { title: '', date, startTime: '09:00', endTime: '11:00', slotsNeeded: '2', isRepeated: false, weekCount: '4', checklist: [], notes: '' };
+  return {
+    title: '',
+    date,
+    startTime: '09:00',
+    endTime: '11:00',
+    slotsNeeded: '2',
+    isRepeated: false,
+    weekCount: '4',
+    checklist: [],
+    notes: '',
+  };
 }
 
 export function toFormValues(shift: Shift, localDay: LocalDay): ShiftFormValues {
@@ -95,7 +114,10 @@ export function toCopyFormValues(shift: Shift, localDay: LocalDay): ShiftFormVal
 }
 
 /** Returns the end time that keeps the shift's length when it starts at `newStartTime`. */
-export function getMovedEndTime({ startTime, endTime }: LocalPeriodValues, newStartTime: TimeOfDay): TimeOfDay {
+export function getMovedEndTime(
+  { startTime, endTime }: LocalPeriodValues,
+  newStartTime: TimeOfDay,
+): TimeOfDay {
   const minuteOffset = toMinuteOfDay(endTime) + toMinuteOfDay(newStartTime) - toMinuteOfDay(startTime);
   return new Date(minuteOffset * 60_000).toISOString().slice(11, 16);
 }

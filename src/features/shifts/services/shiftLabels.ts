@@ -9,10 +9,12 @@ import { toDeviceLocalTime } from '@/utils/deviceTime';
 export type LocalDay = { today: DateString; timezone: string };
 
 /** Cached, because time zone conversion is slow on Hermes. */
-export const getLocalPeriod = memoize((shift: Shift, { timezone }: LocalDay): { start: LocalTime; end: LocalTime } => ({
-  start: toDeviceLocalTime(shift.start, timezone),
-  end: toDeviceLocalTime(shift.end, timezone),
-}));
+export const getLocalPeriod = memoize(
+  (shift: Shift, { timezone }: LocalDay): { start: LocalTime; end: LocalTime } => ({
+    start: toDeviceLocalTime(shift.start, timezone),
+    end: toDeviceLocalTime(shift.end, timezone),
+  }),
+);
 
 /** "08:00–10:00", or "22:00–Sat 06:00" across midnight. */
 export function formatTimeRange(shift: Shift, localDay: LocalDay): string {
@@ -25,7 +27,8 @@ export function formatTimeRange(shift: Shift, localDay: LocalDay): string {
 export function formatDayAndTimes(shift: Shift, localDay: LocalDay): string {
   const { date } = getLocalPeriod(shift, localDay).start;
   const dayOffset = countDaysBetween(localDay.today, date);
-  const day = dayOffset > 1 && dayOffset < 7 ? formatLongWeekday(date) : formatRelativeDay(date, localDay.today);
+  const day =
+    dayOffset > 1 && dayOffset < 7 ? formatLongWeekday(date) : formatRelativeDay(date, localDay.today);
   return `${capitalizeText(day)}, ${formatTimeRange(shift, localDay)}`;
 }
 

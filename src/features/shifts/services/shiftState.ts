@@ -32,10 +32,16 @@ export function canMarkAttendance({ shift }: Roster, { canCoordinate, now }: Shi
 
 /** A submitted checklist already shows that its author came. */
 export function needsAttendance(roster: Roster, context: ShiftContext): boolean {
-  return roster.signups.some((signup) => getSignupStatus(signup) === 'signedUp') && canMarkAttendance(roster, context);
+  return (
+    roster.signups.some((signup) => getSignupStatus(signup) === 'signedUp') &&
+    canMarkAttendance(roster, context)
+  );
 }
 
-export function getShiftAction(roster: Roster, { userId, now, canJoin }: ShiftContext): 'signUp' | 'cancel' | 'run' | null {
+export function getShiftAction(
+  roster: Roster,
+  { userId, now, canJoin }: ShiftContext,
+): 'signUp' | 'cancel' | 'run' | null {
   if (!canJoin || roster.shift.cancelledAt) return null;
   const signup = findUserSignup(roster, userId);
   if (!signup) return needsVolunteers(roster, now) ? 'signUp' : null;
@@ -56,21 +62,31 @@ export function getShiftBadge(roster: Roster, context: ShiftContext): StatusBadg
       : { label: 'Ended', tone: 'neutral' };
   }
   // A coordinator needs to see the shortfall even on a shift that they are on.
-  if (ownSignup && !(context.canCoordinate && freeSlotCount > 0)) return { label: "You're in", tone: 'success' };
-  return freeSlotCount > 0 ? { label: `Needs ${freeSlotCount} more`, tone: 'warning' } : { label: 'Full', tone: 'action' };
+  if (ownSignup && !(context.canCoordinate && freeSlotCount > 0))
+    return { label: "You're in", tone: 'success' };
+  return freeSlotCount > 0
+    ? { label: `Needs ${freeSlotCount} more`, tone: 'warning' }
+    : { label: 'Full', tone: 'action' };
 }
 
 export function listOwnUpcomingRosters(rosters: readonly Roster[], { userId, now }: ShiftContext): Roster[] {
   return rosters.filter((roster) => findUserSignup(roster, userId) && isUpcoming(roster, now));
 }
 
-export function findOverlappingRoster(rosters: readonly Roster[], { shift }: Roster, context: ShiftContext): Roster | undefined {
+export function findOverlappingRoster(
+  rosters: readonly Roster[],
+  { shift }: Roster,
+  context: ShiftContext,
+): Roster | undefined {
   return listOwnUpcomingRosters(rosters, context).find(
-    ({ shift: ownShift }) => ownShift.id !== shift.id && ownShift.start < shift.end && shift.start < ownShift.end,
+    ({ shift: ownShift }) =>
+      ownShift.id !== shift.id && ownShift.start < shift.end && shift.start < ownShift.end,
   );
 }
 
 /** True while a volunteer would look for the Cancel button that the cut-off has removed. */
 export function isCancellationClosed(roster: Roster, context: ShiftContext): boolean {
-  return !context.canCoordinate && isUpcoming(roster, context.now) && getShiftAction(roster, context) === 'run';
+  return (
+    !context.canCoordinate && isUpcoming(roster, context.now) && getShiftAction(roster, context) === 'run'
+  );
 }

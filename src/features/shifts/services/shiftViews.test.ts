@@ -4,11 +4,31 @@ import { listRosters } from './rosters';
 import { getShiftAction } from './shiftState';
 import { filterRosters, listRostersOn } from './shiftViews';
 
-const SHIFT = { id: 'night', start: '2027-01-15T22:00:00.000Z', end: '2027-01-16T06:00:00.000Z', slotsNeeded: 2, checklist: ['Feed'], cancelledAt: null };
-const SIGNUP = { id: 'signup', shiftId: SHIFT.id, userId: 'tom', cancelledAt: null, attendance: null, submittedAt: null };
+const SHIFT = {
+  id: 'night',
+  start: '2027-01-15T22:00:00.000Z',
+  end: '2027-01-16T06:00:00.000Z',
+  slotsNeeded: 2,
+  checklist: ['Feed'],
+  cancelledAt: null,
+};
+const SIGNUP = {
+  id: 'signup',
+  shiftId: SHIFT.id,
+  userId: 'tom',
+  cancelledAt: null,
+  attendance: null,
+  submittedAt: null,
+};
 
 const rosters = listRosters(createGroupRecords({ shifts: [SHIFT], shiftSignups: [SIGNUP] }));
-const buildContext = (now, fields = {}) => ({ userId: 'tom', now: new Date(now), canJoin: true, canCoordinate: false, ...fields });
+const buildContext = (now, fields = {}) => ({
+  userId: 'tom',
+  now: new Date(now),
+  canJoin: true,
+  canCoordinate: false,
+  ...fields,
+});
 
 test.each([
   ['2027-01-15T20:00:00.000Z', 'cancel'],

@@ -29,10 +29,17 @@ function isOwnShift(roster: Roster, context: ShiftContext): boolean {
   if (!findUserSignup(roster, context.userId)) return false;
   if (!hasShiftEnded(roster.shift, context.now)) return true;
   const daysSinceEnd = (context.now.getTime() - Date.parse(roster.shift.end)) / MILLISECONDS_PER_DAY;
-  return daysSinceEnd < OPEN_CHECKLIST_DAYS && roster.shift.checklist.length > 0 && getShiftAction(roster, context) === 'run';
+  return (
+    daysSinceEnd < OPEN_CHECKLIST_DAYS &&
+    roster.shift.checklist.length > 0 &&
+    getShiftAction(roster, context) === 'run'
+  );
 }
 
-export function filterRosters(rosters: readonly Roster[], context: ShiftContext): Record<ShiftFilter, Roster[]> {
+export function filterRosters(
+  rosters: readonly Roster[],
+  context: ShiftContext,
+): Record<ShiftFilter, Roster[]> {
   return {
     unfilled: rosters.filter((roster) => needsVolunteers(roster, context.now)),
     own: rosters.filter((roster) => isOwnShift(roster, context)),
@@ -45,13 +52,21 @@ export function listRostersOn(rosters: readonly Roster[], date: DateString, loca
   // No time zone is a full day from UTC, so only the neighbouring dates need converting.
   const [lowerBound, upperBound] = [addDays(date, -1), addDays(date, 2)];
   return rosters.filter(
-    ({ shift }) => shift.start > lowerBound && shift.start < upperBound && getLocalPeriod(shift, localDay).start.date === date,
+    ({ shift }) =>
+      shift.start > lowerBound &&
+      shift.start < upperBound &&
+      getLocalPeriod(shift, localDay).start.date === date,
   );
 }
 
-export function findNextShiftDate(rosters: readonly Roster[], date: DateString, localDay: LocalDay): DateString | undefined {
+export function findNextShiftDate(
+  rosters: readonly Roster[],
+  date: DateString,
+  localDay: LocalDay,
+): DateString | undefined {
   const nextRoster = rosters.find(
-    ({ shift }) => !shift.cancelledAt && shift.start > date && getLocalPeriod(shift, localDay).start.date > date,
+    ({ shift }) =>
+      !shift.cancelledAt && shift.start > date && getLocalPeriod(shift, localDay).start.date > date,
   );
   return nextRoster && getLocalPeriod(nextRoster.shift, localDay).start.date;
 }
@@ -61,7 +76,10 @@ export function buildDatedRows(rosters: readonly Roster[], localDay: LocalDay): 
   return [...rostersByDate].flatMap(([date, dayRosters]) => [date, ...dayRosters]);
 }
 
-export function getDayMarker(dayRosters: Roster[], { userId, now, canCoordinate }: ShiftContext): DayMarker | null {
+export function getDayMarker(
+  dayRosters: Roster[],
+  { userId, now, canCoordinate }: ShiftContext,
+): DayMarker | null {
   const activeRosters = dayRosters.filter(({ shift }) => !shift.cancelledAt);
   const isUnfilled = activeRosters.some((roster) => needsVolunteers(roster, now));
   const isOwn = activeRosters.some((roster) => findUserSignup(roster, userId));

@@ -27,13 +27,23 @@ export function ApplicantRow({ applicant }: { applicant: Membership }): ReactNod
   const { today, timezone } = useLocalDay();
   const [isRejecting, setIsRejecting] = useState(false);
   const options = { params: { path: { id } } };
-  const approval = useOnlineWrite((api) => readData(api.POST('/memberships/{id}/approve', options)), `${displayName} can now sign up for shifts`);
-  const rejection = useOnlineWrite((api) => readData(api.POST('/memberships/{id}/reject', options)), 'Application rejected');
+  const approval = useOnlineWrite(
+    (api) => readData(api.POST('/memberships/{id}/approve', options)),
+    `${displayName} can now sign up for shifts`,
+  );
+  const rejection = useOnlineWrite(
+    (api) => readData(api.POST('/memberships/{id}/reject', options)),
+    'Application rejected',
+  );
   const applicationDay = formatRelativeDay(toDeviceLocalTime(joinedAt, timezone).date, today);
 
   return (
     <>
-      <ListRow title={displayName} subtitle={`${email}\nApplied ${applicationDay}`} leading={<MemberAvatar userId={userId} displayName={displayName} />} />
+      <ListRow
+        title={displayName}
+        subtitle={`${email}\nApplied ${applicationDay}`}
+        leading={<MemberAvatar userId={userId} displayName={displayName} />}
+      />
       <View style={styles.footer}>
         {approval.error && <Notice tone="danger" message={describeError(approval.error, ERROR_MESSAGES)} />}
         <View style={styles.buttons}>

@@ -24,18 +24,27 @@ export function VolunteerNotes({ volunteerId }: { volunteerId: string }): ReactN
   const notes = [...records.volunteerNotes.values()]
     .filter((note) => note.volunteerId === volunteerId)
     .sort((first, second) => compareAscending(second.createdAt, first.createdAt));
-  const openEditor = (noteId?: string): void => navigation.navigate('VolunteerNoteEdit', { volunteerId, noteId });
+  const openEditor = (noteId?: string): void =>
+    navigation.navigate('VolunteerNoteEdit', { volunteerId, noteId });
 
   return (
     <View>
       <SectionTitle title="Private notes" action={{ label: 'Add note', onPress: () => openEditor() }} />
       <CardList>
         {notes.map(({ id, text, authorId, createdAt }) => (
-          <Touchable key={id} accessibilityHint="Edits the note" onPress={() => openEditor(id)} style={styles.row}>
+          <Touchable
+            key={id}
+            accessibilityHint="Edits the note"
+            onPress={() => openEditor(id)}
+            style={styles.row}
+          >
             <View style={styles.text}>
               <StyledText>{text}</StyledText>
               <StyledText variant="detail" color="textSecondary">
-                {joinDetails([getMemberName(records, authorId), formatDate(toDeviceLocalTime(createdAt, timezone).date, today)])}
+                {joinDetails([
+                  getMemberName(records, authorId),
+                  formatDate(toDeviceLocalTime(createdAt, timezone).date, today),
+                ])}
               </StyledText>
             </View>
             <PendingMark recordId={id} />
@@ -54,6 +63,12 @@ export function VolunteerNotes({ volunteerId }: { volunteerId: string }): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+  },
   text: { flex: 1, gap: SPACING.xxs },
 });

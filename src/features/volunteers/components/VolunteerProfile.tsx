@@ -9,7 +9,13 @@ import { MemberAvatar } from '@/features/members/components/MemberAvatar';
 
 import type { AttendanceCounts } from '../services/volunteers';
 
-export function VolunteerProfile({ volunteer, counts }: { volunteer: Membership; counts: AttendanceCounts }): ReactNode {
+export function VolunteerProfile({
+  volunteer,
+  counts,
+}: {
+  volunteer: Membership;
+  counts: AttendanceCounts;
+}): ReactNode {
   const { userId, displayName, email } = volunteer;
   const tiles = [
     { label: 'attended', count: counts.attendedCount },
@@ -51,5 +57,12 @@ const styles = StyleSheet.create({
   avatarRing: { padding: 3, borderRadius: RADIUS.full, backgroundColor: COLORS.card },
   names: { flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: 76, alignItems: 'center', padding: SPACING.sm, borderRadius: RADIUS.input, backgroundColor: COLORS.card },
+  tile: {
+    flexGrow: 1,
+    minWidth: 76,
+    alignItems: 'center',
+    padding: SPACING.sm,
+    borderRadius: RADIUS.input,
+    backgroundColor: COLORS.card,
+  },
 });

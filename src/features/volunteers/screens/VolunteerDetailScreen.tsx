@@ -51,12 +51,17 @@ export function VolunteerDetailScreen({ route }: StaticScreenProps<{ userId: str
         contentContainerStyle={screenStyles.listContent}
         ListHeaderComponent={
           <View style={styles.header}>
-            <VolunteerProfile volunteer={volunteer} counts={countAttendanceByUser(rosters, now).get(userId) ?? EMPTY_COUNTS} />
+            <VolunteerProfile
+              volunteer={volunteer}
+              counts={countAttendanceByUser(rosters, now).get(userId) ?? EMPTY_COUNTS}
+            />
             <VolunteerNotes volunteerId={userId} />
             <SectionTitle title="Shifts" />
           </View>
         }
-        ListEmptyComponent={<Notice icon="calendar-clear-outline" tone="neutral" message="No sign-ups yet." />}
+        ListEmptyComponent={
+          <Notice icon="calendar-clear-outline" tone="neutral" message="No sign-ups yet." />
+        }
         renderItem={({ item: { shift, signup }, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
             <ListRow

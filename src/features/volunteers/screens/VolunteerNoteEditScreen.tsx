@@ -18,7 +18,9 @@ import { createTextSchema } from '@/utils/formSchemas';
 
 const noteFormSchema = z.object({ text: createTextSchema(LIMITS.noteLength, 'Write the note first.') });
 
-export function VolunteerNoteEditScreen({ route }: StaticScreenProps<{ volunteerId: string; noteId?: string }>): ReactNode {
+export function VolunteerNoteEditScreen({
+  route,
+}: StaticScreenProps<{ volunteerId: string; noteId?: string }>): ReactNode {
   const { volunteerId, noteId } = route.params;
   const navigation = useNavigation();
   const records = useGroupRecords();
@@ -27,18 +29,29 @@ export function VolunteerNoteEditScreen({ route }: StaticScreenProps<{ volunteer
   const { createId } = useDevice();
   // If another coordinator deletes the note meanwhile, saving creates a new one.
   const note = records.volunteerNotes.get(noteId ?? '');
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(noteFormSchema), defaultValues: { text: note?.text ?? '' } });
-  const buildCreation = (text: string): Write => ({ kind: 'createVolunteerNote', payload: { id: createId(), volunteerId, text } });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(noteFormSchema),
+    defaultValues: { text: note?.text ?? '' },
+  });
+  const buildCreation = (text: string): Write => ({
+    kind: 'createVolunteerNote',
+    payload: { id: createId(), volunteerId, text },
+  });
 
   async function saveNote({ text }: z.infer<typeof noteFormSchema>): Promise<void> {
-    const write: Write = note ? { kind: 'updateVolunteerNote', payload: { id: note.id, text } } : buildCreation(text);
+    const write: Write = note
+      ? { kind: 'updateVolunteerNote', payload: { id: note.id, text } }
+      : buildCreation(text);
     if (await enqueueWrite(write)) navigation.goBack();
   }
 
   async function deleteNote(): Promise<void> {
     if (!note || !(await enqueueWrite({ kind: 'deleteVolunteerNote', payload: { id: note.id } }))) return;
     navigation.goBack();
-    showToast({ message: 'Note deleted', action: { label: 'Undo', onPress: () => void enqueueWrite(buildCreation(note.text)) } });
+    showToast({
+      message: 'Note deleted',
+      action: { label: 'Undo', onPress: () => void enqueueWrite(buildCreation(note.text)) },
+    });
   }
 
   return (

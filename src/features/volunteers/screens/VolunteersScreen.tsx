@@ -23,7 +23,12 @@ import { useGroupRecords } from '@/services/sync/hooks';
 import { usePullToRefresh } from '@/services/sync/usePullToRefresh';
 
 import { ApplicantList } from '../components/ApplicantList';
-import { countAttendanceByUser, describeAttendance, EMPTY_COUNTS, listVolunteers } from '../services/volunteers';
+import {
+  countAttendanceByUser,
+  describeAttendance,
+  EMPTY_COUNTS,
+  listVolunteers,
+} from '../services/volunteers';
 
 const MIN_SEARCHABLE_COUNT = 7;
 
@@ -42,7 +47,12 @@ export function VolunteersScreen(): ReactNode {
   const openInvites = (): void => navigation.navigate('Members');
 
   const blankState = query ? (
-    <BlankState icon="search" tone="neutral" title="No matches" message="Try another name or e-mail address." />
+    <BlankState
+      icon="search"
+      tone="neutral"
+      title="No matches"
+      message="Try another name or e-mail address."
+    />
   ) : (
     <BlankState
       title={applicants.length > 0 ? 'Nobody approved yet' : 'No volunteers yet'}
@@ -52,7 +62,16 @@ export function VolunteersScreen(): ReactNode {
   );
 
   return (
-    <ScreenFrame header={<StackHeader title="Volunteers" action={<IconButton icon="person-add-outline" label="Invite volunteers" size={22} onPress={openInvites} />} />}>
+    <ScreenFrame
+      header={
+        <StackHeader
+          title="Volunteers"
+          action={
+            <IconButton icon="person-add-outline" label="Invite volunteers" size={22} onPress={openInvites} />
+          }
+        />
+      }
+    >
       <FlashList
         {...pullToRefresh}
         data={matchingVolunteers}
@@ -73,7 +92,9 @@ export function VolunteersScreen(): ReactNode {
           </>
         }
         ListEmptyComponent={blankState}
-        ListFooterComponent={<ApplicantList title="Rejected" applicants={listVolunteers(records, 'rejected')} />}
+        ListFooterComponent={
+          <ApplicantList title="Rejected" applicants={listVolunteers(records, 'rejected')} />
+        }
         renderItem={({ item: { userId, displayName }, index }) => {
           const noteCount = notesByUserId.get(userId)?.length;
           return (

@@ -16,7 +16,10 @@ export function listVolunteers(records: GroupRecords, status: MembershipStatus):
 }
 
 /** A submitted checklist counts as attended. Cancelled shifts and unmarked past ones count as nothing. */
-export function countAttendanceByUser(rosters: readonly Roster[], now: Date): Map<string | null, AttendanceCounts> {
+export function countAttendanceByUser(
+  rosters: readonly Roster[],
+  now: Date,
+): Map<string | null, AttendanceCounts> {
   const countsByUserId = new Map<string | null, AttendanceCounts>();
   for (const roster of rosters.filter(({ shift }) => !shift.cancelledAt)) {
     for (const signup of roster.signups) {

@@ -55,7 +55,9 @@ export const shiftWrites: WriteDefinitions<ShiftPayloads> = {
     }),
     summarize: (records, { shiftId, signupIds }) => ({
       title: `Attendance for ${getShiftName(records, shiftId)}`,
-      text: joinDetails(signupIds.map((id) => getMemberName(records, records.shiftSignups.get(id)?.userId ?? null))),
+      text: joinDetails(
+        signupIds.map((id) => getMemberName(records, records.shiftSignups.get(id)?.userId ?? null)),
+      ),
     }),
     errorMessages: {
       shift_cancelled: 'The shift has been cancelled.',
@@ -70,7 +72,10 @@ export const shiftWrites: WriteDefinitions<ShiftPayloads> = {
       records.volunteerNotes.has(note.id)
         ? {}
         : { records: { volunteerNotes: [{ ...note, authorId: userId, createdAt }] } },
-    summarize: (records, { volunteerId, text }) => ({ title: `Note about ${getMemberName(records, volunteerId)}`, text }),
+    summarize: (records, { volunteerId, text }) => ({
+      title: `Note about ${getMemberName(records, volunteerId)}`,
+      text,
+    }),
   },
 
   updateVolunteerNote: {
@@ -80,13 +85,19 @@ export const shiftWrites: WriteDefinitions<ShiftPayloads> = {
       const note = records.volunteerNotes.get(id);
       return note ? { records: { volunteerNotes: [{ ...note, text }] } } : {};
     },
-    summarize: (records, { id, text }) => ({ title: `Edit a note about ${getNoteSubjectName(records, id)}`, text }),
+    summarize: (records, { id, text }) => ({
+      title: `Edit a note about ${getNoteSubjectName(records, id)}`,
+      text,
+    }),
   },
 
   deleteVolunteerNote: {
     send: (api, { id }, { headers }) =>
       readData(api.DELETE('/volunteer-notes/{id}', { params: { path: { id } }, headers })),
     predict: (_records, { id }) => ({ deletions: [{ type: 'volunteerNotes', id }] }),
-    summarize: (records, { id }) => ({ title: `Delete a note about ${getNoteSubjectName(records, id)}`, text: '' }),
+    summarize: (records, { id }) => ({
+      title: `Delete a note about ${getNoteSubjectName(records, id)}`,
+      text: '',
+    }),
   },
 };
