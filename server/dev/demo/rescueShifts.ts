@@ -10,7 +10,7 @@ import { VolunteerNoteModel } from '../../src/features/volunteers/model.ts';
 import type { GroupSeeder } from './GroupSeeder.ts';
 
 const PAST_DAY_COUNT = 21;
-const FUTURE_DAY_COUNT = 21;
+const FUTURE_DAY_COUNT = 14;
 
 /** `weekdays` are 0 (Sunday) to 6. */
 const SHIFT_TEMPLATES = [
@@ -67,7 +67,7 @@ function pickVolunteers(
   dayOffset: number,
   slotsNeeded: number,
 ): string[] {
-  const freeSlotCount = dayOffset < 0 ? 0 : Math.floor(dayOffset / 8) + Number(shiftIndex % 3 === 0);
+  const freeSlotCount = dayOffset < 0 ? 0 : Math.floor(dayOffset / 12) + Number(shiftIndex % 3 === 0);
   const firstIndex = (shiftIndex * 2) % volunteerIds.length;
   return [...volunteerIds, ...volunteerIds].slice(
     firstIndex,
@@ -82,7 +82,7 @@ function buildOutcome(
   signupIndex: number,
 ): Partial<CreationAttributes<ShiftSignupModel>> {
   if (dayOffset >= -1 && signupIndex % 2 === 0) return {};
-  if (signupIndex % 17 === 0) return { attendance: 'noShow' };
+  if (signupIndex % 31 === 9) return { attendance: 'noShow' };
   return {
     attendance: dayOffset < -1 ? 'attended' : null,
     submittedAt: shift.end,

@@ -53,10 +53,10 @@ export function ShiftActionButton({ roster, context, size }: ShiftActionButtonPr
   if (!signup) return <SignUpButton roster={roster} size={size} />;
   if (action === 'cancel') return <CancelButton shift={shift} signup={signup} size={size} />;
 
-  const label = shift.checklist.length > 0 ? 'Open checklist' : 'Finish shift';
+  const [label, pillLabel] = shift.checklist.length > 0 ? ['Open checklist', 'Checklist'] : ['Finish shift', 'Finish'];
   return (
     <Button
-      label={label}
+      label={size === 'pill' ? pillLabel : label}
       accessibilityLabel={`${label} for ${getShiftTitle(shift)}`}
       size={size}
       onPress={() => navigation.navigate('ShiftRun', { signupId: signup.id })}

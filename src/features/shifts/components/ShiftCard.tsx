@@ -30,17 +30,18 @@ export function ShiftCard({ roster, context }: { roster: Roster; context: ShiftC
     formatTimeRange(shift, useLocalDay()),
     stepCount > 0 && formatCount(stepCount, 'step'),
   ]);
+  const isHighlighted = needsVolunteers(roster, context.now) && (context.canCoordinate || !ownSignup);
   const openShift = (): void => navigation.navigate('ShiftDetail', { shiftId: shift.id });
 
   return (
-    <Card style={[styles.card, needsVolunteers(roster, context.now) && styles.unfilledCard]}>
+    <Card style={[styles.card, isHighlighted && styles.unfilledCard]}>
       <Touchable onPress={openShift}>
         <View style={styles.row}>
           <View style={styles.growing}>
             <StyledText
               variant="cardTitle"
               color={shift.cancelledAt ? 'textSecondary' : 'text'}
-              numberOfLines={2}
+              numberOfLines={3}
             >
               {getShiftTitle(shift)}
             </StyledText>

@@ -15,6 +15,7 @@ import { SIZE } from '@/constants';
 import { MemberAvatar } from '@/features/members/components/MemberAvatar';
 import { PendingMark } from '@/features/sync/components/PendingMark';
 import { useGroupRecords } from '@/services/sync/hooks';
+import { useIsCompact } from '@/utils/useIsCompact';
 
 import { useMarkAttendance } from '../hooks/useMarkAttendance';
 import type { Roster } from '../services/rosters';
@@ -42,6 +43,7 @@ export function ShiftTeam({ roster, context }: { roster: Roster; context: ShiftC
   const [openSignupId, setOpenSignupId] = useState<string | null>(null);
   const openSignup = signups.find(({ id }) => id === openSignupId);
   const isMarking = canMarkAttendance(roster, context);
+  const hasAvatars = !(useIsCompact() && isMarking);
   const unmarkedSignups = signups.filter(({ attendance }) => !attendance);
   const members = signups
     .map((signup) => ({ signup, name: getMemberName(records, signup.userId) }))
@@ -73,7 +75,7 @@ export function ShiftTeam({ roster, context }: { roster: Roster; context: ShiftC
             key={signup.id}
             title={signup.userId === context.userId ? `${name} (you)` : name}
             subtitle={context.canCoordinate && !shift.cancelledAt ? describeSignup(signup) : undefined}
-            leading={<MemberAvatar userId={signup.userId ?? signup.id} displayName={name} />}
+            leading={hasAvatars && <MemberAvatar userId={signup.userId ?? signup.id} displayName={name} />}
             trailing={<PendingMark recordId={signup.id} />}
             control={isMarking && <AttendanceButtons signup={signup} name={name} />}
             hasChevron={context.canCoordinate && !isMarking}

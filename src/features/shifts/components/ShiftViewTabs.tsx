@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { PillTabs } from '@/components/common/PillTabs';
+import { useIsCompact } from '@/utils/useIsCompact';
 
 import type { Roster } from '../services/rosters';
 import type { ShiftContext } from '../services/shiftState';
@@ -16,9 +17,12 @@ type ShiftViewTabsProps = {
 };
 
 export function ShiftViewTabs({ rostersByFilter, context, view, onChange }: ShiftViewTabsProps): ReactNode {
+  // A coordinator's four tabs leave no room for counts on a narrow screen.
+  const hasCounts = !(useIsCompact() && context.canCoordinate);
+
   function buildOption(filter: ShiftFilter, name: string): { value: ShiftView; label: string } {
     const shiftCount = rostersByFilter[filter].length;
-    return { value: filter, label: shiftCount > 0 ? `${name} ${shiftCount}` : name };
+    return { value: filter, label: hasCounts && shiftCount > 0 ? `${name} ${shiftCount}` : name };
   }
 
   const options = [

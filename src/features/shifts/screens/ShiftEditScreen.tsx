@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -79,7 +79,9 @@ export function ShiftEditScreen({ route }: StaticScreenProps<ShiftEditParams>): 
 
   async function saveAndClose(values: ShiftFormValues): Promise<void> {
     await shiftWrite.mutateAsync(values);
-    navigation.goBack();
+    // The previous screen shows an edited shift, or a new one on the calendar's selected date.
+    if (shiftId || values.date === date) navigation.goBack();
+    else navigation.dispatch(StackActions.replace('ShiftDetail', { shiftId: newShiftId }));
   }
 
   return (

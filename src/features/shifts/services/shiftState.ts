@@ -54,7 +54,7 @@ export function getShiftBadge(roster: Roster, context: ShiftContext): StatusBadg
   const ownSignup = findUserSignup(roster, context.userId);
   const ownStatus = ownSignup && getSignupStatus(ownSignup);
   if (shift.cancelledAt) return { label: 'Cancelled', tone: 'danger' };
-  if (needsAttendance(roster, context)) return { label: 'Mark attendance', tone: 'medication' };
+  if (needsAttendance(roster, context)) return { label: 'Not marked', tone: 'medication' };
   if (ownStatus && ownStatus !== 'signedUp') return SIGNUP_BADGES[ownStatus];
   if (hasShiftEnded(shift, context.now)) {
     return context.canCoordinate && freeSlotCount > 0

@@ -91,7 +91,7 @@ export function VolunteersScreen(): ReactNode {
             )}
           </>
         }
-        ListEmptyComponent={blankState}
+        ListEmptyComponent={<View style={styles.blankState}>{blankState}</View>}
         ListFooterComponent={
           <ApplicantList title="Rejected" applicants={listVolunteers(records, 'rejected')} />
         }
@@ -115,4 +115,4 @@ export function VolunteersScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({ blankState: { paddingVertical: SPACING.xxl }, search: { paddingBottom: SPACING.md } });

@@ -34,10 +34,6 @@ export function countAttendanceByUser(
   return countsByUserId;
 }
 
-export function describeAttendance({ attendedCount, noShowCount, upcomingCount }: AttendanceCounts): string {
-  return joinDetails([
-    `${attendedCount} attended`,
-    noShowCount > 0 && formatCount(noShowCount, 'no-show'),
-    upcomingCount > 0 && `${upcomingCount} upcoming`,
-  ]);
+export function describeAttendance({ attendedCount, noShowCount }: AttendanceCounts): string {
+  return joinDetails([`${attendedCount} attended`, noShowCount > 0 && formatCount(noShowCount, 'no-show')]);
 }
