@@ -53,7 +53,8 @@ export function ShiftActionButton({ roster, context, size }: ShiftActionButtonPr
   if (!signup) return <SignUpButton roster={roster} size={size} />;
   if (action === 'cancel') return <CancelButton shift={shift} signup={signup} size={size} />;
 
-  const [label, pillLabel] = shift.checklist.length > 0 ? ['Open checklist', 'Checklist'] : ['Finish shift', 'Finish'];
+  const [label, pillLabel] =
+    shift.checklist.length > 0 ? ['Open checklist', 'Checklist'] : ['Finish shift', 'Finish'];
   return (
     <Button
       label={size === 'pill' ? pillLabel : label}

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useToast } from '@/components/common/ToastContext';
 import { useGroup } from '@/services/session/GroupContext';
 import { useSession } from '@/services/session/SessionContext';
-import { getGroupKeyPrefix } from '@/services/sync/UserStorage';
+import { getOwnDataKeyPrefix } from '@/services/sync/UserStorage';
 
 import type { ChecklistDraft } from '../services/checklistDraft';
 
@@ -19,7 +19,7 @@ export type DraftStore = {
 export function useDraftStore(signupId: string): DraftStore {
   const { storage } = useSession().engine;
   const showToast = useToast();
-  const key = `${getGroupKeyPrefix(useGroup().groupId)}checklistDrafts/${signupId}`;
+  const key = `${getOwnDataKeyPrefix(useGroup().groupId)}checklistDrafts/${signupId}`;
   const { data, isPending } = useQuery({
     queryKey: [key],
     queryFn: () => storage.readValue<ChecklistDraft>(key),

@@ -115,4 +115,7 @@ export function VolunteersScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ blankState: { paddingVertical: SPACING.xxl }, search: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  blankState: { paddingVertical: SPACING.xxl },
+  search: { paddingBottom: SPACING.md },
+});
