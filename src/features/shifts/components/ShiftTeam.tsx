@@ -42,6 +42,8 @@ export function ShiftTeam({ roster, context }: { roster: Roster; context: ShiftC
   const markAttendance = useMarkAttendance(shift.id);
   const [openSignupId, setOpenSignupId] = useState<string | null>(null);
   const openSignup = signups.find(({ id }) => id === openSignupId);
+  // A removed member who signs up again gets the same signup ID, which must not reopen the sheet.
+  if (openSignupId && !openSignup) setOpenSignupId(null);
   const isMarking = canMarkAttendance(roster, context);
   const hasAvatars = !(useIsCompact() && isMarking);
   const unmarkedSignups = signups.filter(({ attendance }) => !attendance);
