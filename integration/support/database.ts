@@ -1,4 +1,6 @@
 // Sets up test data directly in a temporary database.
+import { randomUUID } from 'node:crypto';
+
 import { createTemporaryDatabase } from '../../server/dev/databaseAdmin';
 import { connectDatabase } from '../../server/src/database/connection';
 import { runMigrations } from '../../server/src/database/migrator';
@@ -35,8 +37,8 @@ export function writeDirectly({ id, owner }, write) {
   });
 }
 
-export async function createUser(displayName) {
-  const { id } = await UserModel.create({ email: `${crypto.randomUUID()}@tendfold.test`, displayName });
+export async function createUser(displayName, id = randomUUID()) {
+  await UserModel.create({ id, email: `${id}@tendfold.test`, displayName });
   return { userId: id, token: await createSession(id, new Date()) };
 }
 
