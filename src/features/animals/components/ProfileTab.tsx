@@ -11,11 +11,11 @@ import { ListRow } from '@/components/common/ListRow';
 import { StyledText } from '@/components/common/StyledText';
 import { PhotoStrip } from '@/features/photos/components/PhotoStrip';
 import { useUploadPhotos } from '@/features/photos/hooks/usePhotoUploads';
-import { formatAuthorAndTime } from '@/features/today/services/agendaLabels';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
 import { useGroupRecords } from '@/services/sync/hooks';
-import { formatFullDate } from '@/utils/dateFormat';
+import { formatFullDate, formatRelativeDay, formatTime } from '@/utils/dateFormat';
+import { toDeviceLocalTime } from '@/utils/deviceTime';
 
 import { formatAge, SEX_LABELS } from '../services/animalLabels';
 import type { AnimalTabProps } from './AnimalTabFrame';
@@ -28,7 +28,8 @@ export function ProfileTab({ animal, header }: AnimalTabProps): ReactNode {
   const canEdit = usePermission('editRecords');
   const uploadPhotos = useUploadPhotos();
   const { id: animalId, birthDate } = animal;
-  const authorName = getMemberName(records, animal.updatedBy);
+  const updateTime = toDeviceLocalTime(animal.updatedAt, timezone);
+  const updateText = `Updated ${formatRelativeDay(updateTime.date, today)} at ${formatTime(updateTime.timeOfDay)}`;
 
   const footer = canEdit && (
     <Button
@@ -49,6 +50,7 @@ export function ProfileTab({ animal, header }: AnimalTabProps): ReactNode {
       <DetailText label={`About ${animal.name}`} text={animal.notes} />
       <DetailList
         details={[
+          { label: 'Name', value: animal.name },
           { label: 'Species', value: animal.species },
           { label: 'Breed', value: animal.breed },
           { label: 'Sex', value: SEX_LABELS[animal.sex] },
@@ -70,7 +72,7 @@ export function ProfileTab({ animal, header }: AnimalTabProps): ReactNode {
         />
       </CardList>
       <StyledText variant="detail" color="textSecondary" isCentered>
-        Updated {formatAuthorAndTime(authorName, { completedAt: animal.updatedAt }, { today, timezone })}
+        {updateText} by {getMemberName(records, animal.updatedBy)}
       </StyledText>
     </AnimalTabFrame>
   );

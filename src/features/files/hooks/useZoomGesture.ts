@@ -8,6 +8,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+/** Below a scroll view's threshold, so that dragging a zoomed image does not turn the page. */
+const PAN_DISTANCE = 4;
 
 type ZoomGesture = {
   gesture: ComposedGesture;
@@ -29,6 +31,7 @@ export function useZoomGesture(): ZoomGesture {
     .onEnd(() => scheduleOnRN(setIsZoomed, scale.get() > 1));
   const pan = Gesture.Pan()
     .enabled(isZoomed)
+    .minDistance(PAN_DISTANCE)
     .onChange(({ changeX, changeY }) => {
       const overflow = (scale.get() - 1) / 2;
       if (overflow === 0) return;

@@ -18,9 +18,11 @@ export function EntryActions({ entry }: { entry: HealthEntry }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const prefill = { title: entry.title, instructions: entry.dose ?? '', animalIds: [entry.animalId] };
 
-  async function deleteEntry(): Promise<void> {
+  /** Leaves first, so that the screen does not show its own entry as missing. */
+  function deleteEntry(): void {
     setIsConfirming(false);
-    if (await enqueueWrite({ kind: 'deleteHealthEntry', payload: { id: entry.id } })) navigation.goBack();
+    navigation.goBack();
+    void enqueueWrite({ kind: 'deleteHealthEntry', payload: { id: entry.id } });
   }
 
   return (
@@ -48,7 +50,7 @@ export function EntryActions({ entry }: { entry: HealthEntry }): ReactNode {
           message="It's removed from the health record and the history for everyone. This can't be undone."
           confirmLabel="Delete"
           isDestructive
-          onConfirm={() => void deleteEntry()}
+          onConfirm={deleteEntry}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -33,12 +33,11 @@ export function EntryTypeField({
   const { value, onChange } = useController({ control, name: 'type' }).field;
   return (
     <FieldFrame label="Type">
-      <ChipGroup>
+      <ChipGroup layout="fill">
         {types.map((type) => (
           <Chip
             key={type}
             label={HEALTH_TYPE_DETAILS[type].label}
-            icon={HEALTH_TYPE_DETAILS[type].icon}
             isSelected={type === value}
             onPress={() => onChange(type)}
           />

@@ -3,17 +3,15 @@ import type { ReactNode } from 'react';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { addMonths } from '@domain/dates';
 import { listByAnimal } from '@domain/groupRecords';
 import { formatCount } from '@domain/text';
 import { buildWeightChart, listWeightEntries } from '@domain/weightChart';
 import { formatWeight } from '@domain/weights';
 import { Button } from '@/components/common/Button';
 import { Card, CardList } from '@/components/common/Card';
-import { Chip } from '@/components/common/Chip';
-import { ChipGroup } from '@/components/common/ChipGroup';
 import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
+import { PillTabs } from '@/components/common/PillTabs';
 import { StyledText } from '@/components/common/StyledText';
 import { SPACING } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
@@ -23,15 +21,12 @@ import { useGroupRecords } from '@/services/sync/hooks';
 import { formatDate } from '@/utils/dateFormat';
 
 import { describeWeightChange } from '../services/entryLabels';
+import type { WeightRange } from '../services/weightRanges';
+import { filterByRange, listRangeOptions } from '../services/weightRanges';
 import { WeightPlot } from './WeightPlot';
 import { WeightUnitTabs } from './WeightUnitTabs';
 
-/** Counted back from the latest weight, so that no range is empty. */
-const RANGES = [
-  { label: '1 month', monthCount: 1 },
-  { label: '3 months', monthCount: 3 },
-  { label: '1 year', monthCount: 12 },
-];
+const UNIT_TABS_WIDTH = 98;
 
 function EmptyWeightCard({ animalId }: { animalId: string }): ReactNode {
   const navigation = useNavigation();
@@ -42,7 +37,7 @@ function EmptyWeightCard({ animalId }: { animalId: string }): ReactNode {
     <CardList>
       <ListRow
         title="No weights yet"
-        subtitle="Weights are charted here."
+        subtitle="Charted over time"
         leading={<IconCircle icon="scale-outline" />}
         control={
           canEdit && (
@@ -65,70 +60,55 @@ export function WeightCard({ animalId }: { animalId: string }): ReactNode {
   const { healthEntries } = useGroupRecords();
   const unit = useAccount().user.weightUnit;
   const { today } = useLocalDay();
-  const [monthCount, setMonthCount] = useState<number | null>(null);
+  const [range, setRange] = useState<WeightRange>('All');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const weights = useMemo(
     () => listWeightEntries(listByAnimal(healthEntries, animalId)),
     [healthEntries, animalId],
   );
-  const lastDate = weights.at(-1)?.date ?? today;
-  const chart = useMemo(() => {
-    const startDate = monthCount ? addMonths(lastDate, -monthCount) : '';
-    return buildWeightChart(
-      weights.filter(({ date }) => date >= startDate),
-      unit,
-    );
-  }, [weights, lastDate, monthCount, unit]);
+  const chart = useMemo(() => buildWeightChart(filterByRange(weights, range), unit), [weights, range, unit]);
   const shownWeight = weights.find(({ id }) => id === selectedId) ?? weights.at(-1);
   if (!chart || !shownWeight) return <EmptyWeightCard animalId={animalId} />;
 
   const previousWeight = weights[weights.indexOf(shownWeight) - 1];
   const [shownValue, shownUnit] = formatWeight(shownWeight.weightKg, unit).split(' ');
-  const ranges = RANGES.filter(
-    (range) =>
-      range.monthCount === monthCount ||
-      (weights[0]?.date ?? lastDate) < addMonths(lastDate, -range.monthCount),
-  );
+  const rangeOptions = listRangeOptions(weights, range);
 
-  function selectRange(count: number | null): void {
-    setMonthCount(count);
+  function selectRange(newRange: WeightRange): void {
+    setRange(newRange);
     setSelectedId(null);
   }
 
   return (
     <Card>
       <View style={styles.header}>
-        <View aria-live="polite" testID="weight-readout" style={styles.readout}>
+        <View style={styles.readout}>
           <StyledText variant="label" color="textSecondary">
             Weight · {formatDate(shownWeight.date, today)}
           </StyledText>
-          <StyledText variant="screenTitle" maxFontSizeMultiplier={1.3}>
+          <StyledText
+            aria-live="polite"
+            testID="weight-readout"
+            variant="screenTitle"
+            maxFontSizeMultiplier={1.3}
+          >
             {shownValue} <StyledText variant="bodyMedium">{shownUnit}</StyledText>
           </StyledText>
-          <StyledText variant="detail" color="textSecondary">
-            {previousWeight ? describeWeightChange(shownWeight, previousWeight, unit, today) : 'First weight'}
-          </StyledText>
         </View>
-        <WeightUnitTabs />
+        <View style={styles.units}>
+          <WeightUnitTabs />
+        </View>
       </View>
+      <StyledText variant="detail" color="textSecondary" style={styles.change}>
+        {previousWeight ? describeWeightChange(shownWeight, previousWeight, unit, today) : 'First weight'}
+      </StyledText>
       <WeightPlot
         chart={chart}
         label={`Chart of ${formatCount(chart.points.length, 'weight')}. Each is also listed under Weights.`}
         selectedId={selectedId}
         onSelect={setSelectedId}
       />
-      {ranges.length > 0 && (
-        <ChipGroup layout="fill">
-          {[...ranges, { label: 'All time', monthCount: null }].map((range) => (
-            <Chip
-              key={range.label}
-              label={range.label}
-              isSelected={range.monthCount === monthCount}
-              onPress={() => selectRange(range.monthCount)}
-            />
-          ))}
-        </ChipGroup>
-      )}
+      {rangeOptions.length > 1 && <PillTabs options={rangeOptions} value={range} onChange={selectRange} />}
     </Card>
   );
 }
@@ -136,5 +116,7 @@ export function WeightCard({ animalId }: { animalId: string }): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   readout: { flex: 1 },
+  units: { width: UNIT_TABS_WIDTH },
+  change: { marginTop: -SPACING.sm },
   add: { marginRight: SPACING.sm },
 });

@@ -10,7 +10,7 @@ import { useEnqueueWrite } from '@/services/sync/useEnqueueWrite';
 import type { Write } from '@/services/sync/writes';
 
 import type { EntryFormValues } from '../services/entryForm';
-import { createEntryFormSchema } from '../services/entryForm';
+import { clearHiddenFields, createEntryFormSchema } from '../services/entryForm';
 
 type EntryForm = Pick<UseFormReturn<EntryFormValues>, 'control' | 'handleSubmit'> & {
   frameProps: { hasUnsavedChanges: boolean; errorMessage: string | null };
@@ -26,7 +26,10 @@ export function useEntryForm(defaultValues: EntryFormValues): EntryForm {
     useAccount().user.weightUnit,
     defaultValues.weight,
   );
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(schema), defaultValues });
+  const { control, handleSubmit, formState } = useForm<EntryFormValues>({
+    resolver: (values, context, options) => zodResolver(schema)(clearHiddenFields(values), context, options),
+    defaultValues,
+  });
 
   async function saveAndClose(writes: Write[]): Promise<boolean> {
     const isSaved = await enqueueWrite(...writes);

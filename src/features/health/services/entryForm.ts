@@ -86,30 +86,15 @@ export function createEntryFormSchema(
   });
 }
 
-/** Drops what was typed into fields that the chosen type does not have. */
-export function toEntryFields(
-  { type, date, notes, ...values }: EntryFormValues,
-  unit: WeightUnit,
-): EntryFields {
-  const fields = {
-    type,
-    date,
-    notes,
-    title: '',
-    dose: null,
-    weightKg: null,
-    nextDueDate: null,
-    vetName: null,
-  };
-  if (type === 'weight') return { ...fields, weightKg: parseWeight(values.weight, unit) };
-  const dose = (FIELD_LABELS[type].dose && values.dose) || null;
-  return {
-    ...fields,
-    dose,
-    title: values.title,
-    nextDueDate: values.nextDueDate,
-    vetName: values.vetName || null,
-  };
+/** Empties the fields that the chosen type does not show, so that they are neither validated nor saved. */
+export function clearHiddenFields(values: EntryFormValues): EntryFormValues {
+  if (values.type === 'weight') return { ...values, title: '', dose: '', nextDueDate: null, vetName: '' };
+  return { ...values, weight: '', dose: FIELD_LABELS[values.type].dose ? values.dose : '' };
+}
+
+export function toEntryFields(values: EntryFormValues, unit: WeightUnit): EntryFields {
+  const { animalIds, weight, dose, vetName, ...fields } = clearHiddenFields(values);
+  return { ...fields, weightKg: parseWeight(weight, unit), dose: dose || null, vetName: vetName || null };
 }
 
 export function createBlankValues(

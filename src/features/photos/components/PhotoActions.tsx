@@ -33,15 +33,16 @@ export function PhotoActions({ animal, photoId }: { animal: Animal; photoId: str
 
   return (
     <View style={styles.row}>
-      <Button
-        label={isCover ? 'Cover photo' : 'Make cover'}
-        icon={isCover ? 'star' : 'star-outline'}
-        variant="secondary"
-        size="pill"
-        isDisabled={isCover}
-        isBusy={coverChange.isPending}
-        onPress={() => coverChange.mutate()}
-      />
+      {!isCover && (
+        <Button
+          label="Make cover"
+          icon="star-outline"
+          variant="secondary"
+          size="pill"
+          isBusy={coverChange.isPending}
+          onPress={() => coverChange.mutate()}
+        />
+      )}
       <Button
         label="Delete"
         icon="trash-outline"

@@ -13,7 +13,7 @@ import { useSession } from '@/services/session/SessionContext';
 const MUTATION_KEY = ['photoUpload'];
 const PHOTO_MESSAGES = {
   ...UPLOAD_MESSAGES,
-  offline: 'Photos need a connection. Try again when you have signal.',
+  offline: 'Photos need a connection.',
   unsupported_file_type: "This kind of file can't be used as a photo.",
   photo_limit_reached: `An animal can have up to ${LIMITS.photoCount} photos. Delete one to make room.`,
 };
@@ -39,7 +39,10 @@ export function useUploadPhotos(): (animalId: string, files: LocalFile[]) => voi
       sendFileWrite(() =>
         uploadToApi(fileTransfer, connection, { path: `/animals/${animalId}/photos`, file }),
       ),
-    onError: (error) => showToast({ message: describeError(error, PHOTO_MESSAGES) }),
+    onError: (error) =>
+      showToast({
+        message: `${describeError(error, PHOTO_MESSAGES)} The unsent photo is on the Profile tab.`,
+      }),
   });
   return (animalId, files) => files.forEach((file) => mutate({ animalId, file }));
 }

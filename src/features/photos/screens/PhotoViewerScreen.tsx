@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEffect, useState } from 'react';
 
+import { joinDetails } from '@domain/text';
 import { ViewerFrame } from '@/features/files/components/ViewerFrame';
 import { usePermission } from '@/services/session/GroupContext';
 import { useGroupRecords } from '@/services/sync/hooks';
@@ -28,7 +29,9 @@ export function PhotoViewerScreen({
   if (!animal || !photoId) return null;
 
   return (
-    <ViewerFrame title={`${currentIndex + 1} of ${photoIds.length}`}>
+    <ViewerFrame
+      title={joinDetails([`${currentIndex + 1} of ${photoIds.length}`, currentIndex === 0 && 'Cover'])}
+    >
       <PhotoPager
         key={`pager/${photoIds.join()}`}
         animal={animal}
