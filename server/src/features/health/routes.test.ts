@@ -197,6 +197,14 @@ describe('due items', () => {
     expect(await fetchEntries(group)).toHaveLength(2);
   });
 
+  test('a new entry dated in the future stores neither it nor the completion', async () => {
+    const { group, client, animal } = await createGroupWithAnimal();
+    const newHealthEntry = { ...buildFollowUp(), date: '2027-02-01' };
+    const completion = buildCompletion(await createEntry(client, animal), { newHealthEntry });
+    await client.post('/completions').send(completion).expect(422);
+    expect(await fetchDueDates(group)).toEqual(['2027-01-09']);
+  });
+
   test("refuses a completion of another animal's entry", async () => {
     const { group, client, animal } = await createGroupWithAnimal();
     const completion = buildCompletion(await createEntry(client, animal), {
