@@ -4,9 +4,10 @@ import { addDays, listDates } from './dates.ts';
 import type { GroupRecords } from './groupRecords.ts';
 import { EMPTY_RECORD_MAP, listByAnimal } from './groupRecords.ts';
 import { OVERDUE_WINDOW_DAYS } from './limits.ts';
+import { isParticipatingOn } from './participants.ts';
 import { isScheduledOn } from './recurrence.ts';
 import type { RoutineDetails } from './schedule.ts';
-import { getRevisionOn, isParticipatingOn } from './schedule.ts';
+import { getRevisionOn } from './schedule.ts';
 
 /** `open` is today with a time slot still to do. */
 export type CareDayStatus = 'done' | 'skipped' | 'missed' | 'open' | 'notDue';

@@ -27,7 +27,10 @@ const joinCompletions = memoize(
         routineCompletions.filter((completion) => completion.timeSlotId === task.timeSlot.id),
         (completion) => completion.animalId,
       );
-      const openAnimals = task.animals.filter((animal) => !completionsByAnimalId.has(animal.id));
+      const openAnimals =
+        completionsByAnimalId.size === 0
+          ? task.animals
+          : task.animals.filter((animal) => !completionsByAnimalId.has(animal.id));
       return { ...task, completionsByAnimalId, openAnimals };
     });
   },

@@ -4,6 +4,8 @@ import type { DateString } from './dates.ts';
 import { compareAscending } from './dates.ts';
 import type { GroupRecords, RecordMap } from './groupRecords.ts';
 import { memoize } from './memoize.ts';
+import type { Participant } from './participants.ts';
+import { createAnimalLister } from './participants.ts';
 import type {
   Animal,
   ArchivePeriod,
@@ -31,13 +33,6 @@ export type ScheduledTask = {
   timeSlot: TimeSlot;
   dueDate: DateString;
   animals: readonly Animal[];
-};
-
-type DateRange = { startDate: DateString | null; endDate: DateString | null };
-type Participant = {
-  animal: Animal;
-  assignments: readonly RoutineAssignment[];
-  archivePeriods: readonly ArchivePeriod[];
 };
 
 const indexRoutines = memoize(
@@ -87,18 +82,6 @@ export function getRevisionOn<Revision extends Pick<RoutineRevision, 'effectiveD
   return revisions.findLast((revision) => revision.effectiveDate <= date) ?? revisions[0];
 }
 
-function coversDate(ranges: readonly DateRange[], date: DateString): boolean {
-  for (const { startDate, endDate } of ranges) {
-    if ((startDate === null || startDate <= date) && (endDate === null || date < endDate)) return true;
-  }
-  return false;
-}
-
-/** Whether an assignment covers `date` and no archive period does. */
-export function isParticipatingOn(participant: Omit<Participant, 'animal'>, date: DateString): boolean {
-  return coversDate(participant.assignments, date) && !coversDate(participant.archivePeriods, date);
-}
-
 /** Builds a function that lists one date's tasks and caches each date's result. */
 const createTaskLister = memoize(
   (
@@ -122,7 +105,7 @@ const createTaskLister = memoize(
             ? [{ animal, assignments, archivePeriods: periodsByAnimalId.get(animal.id) ?? [] }]
             : [];
         });
-      return { details, participants };
+      return { details, listAnimals: createAnimalLister(participants) };
     });
 
     const tasksByDate = new Map<DateString, ScheduledTask[]>();
@@ -130,7 +113,7 @@ const createTaskLister = memoize(
       const tasks =
         tasksByDate.get(date) ??
         schedules
-          .flatMap(({ details, participants }) => buildTasks(details, participants, date))
+          .flatMap(({ details, listAnimals }) => buildTasks(details, listAnimals, date))
           .sort(compareTasks);
       tasksByDate.set(date, tasks);
       return tasks;
@@ -140,14 +123,12 @@ const createTaskLister = memoize(
 
 function buildTasks(
   { routine, revisions }: RoutineDetails,
-  participants: Participant[],
+  listAnimals: (date: DateString) => readonly Animal[],
   dueDate: DateString,
 ): ScheduledTask[] {
   const revision = getRevisionOn(revisions, dueDate);
   if (!revision || !isScheduledOn(revision, routine.startDate, dueDate)) return [];
-  const animals = participants
-    .filter((participant) => isParticipatingOn(participant, dueDate))
-    .map(({ animal }) => animal);
+  const animals = listAnimals(dueDate);
   if (animals.length === 0) return [];
   return revision.timeSlots.map((timeSlot) => ({
     key: `${routine.id}/${timeSlot.id}/${dueDate}`,
