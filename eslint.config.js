@@ -2,7 +2,14 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const simpleImportSort = require('eslint-plugin-simple-import-sort');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'benchmarks/**', 'integration/**'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  'test/**',
+  'e2e/**',
+  'benchmarks/**',
+  'integration/**',
+  'faults/**',
+];
 
 const NON_PRODUCTION_IMPORT = {
   regex: '(^|/)(dev|test|e2e)/',

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/App';
+import { redactUncaughtErrors } from '@/features/recovery/redactError';
 import { refreshInBackground } from '@/features/reminders/services/refreshInBackground';
 import { createExpoServices } from '@/services/device/deviceServices';
 
@@ -11,5 +12,6 @@ if (!apiUrl?.startsWith('https://'))
 
 const services = createExpoServices(apiUrl.replace(/\/+$/, ''));
 
+redactUncaughtErrors();
 services.backgroundTask.define(() => refreshInBackground(services));
 registerRootComponent(() => createElement(App, { services }));

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { AnimalsScreen } from '@/features/animals/screens/AnimalsScreen';
 import { AssistantScreen } from '@/features/assistant/screens/AssistantScreen';
+import { usePickerRecovery } from '@/features/files/hooks/usePickerRecovery';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import { ShiftsScreen } from '@/features/shifts/screens/ShiftsScreen';
 import { TodayScreen } from '@/features/today/screens/TodayScreen';
@@ -17,6 +18,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 export function MainTabs(_props: StaticScreenProps<NavigatorScreenParams<TabParams> | undefined>): ReactNode {
   const { groupType, role } = useGroup();
+  usePickerRecovery();
   return (
     <Tabs.Navigator
       initialRouteName={role === 'volunteer' ? 'Shifts' : 'Today'}

@@ -29,7 +29,7 @@ export const PRIVACY_SECTIONS = [
     id: 'assistant',
     title: 'The assistant',
     paragraphs: [
-      'If you agree to it, your question and the related records from that group are sent to a language model. E-mail addresses and notes about volunteers are never sent.',
+      'If you agree to it, your question and the related records from that group, including notes and members’ names, are sent to a language model. E-mail addresses and notes about volunteers are never sent.',
     ],
   },
   {
