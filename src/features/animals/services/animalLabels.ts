@@ -17,7 +17,7 @@ export function formatAge(birthDate: DateString, today: DateString): string {
 }
 
 export function formatTag({ tagId }: Animal): string | null {
-  return tagId && `Tag ${tagId}`;
+  return tagId && `Tag\u00a0${tagId}`;
 }
 
 /** "Goat · Nubian · Tag 0412". A long tag, such as a microchip number, gives way to the age. */

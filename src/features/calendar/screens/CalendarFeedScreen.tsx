@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { ListSkeleton } from '@/components/common/ListSkeleton';
 import { Notice } from '@/components/common/Notice';
 import { PillTabs } from '@/components/common/PillTabs';
+import { StepList } from '@/components/common/StepList';
 import { useToast } from '@/components/common/ToastContext';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -17,7 +18,6 @@ import type { CalendarAppId } from '../calendarApps';
 import { CALENDAR_APPS } from '../calendarApps';
 import { FeedLinkCard } from '../components/FeedLinkCard';
 import { FeedSummaryCard } from '../components/FeedSummaryCard';
-import { SubscriptionSteps } from '../components/SubscriptionSteps';
 import { useFeedUrl } from '../useFeedUrl';
 
 const APP_OPTIONS = (Object.keys(CALENDAR_APPS) as CalendarAppId[]).map((value) => ({
@@ -64,7 +64,7 @@ export function CalendarFeedScreen(): ReactNode {
     >
       <FeedSummaryCard />
       <PillTabs options={APP_OPTIONS} value={appId} onChange={setAppId} />
-      <SubscriptionSteps steps={steps} />
+      <StepList label="Tap Subscribe below, or add it yourself" steps={steps} />
       <FeedLinkCard feedUrl={feedUrl} />
       <Notice icon="time-outline" message={`${refreshNote} Check Today before you give a dose.`} />
     </ScreenFrame>

@@ -3,15 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { StyledText } from '@/components/common/StyledText';
 import type { ColorName } from '@/constants';
-import { AVATAR_COLORS, COLORS, RADIUS, SIZE } from '@/constants';
+import { COLORS, RADIUS, SIZE } from '@/constants';
+import { getAvatarColor } from '@/utils/getAvatarColor';
 
 import { getInitials } from '../services/memberLabels';
 
 type MemberAvatarProps = { userId: string; displayName: string; size?: number; color?: ColorName };
-
-function getAvatarColor(userId: string): ColorName {
-  return AVATAR_COLORS[parseInt(userId.slice(-2), 16) % AVATAR_COLORS.length] ?? 'creamStrong';
-}
 
 export function MemberAvatar({
   userId,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { RoutineRevision } from '@domain/records';
 import { Card } from '@/components/common/Card';
+import { StepList } from '@/components/common/StepList';
 import { StyledText } from '@/components/common/StyledText';
 import { Checkbox } from '@/components/form/Checkbox';
 
@@ -42,15 +43,12 @@ export function RoutineSteps({
           ))}
         </View>
       )}
-      {checklist.length > 0 && !onChange && (
-        <Card>
-          <StyledText variant="label">Checklist</StyledText>
-          {checklist.map((step, index) => (
-            <StyledText
-              key={index}
-            >{`${index + 1}. ${step}${checklistDone[index] ? ' (done)' : ''}`}</StyledText>
-          ))}
-        </Card>
+      {!onChange && (
+        <StepList
+          label="Checklist"
+          steps={checklist}
+          checklistDone={checklistDone.length > 0 ? checklistDone : undefined}
+        />
       )}
     </>
   );

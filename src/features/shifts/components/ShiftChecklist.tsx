@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CUTOFF_HOURS } from '@domain/shifts';
 import { SectionTitle } from '@/components/common/SectionTitle';
+import { StepList } from '@/components/common/StepList';
 import { StyledText } from '@/components/common/StyledText';
 import { SPACING } from '@/constants';
 
@@ -12,7 +13,6 @@ import { findUserSignup } from '../services/rosters';
 import type { ShiftContext } from '../services/shiftState';
 import { getShiftAction } from '../services/shiftState';
 import { NoteCard } from './NoteCard';
-import { StepList } from './StepList';
 
 /** The user's own submission if there is one, and otherwise the shift's steps. */
 export function ShiftChecklist({ roster, context }: { roster: Roster; context: ShiftContext }): ReactNode {

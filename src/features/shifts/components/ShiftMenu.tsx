@@ -9,8 +9,8 @@ import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { MenuSheet } from '@/components/modal/MenuSheet';
 import { readData } from '@/services/api/client';
 import { useLocalDay } from '@/services/device/ClockContext';
+import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 
-import { useOnlineWrite } from '../hooks/useOnlineWrite';
 import type { Roster } from '../services/rosters';
 import { describeShiftError } from '../services/shiftErrors';
 import { formatDayAndTimes } from '../services/shiftLabels';

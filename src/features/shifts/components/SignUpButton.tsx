@@ -8,8 +8,8 @@ import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { readData } from '@/services/api/client';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useGroupRecords } from '@/services/sync/hooks';
+import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 
-import { useOnlineWrite } from '../hooks/useOnlineWrite';
 import { useShiftContext } from '../hooks/useShiftContext';
 import type { Roster } from '../services/rosters';
 import { listRosters } from '../services/rosters';

@@ -7,6 +7,7 @@ import { getShiftTitle, getSignupStatus } from '@domain/shifts';
 import { joinDetails } from '@domain/text';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
+import { StepList } from '@/components/common/StepList';
 import { Sheet } from '@/components/modal/Sheet';
 import { useGroupRecords } from '@/services/sync/hooks';
 
@@ -14,7 +15,6 @@ import { formatStepProgress } from '../services/shiftLabels';
 import { SIGNUP_BADGES } from '../services/shiftState';
 import { CancelSignupSheet } from './CancelSignupSheet';
 import { NoteCard } from './NoteCard';
-import { StepList } from './StepList';
 
 type SignupSheetProps = { shift: Shift; signup: ShiftSignup; onClose: () => void };
 

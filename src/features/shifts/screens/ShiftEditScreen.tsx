@@ -19,11 +19,11 @@ import { useLocalDay } from '@/services/device/ClockContext';
 import { useDevice } from '@/services/device/DeviceContext';
 import { useGroup } from '@/services/session/GroupContext';
 import { useGroupRecords } from '@/services/sync/hooks';
+import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 import { pickChangedFields } from '@/utils/pickChangedFields';
 
 import { RepeatFields } from '../components/RepeatFields';
 import { ShiftTimeFields } from '../components/ShiftTimeFields';
-import { useOnlineWrite } from '../hooks/useOnlineWrite';
 import { findRoster } from '../services/rosters';
 import { describeShiftError } from '../services/shiftErrors';
 import type { ShiftFormValues } from '../services/shiftForm';

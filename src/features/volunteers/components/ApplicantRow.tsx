@@ -9,10 +9,10 @@ import { Notice } from '@/components/common/Notice';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { SPACING } from '@/constants';
 import { MemberAvatar } from '@/features/members/components/MemberAvatar';
-import { useOnlineWrite } from '@/features/shifts/hooks/useOnlineWrite';
 import { readData } from '@/services/api/client';
 import { describeError } from '@/services/api/errorMessages';
 import { useLocalDay } from '@/services/device/ClockContext';
+import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 import { formatRelativeDay } from '@/utils/dateFormat';
 import { toDeviceLocalTime } from '@/utils/deviceTime';
 

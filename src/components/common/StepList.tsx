@@ -1,24 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/common/Card';
-import { IconCircle } from '@/components/common/IconCircle';
-import { StyledText } from '@/components/common/StyledText';
 import { COLORS, RADIUS, SPACING } from '@/constants';
+
+import { Card } from './Card';
+import { IconCircle } from './IconCircle';
+import { StyledText } from './StyledText';
 
 const MARK_SIZE = 28;
 
-/** A read-only checklist: numbered, or with each step's result when `checklistDone` is given. */
-export function StepList({
-  steps,
-  checklistDone,
-}: {
-  steps: string[];
-  checklistDone?: boolean[];
-}): ReactNode {
+type StepListProps = { label?: string; steps: string[]; checklistDone?: boolean[] };
+
+/** Read-only steps: numbered, or with each step's result when `checklistDone` is given. */
+export function StepList({ label, steps, checklistDone }: StepListProps): ReactNode {
   if (steps.length === 0) return null;
   return (
     <Card style={styles.card}>
+      {label ? (
+        <StyledText variant="label" color="textSecondary">
+          {label}
+        </StyledText>
+      ) : null}
       {steps.map((step, index) => (
         <View key={index} style={styles.step}>
           {checklistDone ? (
