@@ -163,3 +163,13 @@ test('a cancelled upload stores nothing', async ({ openPhone }) => {
   await expect(findText(page, 'Upload cancelled')).toBeVisible();
   expect(await listDocuments(group)).toEqual([]);
 });
+
+test('a form that was waiting for the camera is restored after a restart', async ({ openPhone }) => {
+  const page = await openPhone((await createGroup()).owner);
+  await tapButton(page, 'Add an animal');
+  await fillField(page, 'Name', 'Pip');
+  await tapButton(page, 'Add photos');
+  await Promise.all([page.waitForEvent('filechooser'), tapButton(page, 'Take a photo')]);
+  await page.reload();
+  await expect(findControl(page, 'textbox', 'Name')).toHaveValue('Pip');
+});
