@@ -114,3 +114,24 @@ test('the days in care leave out every archive period', () => {
   ];
   expect(countDaysInCare(periods, '2027-01-01', '2027-01-20')).toBe(7);
 });
+
+test('a document appears under Documents, in the month of its upload', () => {
+  const { builder, animal, listTitles } = createScenario(['2027-01-05']);
+  const file = { fileName: 'Adoption form.pdf', sizeBytes: 412_000, uploadedAt: '2026-12-13T10:00:00.000Z' };
+  builder.add('documents', { id: 'document', animalId: animal.id, uploadedBy: null, ...file });
+  expect(listTitles({ filter: 'Documents' })).toEqual(['2026-12', 'Adoption form.pdf']);
+});
+
+test('a note by a deleted account shows "Former member"', () => {
+  const { builder, animal, listLabels } = createScenario();
+  const timestamps = { createdAt: '2026-12-09T10:00:00.000Z', updatedAt: '2026-12-09T10:00:00.000Z' };
+  builder.add('animalNotes', {
+    id: 'note',
+    animalId: animal.id,
+    date: '2026-12-09',
+    text: 'Shy',
+    createdBy: null,
+    ...timestamps,
+  });
+  expect(listLabels({ filter: 'Notes' })[1].subtitle).toContain('Former member');
+});
