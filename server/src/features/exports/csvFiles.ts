@@ -36,9 +36,10 @@ async function* readTitledCompletions({
       healthEntries: id.length > 0 ? await listRecords(access, 'healthEntries', { where: { id } }) : [],
     });
     const titleRecords = { healthEntries, routineRevisions: records.routineRevisions };
+    // `title` comes first: V8 allocates a new hidden class for each object that is extended after a spread.
     yield completions.map((completion) => ({
-      ...completion,
       title: getCompletionTitle(titleRecords, completion),
+      ...completion,
     }));
   }
 }

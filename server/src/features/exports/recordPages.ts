@@ -5,7 +5,7 @@ import type { GroupAccess } from '../groups/access.ts';
 import { readSourceRows } from '../sync/recordSource.ts';
 import { RECORD_SOURCES } from '../sync/recordSources.ts';
 
-/** Small enough for a page's objects to be collected young, which keeps the heap from growing. */
+/** Bounds the memory of an export, and the time for which one page blocks other requests. */
 const PAGE_SIZE = 500;
 
 /**
