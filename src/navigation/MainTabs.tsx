@@ -24,7 +24,7 @@ export function MainTabs(_props: StaticScreenProps<NavigatorScreenParams<TabPara
       initialRouteName={role === 'volunteer' ? 'Shifts' : 'Today'}
       backBehavior="initialRoute"
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Animals" component={AnimalsScreen} />

@@ -38,7 +38,7 @@ function useHasSelectedGroup(): boolean {
 
 /** Opens on the first available screen: the tabs with a selected group, the group picker without one. */
 const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false, freezeOnBlur: true },
+  screenOptions: { headerShown: false },
   groups: {
     SelectedGroup: {
       if: useHasSelectedGroup,

@@ -49,11 +49,11 @@ export function ListRow({
       <Content {...pressableProps} style={styles.content}>
         {leading}
         <View style={styles.text}>
-          <StyledText variant="bodyStrong" color={titleColor} numberOfLines={3}>
+          <StyledText variant="bodyStrong" color={titleColor} numberOfLines={4}>
             {title}
           </StyledText>
           {subtitle ? (
-            <StyledText variant="detail" color="textSecondary" numberOfLines={3}>
+            <StyledText variant="detail" color="textSecondary" numberOfLines={6}>
               {subtitle}
             </StyledText>
           ) : null}
