@@ -8,7 +8,7 @@ const calendar = getCalendars()[0];
 const REFERENCE_SUNDAY = '2023-01-01';
 
 /** 0 (Sunday) to 6, from the device's settings. */
-export const FIRST_WEEKDAY = (calendar?.firstWeekday ?? 2) - 1;
+const FIRST_WEEKDAY = (calendar?.firstWeekday ?? 2) - 1;
 
 /** Formats calendar dates as UTC, so that no time zone can shift them. Results are cached because `Intl` is slow on Hermes. */
 export function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: DateString) => string {
