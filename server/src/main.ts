@@ -1,15 +1,21 @@
+import { once } from 'node:events';
+
 import { createApp } from './app.ts';
 import { parseConfiguration } from './configuration.ts';
 import { createDependencies } from './dependencies.ts';
+import { startCleanup } from './features/cleanup/startCleanup.ts';
 import { runCommand } from './runCommand.ts';
 import { startServer } from './startServer.ts';
 
 runCommand(async () => {
   const dependencies = await createDependencies(parseConfiguration(process.env));
   const server = await startServer(createApp(dependencies), dependencies);
+  const cleanup = startCleanup(dependencies);
+  const shutdownSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   dependencies.logger.info({ port: server.port }, 'Server started');
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void server.stop());
-  }
+  await shutdownSignal;
+  dependencies.logger.info('Server stopping');
+  await cleanup.stop();
+  await server.stop();
 });

@@ -6,6 +6,8 @@ import type { AddressInfo } from 'node:net';
 import type { Dependencies } from './dependencies.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+/** Exceeds the usual 60 s idle timeout of a proxy, which would otherwise reuse a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
 export type RunningServer = { port: number; stop: () => Promise<void> };
@@ -13,7 +15,8 @@ export type RunningServer = { port: number; stop: () => Promise<void> };
 /** `stop` answers waiting sync requests, lets other requests finish and closes the database. */
 export async function startServer(app: RequestListener, dependencies: Dependencies): Promise<RunningServer> {
   const { configuration, changeListener, sequelize } = dependencies;
-  const server = createServer(app).listen(configuration.PORT, configuration.HOST);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  server.listen(configuration.PORT, configuration.HOST);
   await once(server, 'listening');
 
   async function stop(): Promise<void> {

@@ -2,8 +2,9 @@ import { STATUS_CODES } from 'node:http';
 
 import type { ErrorRequestHandler, Request } from 'express';
 import type { Logger } from 'pino';
-import { ConnectionError, DatabaseError, ForeignKeyConstraintError, UniqueConstraintError } from 'sequelize';
+import { DatabaseError, ForeignKeyConstraintError, UniqueConstraintError } from 'sequelize';
 
+import { isConnectionFailure } from '../database/isConnectionFailure.ts';
 import { HttpError } from './HttpError.ts';
 
 const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
@@ -27,7 +28,7 @@ function toHttpError(error: unknown): HttpError {
   ) {
     return new HttpError(403, 'forbidden', 'The database rejected the write for this role');
   }
-  if (error instanceof ConnectionError) {
+  if (isConnectionFailure(error)) {
     return new HttpError(503, 'database_unavailable', 'The database is unavailable');
   }
   // Express and its body parser mark client errors with `status`.
