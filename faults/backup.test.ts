@@ -5,7 +5,6 @@ import path from 'node:path';
 import { describe, test } from 'node:test';
 
 import { MILLISECONDS_PER_DAY } from '@domain/dates';
-
 import { readData } from '@/services/api/client';
 
 import {
@@ -26,7 +25,10 @@ import { SUITE_OPTIONS, useDeployment } from './support/useDeployment';
 /** Every row and sequence value, in an order that does not depend on physical storage. */
 async function dumpRows(databaseUrl) {
   const sql = await runPostgresClient('pg_dump', '--data-only', '--column-inserts', databaseUrl);
-  return sql.split('\n').filter((line) => /^(INSERT|SELECT)/.test(line)).sort();
+  return sql
+    .split('\n')
+    .filter((line) => /^(INSERT|SELECT)/.test(line))
+    .sort();
 }
 
 describe('backup, restore and cleanup', SUITE_OPTIONS, () => {
@@ -100,7 +102,9 @@ describe('backup, restore and cleanup', SUITE_OPTIONS, () => {
     const where = { userId: farm.sam.userId };
     await SessionModel.update({ expiresAt: new Date(0) }, { where });
 
-    const servers = await Promise.all([0, 1].map(() => deployment.startServer({ FILES_DIRECTORY: filesDirectory })));
+    const servers = await Promise.all(
+      [0, 1].map(() => deployment.startServer({ FILES_DIRECTORY: filesDirectory })),
+    );
     await Promise.all(servers.map((server) => server.waitForLogEntry('Cleanup finished')));
 
     assert.deepEqual(await listFilePaths(filesDirectory), [documentPath]);

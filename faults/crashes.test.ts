@@ -28,7 +28,9 @@ describe('concurrent check-offs', SUITE_OPTIONS, () => {
     const farm = await createFarm(server, { animalCount: CHECK_OFF_COUNT });
     const members = [farm.owner, farm.sam, farm.jo];
     const phones = await Promise.all(
-      Array.from({ length: PHONE_COUNT }, (_, index) => deployment.openPhone(server, members[index % members.length])),
+      Array.from({ length: PHONE_COUNT }, (_, index) =>
+        deployment.openPhone(server, members[index % members.length]),
+      ),
     );
     const completions = farm.animalIds.map((animalId) => buildCompletion(farm, animalId));
     for (const [index, completion] of completions.entries()) {
@@ -48,8 +50,14 @@ describe('concurrent check-offs', SUITE_OPTIONS, () => {
 
     const storedCompletions = await CompletionModel.findAll({ where: { groupId: farm.id } });
     assert.deepEqual(listSortedIds(storedCompletions), listSortedIds(completions));
-    assert.deepEqual(phones.flatMap(({ conflicts }) => conflicts), []);
-    assert.deepEqual([...statuses].filter((status) => status >= 400 && status !== 503), []);
+    assert.deepEqual(
+      phones.flatMap(({ conflicts }) => conflicts),
+      [],
+    );
+    assert.deepEqual(
+      [...statuses].filter((status) => status >= 400 && status !== 503),
+      [],
+    );
   }
 
   function observeRequests(phones) {

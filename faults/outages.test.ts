@@ -89,7 +89,9 @@ describe('outages and shutdown', SUITE_OPTIONS, () => {
     const server = await deployment.startServer();
     const farm = await createFarm(server);
     const fetchChanges = (query) =>
-      createApi(server, farm.owner).GET('/groups/{groupId}/sync', { params: { path: { groupId: farm.id }, query } });
+      createApi(server, farm.owner).GET('/groups/{groupId}/sync', {
+        params: { path: { groupId: farm.id }, query },
+      });
     const { cursor } = (await fetchChanges({})).data;
     const waitingCall = fetchChanges({ cursor, timeoutSeconds: 25 });
     // A later round trip, so that the waiting request has reached the server.

@@ -49,7 +49,8 @@ export class ProductionServer {
   async waitForLogEntry(message) {
     const findEntry = () => this.#logEntries.find(({ msg }) => msg === message);
     await waitUntil(() => findEntry() || this.#child.exitCode !== null, PROCESS_TIMEOUT_MS);
-    if (!findEntry()) throw new Error(`Exited before logging "${message}": ${JSON.stringify(this.#logEntries)}`);
+    if (!findEntry())
+      throw new Error(`Exited before logging "${message}": ${JSON.stringify(this.#logEntries)}`);
     return findEntry();
   }
 

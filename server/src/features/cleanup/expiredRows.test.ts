@@ -30,7 +30,13 @@ const TABLES = [
   {
     table: 'invites',
     retentionDays: 30,
-    buildRow: ({ id, time, groupId }) => ({ id, group_id: groupId, code: id, role: 'editor', expires_at: time }),
+    buildRow: ({ id, time, groupId }) => ({
+      id,
+      group_id: groupId,
+      code: id,
+      role: 'editor',
+      expires_at: time,
+    }),
   },
   {
     table: 'push_messages',
