@@ -61,7 +61,7 @@ async function isModifiedBefore(filePath: string, timeMs: number): Promise<boole
 
 /**
  * Deletes the unreferenced and `.partial` files that are older than a day. A missing reference counts
- * only if the database has the file's group and a change to its animals or documents that is newer
+ * only if the database has the file's group and an animal edit or upload in it that is newer
  * than the file. An empty database, another deployment's, and an outdated copy fail that test.
  */
 export async function deleteOrphanedFiles(
