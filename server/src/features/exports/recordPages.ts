@@ -5,8 +5,8 @@ import type { GroupAccess } from '../groups/access.ts';
 import { readSourceRows } from '../sync/recordSource.ts';
 import { RECORD_SOURCES } from '../sync/recordSources.ts';
 
-/** Bounds the memory of an export, and the time for which one page blocks other requests. */
-const PAGE_SIZE = 500;
+/** With larger pages, rows survive into the old heap, and a large export peaks near 300 MB. */
+const PAGE_SIZE = 100;
 
 /**
  * Reads all records of one type by keyset pages on the sync index. No connection is held between
