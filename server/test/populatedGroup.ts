@@ -1,4 +1,4 @@
-// A rescue with a row in every table, for tests that check what a deletion leaves behind.
+// A rescue with a row in every table, for tests that check which rows a request changes.
 import { randomUUID } from 'node:crypto';
 
 import { QueryTypes } from 'sequelize';
@@ -51,9 +51,8 @@ function createAuthoredRecords(group, animal, author) {
   });
 }
 
-/** `author` is a coordinator with a unique name, referenced by every author column. */
-export async function createPopulatedGroup() {
-  const group = await createGroup({ type: 'rescue' });
+/** Adds rows to every table. `author` is a coordinator with a unique name, referenced by every author column. */
+export async function populateGroup(group) {
   const displayName = `Author ${randomUUID()}`;
   const author = { ...(await addMember(group, 'coordinator', { displayName })), displayName };
   const animal = await createAnimal(group);
@@ -70,6 +69,10 @@ export async function createPopulatedGroup() {
   const deletedSignup = await createSignup(group, group.owner, '2027-01-05');
   await writeDirectly(group, () => deletedSignup.destroy());
   return { group, author, animal, completion, pastSignup };
+}
+
+export async function createPopulatedGroup() {
+  return populateGroup(await createGroup({ type: 'rescue' }));
 }
 
 /** Searches every column of every table, so that a table added later is covered. */
