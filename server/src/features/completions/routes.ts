@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { HttpError } from '../../http/HttpError.ts';
 import type { Route } from '../../http/route.ts';
 import { defineRoute } from '../../http/route.ts';
 import {
@@ -13,32 +12,13 @@ import {
 import { AnimalModel } from '../animals/model.ts';
 import { findGroupId, runGroupWrite, runRecordDeletion, runRecordWrite } from '../sync/groupWrite.ts';
 import { CompletionModel } from './model.ts';
-import type { CompletionResult } from './schemas.ts';
 import {
   completionBatchResultSchema,
   completionBatchSchema,
   completionCreationSchema,
   completionUpdateSchema,
 } from './schemas.ts';
-import { createCompletions } from './service.ts';
-
-const STATUS_BY_REJECTION_CODE: Record<string, number> = { not_found: 404, already_exists: 409 };
-
-function throwUnlessCreated(result: CompletionResult): void {
-  if (result.outcome === 'duplicate') {
-    const { completedByName, completedAt } = result;
-    throw new HttpError(409, 'already_completed', 'The item already has a completion', {
-      completedByName,
-      completedAt,
-    });
-  }
-  if (result.outcome === 'rejected') {
-    const { code, field, message } = result;
-    throw new HttpError(STATUS_BY_REJECTION_CODE[code] ?? 422, code, `${field}: ${message}`, {
-      errors: [{ field, message }],
-    });
-  }
-}
+import { createCompletion, createCompletions } from './service.ts';
 
 export const completionRoutes: Route[] = [
   defineRoute({
@@ -50,9 +30,7 @@ export const completionRoutes: Route[] = [
     response: { status: 201, schema: creationResultSchema },
     async handle({ body }, context) {
       const groupId = await findGroupId(AnimalModel, body.animalId);
-      const { syncVersion, results } = await createCompletions(context, groupId, [body]);
-      results.forEach(throwUnlessCreated);
-      return { id: body.id, syncVersion };
+      return createCompletion(context, groupId, body);
     },
   }),
   defineRoute({

@@ -4,6 +4,7 @@ import { QueryTypes } from 'sequelize';
 import { indexBy } from '../../domain/collections.ts';
 import { createGroupRecords, getMemberName } from '../../domain/groupRecords.ts';
 import type { Completion } from '../../domain/records/index.ts';
+import { HttpError } from '../../http/HttpError.ts';
 import type { UserContext } from '../../http/route.ts';
 import type { GroupAccess } from '../groups/access.ts';
 import { requireGroupAccess } from '../groups/access.ts';
@@ -18,6 +19,8 @@ type Duplicate = Extract<CompletionResult, { outcome: 'duplicate' }>;
 type StoredResult =
   | Exclude<CompletionResult, Duplicate>
   | (Omit<Duplicate, 'completedByName'> & { membershipId: string | null });
+
+const STATUS_BY_REJECTION_CODE: Record<string, number> = { not_found: 404, already_exists: 409 };
 
 /** Returns the IDs that were inserted. The unique indexes make the first completion win. */
 async function insertCompletions(
@@ -101,10 +104,14 @@ async function storeCompletions(
     .filter(({ rejection }) => !rejection)
     .map(({ completion }) => completion);
   const insertedIds = await insertCompletions(dependencies.sequelize, access, validCompletions);
-  await insertFollowUpEntries(access, validCompletions, dependencies.getNow());
   const loserResults = await describeLosers(
     access,
     validCompletions.filter(({ id }) => !insertedIds.has(id)),
+  );
+  await insertFollowUpEntries(
+    access,
+    validCompletions.filter(({ id }) => loserResults.get(id)?.outcome !== 'rejected'),
+    dependencies.getNow(),
   );
 
   return validations.map(({ completion: { id }, rejection }) =>
@@ -148,4 +155,41 @@ export async function createCompletions(
     }),
   );
   return { syncVersion, results: await resolveWinnerNames(context, groupId, results) };
+}
+
+function throwIfRejected(result: StoredResult): void {
+  if (result.outcome !== 'rejected') return;
+  const { code, field, message } = result;
+  throw new HttpError(STATUS_BY_REJECTION_CODE[code] ?? 422, code, `${field}: ${message}`, {
+    errors: [{ field, message }],
+  });
+}
+
+/**
+ * A rejection rolls the transaction back. A duplicate throws 409 after the commit, which keeps its
+ * follow-up entry and its idempotency key.
+ */
+export async function createCompletion(
+  context: UserContext,
+  groupId: string,
+  completion: CompletionCreation,
+): Promise<{ id: string; syncVersion: number }> {
+  const { syncVersion, results } = await runGroupWrite(
+    context,
+    { groupId, permission: 'editRecords' },
+    async (access) => {
+      const storedResults = await storeCompletions(context, access, [completion]);
+      storedResults.forEach(throwIfRejected);
+      return { results: storedResults };
+    },
+  );
+  const [result] = await resolveWinnerNames(context, groupId, results);
+  if (result?.outcome === 'duplicate') {
+    const { completedByName, completedAt } = result;
+    throw new HttpError(409, 'already_completed', 'The item already has a completion', {
+      completedByName,
+      completedAt,
+    });
+  }
+  return { id: completion.id, syncVersion };
 }

@@ -81,34 +81,47 @@ function validateRoutineCompletion(
   return { completion: { ...completion, revisionId: revision.id } };
 }
 
+/** Includes the entries of any group that already have the ID of a `newHealthEntry`. */
+async function loadHealthEntries(completions: CompletionCreation[]): Promise<HealthEntryModel[]> {
+  const ids = [
+    ...listDistinct(completions, 'healthEntryId'),
+    ...completions.flatMap(({ newHealthEntry }) => newHealthEntry?.id ?? []),
+  ];
+  return ids.length > 0 ? HealthEntryModel.findAll({ where: { id: ids }, raw: true }) : [];
+}
+
 function validateHealthCompletion(
+  { groupId, today }: GroupAccess,
   completion: CompletionCreation,
-  entry: HealthEntryModel | undefined,
-  today: DateString,
+  entriesById: ReadonlyMap<string, HealthEntryModel>,
 ): Validation {
-  if (entry?.animalId !== completion.animalId) {
-    const message = `entry ${completion.healthEntryId} does not exist for this animal`;
+  const { healthEntryId = '', animalId, newHealthEntry } = completion;
+  const entry = entriesById.get(healthEntryId);
+  if (entry?.groupId !== groupId || entry.animalId !== animalId) {
+    const message = `entry ${healthEntryId} does not exist for this animal`;
     return { completion, rejection: { code: 'not_found', field: 'healthEntryId', message } };
   }
-  const problem = completion.newHealthEntry && findEntryProblem(completion.newHealthEntry, today);
+  if (!newHealthEntry) return { completion };
+  // The same animal's entry is this follow-up, sent again.
+  const existingEntry = entriesById.get(newHealthEntry.id);
+  if (existingEntry && existingEntry.animalId !== animalId) {
+    const message = `${newHealthEntry.id} belongs to another animal's entry`;
+    return { completion, rejection: { code: 'already_exists', field: 'newHealthEntry.id', message } };
+  }
+  const problem = findEntryProblem(newHealthEntry, today);
   return { completion, rejection: problem && { ...problem, field: `newHealthEntry.${problem.field}` } };
 }
 
 /** Returns one validation per completion, in order, with `revisionId` resolved. */
 export async function validateCompletions(
   sequelize: Sequelize,
-  { groupId, today }: GroupAccess,
+  access: GroupAccess,
   completions: CompletionCreation[],
 ): Promise<Validation[]> {
-  const routinesById = indexBy(await loadRoutines(sequelize, groupId, completions), ({ id }) => id);
-  const entryIds = listDistinct(completions, 'healthEntryId');
-  const entries =
-    entryIds.length > 0
-      ? await HealthEntryModel.findAll({ where: { groupId, id: entryIds }, raw: true })
-      : [];
-  const entriesById = indexBy(entries, ({ id }) => id);
+  const routinesById = indexBy(await loadRoutines(sequelize, access.groupId, completions), ({ id }) => id);
+  const entriesById = indexBy(await loadHealthEntries(completions), ({ id }) => id);
   // One day of tolerance covers a phone whose time zone is ahead of the stored one.
-  const latestDueDate = addDays(today, 1);
+  const latestDueDate = addDays(access.today, 1);
 
   return completions.map((completion) => {
     if (completion.dueDate > latestDueDate) {
@@ -116,7 +129,7 @@ export async function validateCompletions(
       return { completion, rejection: { code: 'date_in_future', field: 'dueDate', message } };
     }
     return completion.healthEntryId
-      ? validateHealthCompletion(completion, entriesById.get(completion.healthEntryId), today)
+      ? validateHealthCompletion(access, completion, entriesById)
       : validateRoutineCompletion(completion, routinesById.get(completion.routineId ?? ''));
   });
 }
