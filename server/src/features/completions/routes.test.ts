@@ -32,6 +32,14 @@ describe('POST /completions', () => {
     expect(body.completedByName).toBe('Sam');
   });
 
+  test('stores a completedAt whose UTC offset is 16 hours', async () => {
+    const { group, editor, animal, routine } = await createScenario();
+    await createCompletion(editor, routine, animal, { completedAt: '2027-01-13T20:00:00+16:00' });
+    expect(listCompletions(await fetchRecords(group))).toMatchObject([
+      { completedAt: '2027-01-13T04:00:00.000Z' },
+    ]);
+  });
+
   test('100 concurrent check-offs of one item leave exactly one completion', async () => {
     const { group, editor, animal, routine } = await createScenario();
     const responses = await Promise.all(

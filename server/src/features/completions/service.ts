@@ -28,6 +28,8 @@ async function insertCompletions(
   { groupId, userId }: GroupAccess,
   completions: CompletionCreation[],
 ): Promise<Set<string>> {
+  // Sent in UTC, because PostgreSQL refuses offsets of 16 hours or more, which RFC 3339 allows.
+  const input = completions.map((item) => ({ ...item, completedAt: new Date(item.completedAt) }));
   const [rows] = await sequelize.query(
     `INSERT INTO completions (id, group_id, animal_id, routine_id, revision_id, time_slot_id, health_entry_id,
        due_date, status, note, checklist_done, completed_at, completed_by)
@@ -37,7 +39,7 @@ async function insertCompletions(
        "timeSlotId" uuid, "healthEntryId" uuid, "dueDate" date, status text, note text, "checklistDone" boolean[],
        "completedAt" timestamptz)
      ON CONFLICT DO NOTHING RETURNING id`,
-    { bind: { groupId, userId, completions: JSON.stringify(completions) }, type: QueryTypes.RAW },
+    { bind: { groupId, userId, completions: JSON.stringify(input) }, type: QueryTypes.RAW },
   );
   return new Set((rows as { id: string }[]).map(({ id }) => id));
 }
