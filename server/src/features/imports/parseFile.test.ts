@@ -80,6 +80,15 @@ describe('file forms', () => {
     expect((await parseRows(iconv.encode(text, 'windows-1251')))[0].animal.name).toBe('Мурка');
   });
 
+  test.each(['utf8', 'windows-1252'])(
+    'one accent among English sentences is decoded from %s',
+    async (encoding) => {
+      const notes = 'She is good with the children and the other animals in the house and in the garden';
+      const text = `Name,Species,Notes\n${`Clover,Goat,${notes}\n`.repeat(20)}Chloé,Goat,${notes}`;
+      expect((await parseRows(iconv.encode(text, encoding))).at(-1).animal.name).toBe('Chloé');
+    },
+  );
+
   test('an accent late in a large file is decoded', async () => {
     const rows = await parseRows(`Name,Species\n${'Clover,Goat\n'.repeat(9_000)}Zoë,Goat`);
     expect(rows.at(-1).animal.name).toBe('Zoë');

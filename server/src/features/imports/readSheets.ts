@@ -1,7 +1,7 @@
-import chardet from 'chardet';
 import { strFromU8, unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/universal';
 
@@ -18,20 +18,15 @@ export type Sheet = { name: string | null; rows: string[][] };
 const MAX_SHEET_ROW_COUNT = 2 ** 20;
 /** Leaves room for titles, repeated headers and totals. `readTable` applies the exact limit. */
 const MAX_FILLED_ROW_COUNT = IMPORT_LIMITS.rowCount * 2;
-const SAMPLE_BLOCK_BYTES = 32 * 1024;
+/** A few accents cannot tell the Latin code pages apart, so only the Western one is a candidate. */
+const CSV_ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'windows-1252', 'windows-1251', 'windows-1253'];
 const LAST_COLUMN_LETTERS = formatColumnLetters(IMPORT_LIMITS.columnCount - 1);
 /** A row or cell element, with the letters and digits of its address and a slash if it is empty. */
 const ADDRESS_PATTERN = /<(?:\w+:)?(?:row|c)\s(?:[^<>]*?\s)?r=["']([A-Z]*)(\d+)["'][^<>]*?(\/?)>/g;
 
-/** chardet takes seconds over 10 MiB, so it gets the blocks in which the text stops being ASCII. */
-function sliceSample(content: Uint8Array): Uint8Array {
-  const offset = Math.max(0, content.findIndex((byte) => byte > 0x7f));
-  const blockOffset = offset - (offset % SAMPLE_BLOCK_BYTES);
-  return content.subarray(blockOffset, blockOffset + 2 * SAMPLE_BLOCK_BYTES);
-}
-
 function parseCsv(content: Uint8Array): Sheet {
-  const text = iconv.decode(content, chardet.detect(sliceSample(content)) ?? 'utf8').replace(/\r\n?/g, '\n');
+  const { encoding } = chardet.detect(content, { includeEncodings: CSV_ENCODINGS, maxBytes: content.length });
+  const text = iconv.decode(content, encoding ?? 'utf8').replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw createFileError('not_a_table');
   // Title rows have no separators, so the parser takes the separator from the header line alone.
   const lines = text.split('\n', HEADER_SEARCH_ROW_COUNT);
