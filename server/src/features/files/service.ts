@@ -1,5 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 
+import { isConnectionFailure } from '../../database/isConnectionFailure.ts';
 import { HttpError } from '../../http/HttpError.ts';
 import type { PublicContext, UserContext } from '../../http/route.ts';
 import { AnimalModel } from '../animals/model.ts';
@@ -52,7 +53,8 @@ export async function runFileWrite<Result extends object>(
       }),
     );
   } catch (error) {
-    await deleteFiles(context, savedKeys);
+    // A connection lost during COMMIT may have committed. The daily cleanup removes the files if not.
+    if (!isConnectionFailure(error)) await deleteFiles(context, savedKeys);
     throw error;
   }
 }
