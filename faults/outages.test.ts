@@ -5,6 +5,7 @@ import { describe, test } from 'node:test';
 
 import { startDatabaseProxy as startTcpProxy } from '../integration/support/databaseProxy';
 import { createApi, createFarm } from '../integration/support/scenario';
+import { createTemporaryDatabase } from '../server/dev/databaseAdmin';
 import { SignInCodeModel } from '../server/src/features/auth/model';
 import { DocumentModel } from '../server/src/features/documents/model';
 import { listFilePaths, startUpload, uploadDocument } from './support/documents';
@@ -20,6 +21,11 @@ describe('outages and shutdown', SUITE_OPTIONS, () => {
     assert.equal(await DocumentModel.count({ where: { groupId: farm.id } }), 0);
     assert.deepEqual(await listFilePaths(directory), []);
   }
+
+  test('the server refuses to start on a database that is not migrated', async () => {
+    const { url } = await createTemporaryDatabase();
+    await assert.rejects(deployment.startServer({ DATABASE_URL: url }), /Exited before logging/);
+  });
 
   test('sign-in answers 503 and stores no code while SMTP is down, then recovers', async (context) => {
     const smtpProxy = await startTcpProxy(deployment.smtpSink.url);

@@ -20,9 +20,8 @@ const SQL_BY_MIGRATION_NAME = {
   '0007-assistant': assistantSql,
 };
 
-/** Applies the pending migrations in one transaction and returns their names. */
-export async function runMigrations(sequelize: Sequelize): Promise<string[]> {
-  const umzug = new Umzug({
+function createMigrator(sequelize: Sequelize): Umzug {
+  return new Umzug({
     migrations: Object.entries(SQL_BY_MIGRATION_NAME).map(([name, sql]) => ({
       name,
       up: () => sequelize.query(sql, { type: QueryTypes.RAW }),
@@ -30,10 +29,18 @@ export async function runMigrations(sequelize: Sequelize): Promise<string[]> {
     storage: new SequelizeStorage({ sequelize, tableName: 'migrations' }),
     logger: undefined,
   });
+}
+
+/** Applies the pending migrations in one transaction and returns their names. */
+export async function runMigrations(sequelize: Sequelize): Promise<string[]> {
   return sequelize.transaction(async () => {
     // Serializes instances that migrate at the same time.
     await sequelize.query("SELECT pg_advisory_xact_lock(hashtext('migrations'))");
-    const migrations = await umzug.up();
+    const migrations = await createMigrator(sequelize).up();
     return migrations.map((migration) => migration.name);
   });
+}
+
+export async function listPendingMigrations(sequelize: Sequelize): Promise<string[]> {
+  return (await createMigrator(sequelize).pending()).map((migration) => migration.name);
 }
