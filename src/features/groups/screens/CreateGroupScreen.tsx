@@ -7,8 +7,7 @@ import { z } from 'zod';
 
 import { GROUP_TYPES } from '@domain/records';
 import { CardList } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
-import { ListRow } from '@/components/common/ListRow';
+import { ChoiceRow } from '@/components/form/ChoiceRow';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { FormTextField } from '@/components/form/TextField';
 import { FormFrame } from '@/components/layout/FormFrame';
@@ -65,20 +64,13 @@ export function CreateGroupScreen(): ReactNode {
       <FieldFrame label="What kind of group is it?" hint="Only people you invite can see its records.">
         <CardList>
           {GROUP_TYPES.map((type) => (
-            <ListRow
+            <ChoiceRow
               key={type}
-              role="radio"
-              aria-checked={type === selectedType}
+
+              isSelected={type === selectedType}
               title={GROUP_TYPE_DETAILS[type].label}
               subtitle={GROUP_TYPE_DETAILS[type].description}
               leading={<GroupTypeAvatar type={type} />}
-              trailing={
-                type === selectedType ? (
-                  <Icon name="checkmark-circle" size={26} color="action" />
-                ) : (
-                  <Icon name="ellipse-outline" size={26} color="checkboxBorder" />
-                )
-              }
               onPress={() => selectType(type)}
             />
           ))}

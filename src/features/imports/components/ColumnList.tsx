@@ -6,11 +6,11 @@ import { IMPORT_FIELDS } from '@domain/imports';
 import { Badge } from '@/components/common/Badge';
 import { CardList } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
+import { ChoiceRow } from '@/components/form/ChoiceRow';
 import { Sheet } from '@/components/modal/Sheet';
 
 import type { ImportColumn } from '../services/importDraft';
 import { FIELD_LABELS, getColumnTitle } from '../services/importLabels';
-import { ChoiceRow } from './ChoiceRow';
 
 const IGNORED_LABEL = 'Not imported';
 

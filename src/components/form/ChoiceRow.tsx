@@ -3,7 +3,13 @@ import type { ReactNode } from 'react';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 
-type ChoiceRowProps = { title: string; subtitle?: string; isSelected: boolean; onPress: () => void };
+type ChoiceRowProps = {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  isSelected: boolean;
+  onPress: () => void;
+};
 
 export function ChoiceRow({ isSelected, ...rowProps }: ChoiceRowProps): ReactNode {
   return (
