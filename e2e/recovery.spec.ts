@@ -10,7 +10,7 @@ test('after a render error, "Try again" reopens the app', async ({ openPhone }) 
 test('after a render error, the user can go to the group picker', async ({ openPhone }) => {
   const { page } = await openRecoveryScreen(openPhone);
   // The picker shows group types too, so a sync first replaces the corrupt account.
-  await page.unroute('**/me');
+  await page.unrouteAll({ behavior: 'wait' });
   await Promise.all([page.waitForResponse('**/sync*'), setAirplaneMode(page, false)]);
   await tapButton(page, 'Go to your groups');
   await expect(findText(page, 'Create a group')).toBeVisible();

@@ -55,6 +55,9 @@ export const test = baseTest.extend({
       await page.goto(getServerUrl());
       return page;
     });
+    // The app keeps syncing, so a test's route handler can be mid-request when its page closes.
+    const pages = contexts.flatMap((context) => context.pages());
+    await Promise.all(pages.map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
     await Promise.all(contexts.map((context) => context.close()));
     expect(problems).toEqual([]);
   },
