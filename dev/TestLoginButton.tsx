@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/common/Button';
 import { MenuSheet } from '@/components/modal/MenuSheet';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import type { Credentials } from '@/services/session/credentials';
 
 type TestLogin = { name: string; description: string; email: string };
@@ -35,7 +35,7 @@ export function TestLoginButton({ apiUrl, onSignIn }: TestLoginButtonProps): Rea
 
   if (logins.length === 0) return null;
   return (
-    <View style={[styles.corner, { top: insets.top + SPACING.sm }]}>
+    <View style={[styles.corner, { top: insets.top + SPACE.sm }]}>
       <Button
         label="Test logins"
         icon="flask-outline"
@@ -62,4 +62,4 @@ export function TestLoginButton({ apiUrl, onSignIn }: TestLoginButtonProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ corner: { position: 'absolute', right: SPACING.md } });
+const styles = StyleSheet.create({ corner: { position: 'absolute', right: SPACE.md } });

@@ -4,14 +4,14 @@ import { readFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import which from 'which';
 
-import { COLORS } from '@/constants/colors';
+import { PALETTE } from '@/constants/colors';
 
 /** `scale` is the mark's share of the image. Android masks the outer third of an adaptive icon. */
 const ICONS = [
-  { name: 'icon', size: 1024, scale: 0.64, color: COLORS.cream, background: COLORS.action },
-  { name: 'adaptive-icon', size: 1024, scale: 0.46, color: COLORS.cream, background: 'none' },
-  { name: 'splash', size: 640, scale: 0.66, color: COLORS.action, background: 'none' },
-  { name: 'notification-icon', size: 96, scale: 0.92, color: COLORS.card, background: 'none' },
+  { name: 'icon', size: 1024, scale: 0.64, color: PALETTE.cream, background: PALETTE.action },
+  { name: 'adaptive-icon', size: 1024, scale: 0.46, color: PALETTE.cream, background: 'none' },
+  { name: 'splash', size: 640, scale: 0.66, color: PALETTE.action, background: 'none' },
+  { name: 'notification-icon', size: 96, scale: 0.92, color: PALETTE.card, background: 'none' },
 ];
 
 async function renderIcons(): Promise<void> {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { COLORS, FONTS, RADIUS, SPACING } from '@/constants';
+import { FONTS, PALETTE, RADII, SPACE } from '@/constants';
 import type { DateTimeInputProps, DateTimePicker } from '@/services/device/dateTimePicker';
 
 const INPUT_STYLE = {
-  padding: SPACING.lg,
+  padding: SPACE.lg,
   border: 'none',
-  borderRadius: RADIUS.input,
-  background: COLORS.page,
-  color: COLORS.text,
+  borderRadius: RADII.input,
+  background: PALETTE.page,
+  color: PALETTE.text,
   fontFamily: FONTS.medium,
   fontSize: 17,
 };

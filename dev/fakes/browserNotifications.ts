@@ -1,4 +1,4 @@
-import { COLORS, FONTS, RADIUS, SHADOWS, SPACING } from '@/constants';
+import { ELEVATION, FONTS, PALETTE, RADII, SPACE } from '@/constants';
 import type {
   LocalNotification,
   NotificationKind,
@@ -17,17 +17,17 @@ const BANNER_DURATION_MS = 6_000;
 
 const BANNER_STYLE = {
   position: 'fixed',
-  inset: `${SPACING.sm}px ${SPACING.sm}px auto`,
+  inset: `${SPACE.sm}px ${SPACE.sm}px auto`,
   zIndex: '10000',
-  padding: `${SPACING.lg}px`,
+  padding: `${SPACE.lg}px`,
   border: 'none',
-  borderRadius: `${RADIUS.card}px`,
-  background: COLORS.text,
-  color: COLORS.card,
+  borderRadius: `${RADII.card}px`,
+  background: PALETTE.text,
+  color: PALETTE.card,
   font: `14px/20px ${FONTS.medium}`,
   textAlign: 'left',
   whiteSpace: 'pre-line',
-  ...SHADOWS.soft,
+  ...ELEVATION.soft,
 };
 
 function readPending(): LocalNotification[] {

@@ -1,4 +1,4 @@
-export const COLORS = {
+export const PALETTE = {
   action: '#4560CF',
   actionOnDark: '#B4C6FF',
   periwinkle: '#8CA9FF',
@@ -38,7 +38,7 @@ export const COLORS = {
   peach: '#FFE9E2',
 } as const;
 
-export type ColorName = keyof typeof COLORS;
+export type ColorName = keyof typeof PALETTE;
 
 /** Foreground and background pairs with a contrast of 4.5:1 or more. */
 export const TONES = {

@@ -3,7 +3,7 @@ import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode, Ref } from 'react';
 
-import { COLORS } from '@/constants';
+import { PALETTE } from '@/constants';
 import { animalScreens } from '@/features/animals/screens';
 import { archiveScreens } from '@/features/archive/screens';
 import { DisplayNameScreen } from '@/features/auth/screens/DisplayNameScreen';
@@ -29,7 +29,7 @@ import { MainTabs } from './MainTabs';
 
 const THEME = {
   ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, background: COLORS.page, primary: COLORS.action },
+  colors: { ...DefaultTheme.colors, background: PALETTE.page, primary: PALETTE.action },
 };
 
 function useHasSelectedGroup(): boolean {

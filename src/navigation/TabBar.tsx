@@ -6,7 +6,7 @@ import type { IconName } from '@/components/common/Icon';
 import { Icon } from '@/components/common/Icon';
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 
 const TAB_ICONS: Record<string, [inactive: IconName, active: IconName]> = {
   Today: ['checkbox-outline', 'checkbox'],
@@ -18,7 +18,7 @@ const TAB_ICONS: Record<string, [inactive: IconName, active: IconName]> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACE.sm) }]}>
       {state.routes.map(({ key, name }, index) => {
         const isActive = index === state.index;
         const color = isActive ? 'action' : 'textSecondary';
@@ -53,19 +53,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    paddingTop: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     borderTopWidth: 1,
-    borderTopColor: COLORS.cardBorder,
-    backgroundColor: COLORS.card,
+    borderTopColor: PALETTE.cardBorder,
+    backgroundColor: PALETTE.card,
   },
   tab: { flex: 1, alignItems: 'center' },
   iconPill: {
     width: 56,
     height: 34,
-    borderRadius: RADIUS.full,
+    borderRadius: RADII.full,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  activeIconPill: { backgroundColor: COLORS.creamStrong },
+  activeIconPill: { backgroundColor: PALETTE.creamStrong },
 });

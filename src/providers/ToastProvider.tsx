@@ -7,7 +7,7 @@ import { StyledText } from '@/components/common/StyledText';
 import type { ToastMessage } from '@/components/common/ToastContext';
 import { ToastContext } from '@/components/common/ToastContext';
 import { Touchable } from '@/components/common/Touchable';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 
 const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 8_000;
@@ -54,16 +54,16 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: SPACING.screen,
-    right: SPACING.screen,
+    left: SPACE.screen,
+    right: SPACE.screen,
     minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.screen,
-    borderRadius: RADIUS.card,
-    backgroundColor: COLORS.text,
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.screen,
+    borderRadius: RADII.card,
+    backgroundColor: PALETTE.text,
     pointerEvents: 'box-none',
   },
-  message: { flex: 1, paddingVertical: SPACING.md, pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: SPACE.md, pointerEvents: 'none' },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Animal } from '@domain/records';
-import { AVATAR_COLORS, RADIUS, SIZE } from '@/constants';
+import { AVATAR_COLORS, METRICS, RADII } from '@/constants';
 import { getPhotoPath } from '@/services/api/filePaths';
 
 import { ApiImage } from './ApiImage';
@@ -15,7 +15,7 @@ type AnimalAvatarProps = {
 };
 
 /** The species illustration stays visible until the cover photo has loaded over it. */
-export function AnimalAvatar({ animal, size = SIZE.avatar, ringWidth }: AnimalAvatarProps): ReactNode {
+export function AnimalAvatar({ animal, size = METRICS.avatar, ringWidth }: AnimalAvatarProps): ReactNode {
   const color = AVATAR_COLORS[parseInt(animal.id.slice(-2), 16) % AVATAR_COLORS.length] ?? 'creamStrong';
   const [coverId] = animal.photoIds;
   return (
@@ -25,4 +25,4 @@ export function AnimalAvatar({ animal, size = SIZE.avatar, ringWidth }: AnimalAv
   );
 }
 
-const styles = StyleSheet.create({ photo: { position: 'absolute', inset: 0, borderRadius: RADIUS.full } });
+const styles = StyleSheet.create({ photo: { position: 'absolute', inset: 0, borderRadius: RADII.full } });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Animal } from '@domain/records';
-import { SIZE } from '@/constants';
+import { METRICS } from '@/constants';
 
 import { AnimalAvatar } from './AnimalAvatar';
 import { IconCircle } from './IconCircle';
@@ -25,6 +25,6 @@ export function AvatarStack({ animals }: { animals: readonly Animal[] }): ReactN
 
 // The pair takes the room of one avatar, so that row titles line up.
 const styles = StyleSheet.create({
-  stack: { width: SIZE.avatar, height: SIZE.avatar, marginLeft: -2, marginRight: 2 },
+  stack: { width: METRICS.avatar, height: METRICS.avatar, marginLeft: -2, marginRight: 2 },
   overlap: { position: 'absolute', right: -5, bottom: -2 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants';
-import { COLORS, RADIUS, TONES } from '@/constants';
+import { PALETTE, RADII, TONES } from '@/constants';
 
 import { StyledText } from './StyledText';
 
@@ -10,7 +10,7 @@ type BadgeProps = { label: string; tone?: Tone };
 
 export function Badge({ label, tone = 'action' }: BadgeProps): ReactNode {
   return (
-    <View style={[styles.badge, { backgroundColor: COLORS[TONES[tone].background] }]}>
+    <View style={[styles.badge, { backgroundColor: PALETTE[TONES[tone].background] }]}>
       <StyledText variant="badge" color={TONES[tone].foreground} maxFontSizeMultiplier={1.3}>
         {label}
       </StyledText>
@@ -19,5 +19,5 @@ export function Badge({ label, tone = 'action' }: BadgeProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: RADIUS.full, paddingHorizontal: 9, paddingVertical: 3 },
+  badge: { borderRadius: RADII.full, paddingHorizontal: 9, paddingVertical: 3 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -76,13 +76,13 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.lg,
-    paddingVertical: SPACING.xl,
+    gap: SPACE.lg,
+    paddingVertical: SPACE.xl,
   },
-  iconRing: { padding: 6, borderRadius: RADIUS.full, backgroundColor: COLORS.card },
-  illustration: { width: 152, height: 152, borderRadius: RADIUS.full, backgroundColor: COLORS.cream },
+  iconRing: { padding: 6, borderRadius: RADII.full, backgroundColor: PALETTE.card },
+  illustration: { width: 152, height: 152, borderRadius: RADII.full, backgroundColor: PALETTE.cream },
   frontBubble: { position: 'absolute', left: -4, top: 36 },
   backBubble: { position: 'absolute', right: 0, top: 22 },
-  text: { gap: SPACING.xs, maxWidth: 320 },
+  text: { gap: SPACE.xs, maxWidth: 320 },
   action: { minWidth: 234 },
 });

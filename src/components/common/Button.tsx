@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants';
-import { COLORS, RADIUS, SIZE, SPACING } from '@/constants';
+import { METRICS, PALETTE, RADII, SPACE } from '@/constants';
 
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
@@ -59,12 +59,12 @@ export function Button({
         style={[
           styles.surface,
           styles[size],
-          { backgroundColor: COLORS[background] },
+          { backgroundColor: PALETTE[background] },
           variant === 'outline' && styles.outline,
         ]}
       >
         {isBusy ? (
-          <ActivityIndicator aria-hidden color={COLORS[foreground]} />
+          <ActivityIndicator aria-hidden color={PALETTE[foreground]} />
         ) : (
           icon && <Icon name={icon} color={foreground} size={size === 'pill' ? 17 : 20} />
         )}
@@ -86,15 +86,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACE.xs,
   },
   large: {
-    minHeight: SIZE.button,
-    borderRadius: RADIUS.card,
-    paddingHorizontal: SPACING.lg,
-    gap: SPACING.sm,
+    minHeight: METRICS.button,
+    borderRadius: RADII.card,
+    paddingHorizontal: SPACE.lg,
+    gap: SPACE.sm,
   },
-  pill: { minHeight: SIZE.chip, borderRadius: RADIUS.full, paddingHorizontal: 14, gap: 6 },
-  outline: { borderWidth: 1, borderColor: COLORS.inputBorder },
+  pill: { minHeight: METRICS.chip, borderRadius: RADII.full, paddingHorizontal: 14, gap: 6 },
+  outline: { borderWidth: 1, borderColor: PALETTE.inputBorder },
   label: { flexShrink: 1 },
 });

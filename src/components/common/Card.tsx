@@ -3,7 +3,7 @@ import { Children } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 
 type CardProps = {
   children: ReactNode;
@@ -48,18 +48,18 @@ export function CardList({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.card, padding: SPACING.lg, gap: SPACING.sm },
-  plain: { backgroundColor: COLORS.card, borderWidth: 1, borderColor: COLORS.cardBorder },
-  periwinkle: { backgroundColor: COLORS.periwinkleSoft },
-  cream: { backgroundColor: COLORS.cream },
-  muted: { backgroundColor: COLORS.page },
+  card: { borderRadius: RADII.card, padding: SPACE.lg, gap: SPACE.sm },
+  plain: { backgroundColor: PALETTE.card, borderWidth: 1, borderColor: PALETTE.cardBorder },
+  periwinkle: { backgroundColor: PALETTE.periwinkleSoft },
+  cream: { backgroundColor: PALETTE.cream },
+  muted: { backgroundColor: PALETTE.page },
   segment: {
-    backgroundColor: COLORS.card,
-    borderColor: COLORS.cardBorder,
+    backgroundColor: PALETTE.card,
+    borderColor: PALETTE.cardBorder,
     borderWidth: 1,
     borderTopWidth: 0,
   },
-  firstSegment: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  lastSegment: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  dangerSegment: { backgroundColor: COLORS.dangerCard, borderColor: COLORS.dangerBorder },
+  firstSegment: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  lastSegment: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  dangerSegment: { backgroundColor: PALETTE.dangerCard, borderColor: PALETTE.dangerBorder },
 });

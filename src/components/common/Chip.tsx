@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants';
-import { COLORS, RADIUS, SIZE, SPACING } from '@/constants';
+import { METRICS, PALETTE, RADII, SPACE } from '@/constants';
 
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
@@ -63,18 +63,18 @@ export function Chip({
 const styles = StyleSheet.create({
   target: { maxWidth: '100%' },
   surface: {
-    minHeight: SIZE.chip,
+    minHeight: METRICS.chip,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 13,
-    borderRadius: RADIUS.full,
+    borderRadius: RADII.full,
     borderWidth: 1,
-    borderColor: COLORS.inputBorder,
-    backgroundColor: COLORS.card,
+    borderColor: PALETTE.inputBorder,
+    backgroundColor: PALETTE.card,
   },
-  withLeading: { paddingLeft: SPACING.sm },
-  selected: { backgroundColor: COLORS.action, borderColor: COLORS.action },
+  withLeading: { paddingLeft: SPACE.sm },
+  selected: { backgroundColor: PALETTE.action, borderColor: PALETTE.action },
   label: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Children } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useIsCompact } from '@/utils/useIsCompact';
 
 type ChipGroupProps = { children: ReactNode; layout?: 'wrap' | 'centered' | 'fill' | 'scroll' };
@@ -34,11 +34,11 @@ export function ChipGroup({ children, layout = 'wrap' }: ChipGroupProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xxs },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.xxs },
   tight: { columnGap: 6 },
   growing: { flexGrow: 1 },
   half: { flexBasis: '40%' },
   centered: { justifyContent: 'center' },
-  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.screen },
-  scrollContent: { paddingHorizontal: SPACING.screen, gap: SPACING.sm },
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.screen },
+  scrollContent: { paddingHorizontal: SPACE.screen, gap: SPACE.sm },
 });

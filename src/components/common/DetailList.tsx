@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 
 import { Card, CardList } from './Card';
 import { StyledText } from './StyledText';
@@ -42,7 +42,7 @@ export function DetailText({ label, text }: { label: string; text: string }): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: 13 },
+  row: { flexDirection: 'row', gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingVertical: 13 },
   label: { maxWidth: '50%' },
   value: { flex: 1, textAlign: 'right' },
 });

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { COLORS, RADIUS, SHADOWS, SIZE, SPACING } from '@/constants';
+import { ELEVATION, METRICS, PALETTE, RADII, SPACE } from '@/constants';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** The bottom padding that keeps a list's last row clear of the button. */
-export const FLOATING_BUTTON_CLEARANCE = SIZE.button + SPACING.xxl;
+export const FLOATING_BUTTON_CLEARANCE = METRICS.button + SPACE.xxl;
 
 type FloatingButtonProps = { label: string; onPress: () => void };
 
@@ -21,14 +21,14 @@ export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactNo
 
 const styles = StyleSheet.create({
   button: {
-    ...SHADOWS.floating,
+    ...ELEVATION.floating,
     position: 'absolute',
-    right: SPACING.screen,
-    bottom: SPACING.lg,
-    width: SIZE.button,
-    height: SIZE.button,
-    borderRadius: RADIUS.full,
-    backgroundColor: COLORS.action,
+    right: SPACE.screen,
+    bottom: SPACE.lg,
+    width: METRICS.button,
+    height: METRICS.button,
+    borderRadius: RADII.full,
+    backgroundColor: PALETTE.action,
     alignItems: 'center',
   },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants';
-import { COLORS, RADIUS, TONES } from '@/constants';
+import { PALETTE, RADII, TONES } from '@/constants';
 
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
@@ -12,7 +12,7 @@ type IconCircleProps = { icon: IconName; tone?: Tone; size?: number };
 export function IconCircle({ icon, tone = 'action', size = 38 }: IconCircleProps): ReactNode {
   return (
     <View
-      style={[styles.circle, { width: size, height: size, backgroundColor: COLORS[TONES[tone].background] }]}
+      style={[styles.circle, { width: size, height: size, backgroundColor: PALETTE[TONES[tone].background] }]}
     >
       <Icon name={icon} size={size / 2} color={TONES[tone].foreground} />
     </View>
@@ -20,5 +20,5 @@ export function IconCircle({ icon, tone = 'action', size = 38 }: IconCircleProps
 }
 
 const styles = StyleSheet.create({
-  circle: { borderRadius: RADIUS.full, alignItems: 'center', justifyContent: 'center' },
+  circle: { borderRadius: RADII.full, alignItems: 'center', justifyContent: 'center' },
 });

@@ -3,7 +3,7 @@ import type { PressableProps } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants';
-import { SIZE, SPACING } from '@/constants';
+import { METRICS, SPACE } from '@/constants';
 import { useIsCompact } from '@/utils/useIsCompact';
 
 import { Icon } from './Icon';
@@ -69,16 +69,16 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 14, gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 14, gap: SPACE.xs },
   withControl: { paddingRight: 6 },
   content: {
     flex: 1,
-    minHeight: SIZE.row,
+    minHeight: METRICS.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACE.md,
     paddingVertical: 10,
   },
   text: { flex: 1 },
-  badgeBelow: { alignItems: 'flex-start', paddingTop: SPACING.xxs },
+  badgeBelow: { alignItems: 'flex-start', paddingTop: SPACE.xxs },
 });

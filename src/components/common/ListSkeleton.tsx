@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, RADIUS, SIZE, SPACING } from '@/constants';
+import { METRICS, PALETTE, RADII, SPACE } from '@/constants';
 
 import { CardList } from './Card';
 
@@ -25,19 +25,19 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode
 
 const styles = StyleSheet.create({
   row: {
-    height: SIZE.row,
+    height: METRICS.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACE.md,
     paddingHorizontal: 14,
   },
   avatar: {
-    width: SIZE.avatar,
-    height: SIZE.avatar,
-    borderRadius: RADIUS.full,
-    backgroundColor: COLORS.muted,
+    width: METRICS.avatar,
+    height: METRICS.avatar,
+    borderRadius: RADII.full,
+    backgroundColor: PALETTE.muted,
   },
-  lines: { flex: 1, gap: SPACING.sm },
-  line: { height: 12, borderRadius: RADIUS.full, backgroundColor: COLORS.muted },
+  lines: { flex: 1, gap: SPACE.sm },
+  line: { height: 12, borderRadius: RADII.full, backgroundColor: PALETTE.muted },
   shortLine: { width: '30%', height: 10 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants';
-import { COLORS, RADIUS, SIZE, SPACING, TONES } from '@/constants';
+import { METRICS, PALETTE, RADII, SPACE, TONES } from '@/constants';
 
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
@@ -32,7 +32,7 @@ export function Notice({
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: COLORS[background] }]}
+      style={[styles.notice, { backgroundColor: PALETTE[background] }]}
     >
       <Content onPress={onPress} style={styles.content}>
         <Icon name={icon} size={18} color={foreground} />
@@ -49,15 +49,15 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.input + 2 },
+  notice: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.input + 2 },
   content: {
     flex: 1,
-    minHeight: SIZE.touchTarget,
+    minHeight: METRICS.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACE.sm,
     paddingHorizontal: 14,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACE.sm,
   },
   message: { flex: 1 },
 });

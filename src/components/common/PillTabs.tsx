@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 
 import { StyledText } from './StyledText';
 import { Touchable } from './Touchable';
@@ -55,20 +55,20 @@ export function PillTabs<Value extends string>({
 
 const styles = StyleSheet.create({
   frame: {
-    borderRadius: RADIUS.full,
+    borderRadius: RADII.full,
     borderWidth: 1,
-    borderColor: COLORS.cardBorder,
-    backgroundColor: COLORS.card,
+    borderColor: PALETTE.cardBorder,
+    backgroundColor: PALETTE.card,
     overflow: 'hidden',
   },
-  content: { flexGrow: 1, paddingHorizontal: SPACING.xs },
-  tab: { flexGrow: 1, paddingVertical: SPACING.xs },
+  content: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  tab: { flexGrow: 1, paddingVertical: SPACE.xs },
   pill: {
     minHeight: 36,
     paddingHorizontal: 3,
-    borderRadius: RADIUS.full,
+    borderRadius: RADII.full,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  selectedPill: { backgroundColor: COLORS.action, paddingHorizontal: SPACING.sm },
+  selectedPill: { backgroundColor: PALETTE.action, paddingHorizontal: SPACE.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, RADIUS } from '@/constants';
+import { PALETTE, RADII } from '@/constants';
 
 type ProgressBarProps = { value: number; total: number; label: string };
 
@@ -24,9 +24,9 @@ export function ProgressBar({ value, total, label }: ProgressBarProps): ReactNod
 const styles = StyleSheet.create({
   track: {
     height: 8,
-    borderRadius: RADIUS.full,
-    backgroundColor: COLORS.periwinkleLight,
+    borderRadius: RADII.full,
+    backgroundColor: PALETTE.periwinkleLight,
     overflow: 'hidden',
   },
-  fill: { height: '100%', borderRadius: RADIUS.full, backgroundColor: COLORS.action },
+  fill: { height: '100%', borderRadius: RADII.full, backgroundColor: PALETTE.action },
 });

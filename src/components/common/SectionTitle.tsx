@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants';
-import { SIZE, SPACING } from '@/constants';
+import { METRICS, SPACE } from '@/constants';
 
 import { StyledText } from './StyledText';
 import { Touchable } from './Touchable';
@@ -33,12 +33,12 @@ export function SectionTitle({ title, color, action }: SectionTitleProps): React
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: SIZE.touchTarget,
+    minHeight: METRICS.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.xxs,
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.xxs,
   },
-  title: { flex: 1, paddingTop: SPACING.xs },
-  action: { paddingTop: SPACING.xs, textAlign: 'right' },
+  title: { flex: 1, paddingTop: SPACE.xs },
+  action: { paddingTop: SPACE.xs, textAlign: 'right' },
 });

@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants';
-import { COLORS, RADIUS } from '@/constants';
+import { PALETTE, RADII } from '@/constants';
 
 import { SpeciesIllustration } from './SpeciesIllustration';
 
@@ -29,7 +29,7 @@ export function SpeciesBubble({
     <View
       style={[
         styles.bubble,
-        { width: size, height: size, borderWidth: ringWidth, backgroundColor: COLORS[color] },
+        { width: size, height: size, borderWidth: ringWidth, backgroundColor: PALETTE[color] },
         style,
       ]}
     >
@@ -41,8 +41,8 @@ export function SpeciesBubble({
 
 const styles = StyleSheet.create({
   bubble: {
-    borderRadius: RADIUS.full,
-    borderColor: COLORS.card,
+    borderRadius: RADII.full,
+    borderColor: PALETTE.card,
     alignItems: 'center',
     justifyContent: 'center',
   },

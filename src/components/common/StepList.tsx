@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 
 import { Card } from './Card';
 import { IconCircle } from './IconCircle';
@@ -46,13 +46,13 @@ export function StepList({ label, steps, checklistDone }: StepListProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-  step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: { gap: SPACE.md },
+  step: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   number: {
     width: MARK_SIZE,
     height: MARK_SIZE,
-    borderRadius: RADIUS.full,
-    backgroundColor: COLORS.periwinkleFaint,
+    borderRadius: RADII.full,
+    backgroundColor: PALETTE.periwinkleFaint,
     alignItems: 'center',
     justifyContent: 'center',
   },

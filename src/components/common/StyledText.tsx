@@ -3,7 +3,7 @@ import type { TextProps } from 'react-native';
 import { Text } from 'react-native';
 
 import type { ColorName, TextVariant } from '@/constants';
-import { COLORS, TEXT_STYLES } from '@/constants';
+import { PALETTE, TEXT_STYLES } from '@/constants';
 
 type StyledTextProps = TextProps & { variant?: TextVariant; color?: ColorName; isCentered?: boolean };
 
@@ -18,7 +18,7 @@ export function StyledText({
     <Text
       maxFontSizeMultiplier={2}
       {...textProps}
-      style={[TEXT_STYLES[variant], { color: COLORS[color] }, isCentered && { textAlign: 'center' }, style]}
+      style={[TEXT_STYLES[variant], { color: PALETTE[color] }, isCentered && { textAlign: 'center' }, style]}
     />
   );
 }

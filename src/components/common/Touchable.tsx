@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { PRESSED_STYLE, SIZE } from '@/constants';
+import { METRICS, PRESSED_STYLE } from '@/constants';
 
 type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
@@ -23,6 +23,6 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: SIZE.touchTarget, minWidth: SIZE.touchTarget, justifyContent: 'center' },
+  target: { minHeight: METRICS.touchTarget, minWidth: METRICS.touchTarget, justifyContent: 'center' },
   disabled: { opacity: 0.5 },
 });

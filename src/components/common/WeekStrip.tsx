@@ -5,7 +5,7 @@ import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handl
 import type { DateString } from '@domain/dates';
 import { addDays, getDayOfMonth } from '@domain/dates';
 import type { ColorName } from '@/constants';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 import { formatLongDay, formatShortWeekday, listWeekDates } from '@/utils/dateFormat';
 
 import { StyledText } from './StyledText';
@@ -48,7 +48,7 @@ export function WeekStrip({
           const isSelected = date === selectedDate;
           const isDisabled = clampDate(date) !== date;
           const marker = isDisabled ? null : getMarker(date);
-          const markerColor = marker ? COLORS[isSelected ? 'card' : marker.color] : COLORS.transparent;
+          const markerColor = marker ? PALETTE[isSelected ? 'card' : marker.color] : PALETTE.transparent;
           const label = [formatLongDay(date), date === today && 'today', marker?.description]
             .filter(Boolean)
             .join(', ');
@@ -95,17 +95,17 @@ export function WeekStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', marginHorizontal: -SPACING.md },
+  strip: { flexDirection: 'row', marginHorizontal: -SPACE.md },
   target: { flex: 1, alignItems: 'center' },
   day: {
     width: '100%',
     maxWidth: 46,
     alignItems: 'center',
-    paddingTop: SPACING.xs,
+    paddingTop: SPACE.xs,
     paddingBottom: 7,
-    borderRadius: RADIUS.card,
+    borderRadius: RADII.card,
   },
-  today: { backgroundColor: COLORS.periwinkleSoft },
-  selectedDay: { backgroundColor: COLORS.action },
-  marker: { width: 8, height: 8, marginTop: 1, borderRadius: RADIUS.full },
+  today: { backgroundColor: PALETTE.periwinkleSoft },
+  selectedDay: { backgroundColor: PALETTE.action },
+  marker: { width: 8, height: 8, marginTop: 1, borderRadius: RADII.full },
 });

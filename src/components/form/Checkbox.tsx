@@ -5,7 +5,7 @@ import type { IconName } from '@/components/common/Icon';
 import { Icon } from '@/components/common/Icon';
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 
 type CheckMarkProps = { isChecked: boolean; icon?: IconName };
 
@@ -45,14 +45,14 @@ const styles = StyleSheet.create({
   box: {
     width: 28,
     height: 28,
-    borderRadius: RADIUS.checkbox,
+    borderRadius: RADII.checkbox,
     borderWidth: 2,
-    borderColor: COLORS.checkboxBorder,
-    backgroundColor: COLORS.card,
+    borderColor: PALETTE.checkboxBorder,
+    backgroundColor: PALETTE.card,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  checkedBox: { borderColor: COLORS.action, backgroundColor: COLORS.action },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
+  checkedBox: { borderColor: PALETTE.action, backgroundColor: PALETTE.action },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.xs },
   label: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { StyledText } from '@/components/common/StyledText';
-import { COLORS, RADIUS, SIZE, SPACING } from '@/constants';
+import { METRICS, PALETTE, RADII, SPACE } from '@/constants';
 
 export type FieldFrameProps = {
   label: string;
@@ -55,20 +55,20 @@ export function FieldRow({ children }: { children: ReactNode[] }): ReactNode {
 
 export const inputBoxStyles = StyleSheet.create({
   box: {
-    minHeight: SIZE.input,
+    minHeight: METRICS.input,
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: RADIUS.input,
+    borderRadius: RADII.input,
     borderWidth: 1,
-    borderColor: COLORS.inputBorder,
-    backgroundColor: COLORS.card,
+    borderColor: PALETTE.inputBorder,
+    backgroundColor: PALETTE.card,
   },
-  focused: { borderColor: COLORS.action },
-  invalid: { borderColor: COLORS.danger },
+  focused: { borderColor: PALETTE.action },
+  invalid: { borderColor: PALETTE.danger },
 });
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   column: { flexGrow: 1, flexBasis: 150 },
 });

@@ -6,7 +6,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { StyledText } from '@/components/common/StyledText';
 import { Sheet } from '@/components/modal/Sheet';
-import { COLORS, FONTS, RADIUS, SIZE, SPACING } from '@/constants';
+import { FONTS, METRICS, PALETTE, RADII, SPACE } from '@/constants';
 
 import type { FieldFrameProps } from './FieldFrame';
 import { ValueField } from './ValueField';
@@ -76,14 +76,14 @@ export function PickerField<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  pickerBox: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.input, backgroundColor: COLORS.page },
+  pickerBox: { paddingHorizontal: SPACE.md, borderRadius: RADII.input, backgroundColor: PALETTE.page },
   dropdown: {
-    minHeight: SIZE.input,
+    minHeight: METRICS.input,
     borderWidth: 0,
-    backgroundColor: COLORS.transparent,
-    color: COLORS.text,
+    backgroundColor: PALETTE.transparent,
+    color: PALETTE.text,
     fontFamily: FONTS.medium,
     fontSize: 15,
   },
-  wheelItem: { color: COLORS.text, fontFamily: FONTS.medium },
+  wheelItem: { color: PALETTE.text, fontFamily: FONTS.medium },
 });

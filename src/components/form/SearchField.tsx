@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
-import { RADIUS } from '@/constants';
+import { RADII } from '@/constants';
 
 import { TextField } from './TextField';
 
@@ -36,4 +36,4 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps):
   );
 }
 
-const styles = StyleSheet.create({ box: { minHeight: 48, borderRadius: RADIUS.full } });
+const styles = StyleSheet.create({ box: { minHeight: 48, borderRadius: RADII.full } });

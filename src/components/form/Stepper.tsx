@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 
 import type { FieldFrameProps } from './FieldFrame';
 import { TextField } from './TextField';
@@ -48,4 +48,4 @@ export function Stepper({ value, onChange, minimum, maximum, ...frameProps }: St
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row', paddingRight: SPACING.xs } });
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', paddingRight: SPACE.xs } });

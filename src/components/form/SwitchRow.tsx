@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/common/ListRow';
-import { COLORS, RADIUS } from '@/constants';
+import { PALETTE, RADII } from '@/constants';
 
 type SwitchRowProps = {
   title: string;
@@ -31,7 +31,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 }
 
 const styles = StyleSheet.create({
-  track: { width: 48, padding: 2, borderRadius: RADIUS.full, backgroundColor: COLORS.checkboxBorder },
-  activeTrack: { alignItems: 'flex-end', backgroundColor: COLORS.action },
-  thumb: { width: 24, height: 24, borderRadius: RADIUS.full, backgroundColor: COLORS.card },
+  track: { width: 48, padding: 2, borderRadius: RADII.full, backgroundColor: PALETTE.checkboxBorder },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: PALETTE.action },
+  thumb: { width: 24, height: 24, borderRadius: RADII.full, backgroundColor: PALETTE.card },
 });

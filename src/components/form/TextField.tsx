@@ -7,7 +7,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import type { IconName } from '@/components/common/Icon';
 import { Icon } from '@/components/common/Icon';
-import { COLORS, FONTS, SIZE, SPACING } from '@/constants';
+import { FONTS, METRICS, PALETTE, SPACE } from '@/constants';
 
 import type { FieldFrameProps } from './FieldFrame';
 import { FieldFrame, inputBoxStyles } from './FieldFrame';
@@ -50,8 +50,8 @@ export function TextField({
         {icon && <Icon name={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
-          placeholderTextColor={COLORS.textSecondary}
-          cursorColor={COLORS.action}
+          placeholderTextColor={PALETTE.textSecondary}
+          cursorColor={PALETTE.action}
           maxFontSizeMultiplier={2}
           {...inputProps}
           onFocus={(event) => {
@@ -98,17 +98,17 @@ export function FormTextField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  box: { paddingLeft: SPACING.lg, gap: 10 },
+  box: { paddingLeft: SPACE.lg, gap: 10 },
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: SIZE.touchTarget,
+    minHeight: METRICS.touchTarget,
     alignSelf: 'stretch',
     paddingLeft: 0,
-    paddingRight: SPACING.md,
+    paddingRight: SPACE.md,
     fontFamily: FONTS.regular,
     fontSize: 15,
-    color: COLORS.text,
+    color: PALETTE.text,
     // The box's border shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

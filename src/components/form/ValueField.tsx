@@ -6,7 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 
 import type { FieldFrameProps } from './FieldFrame';
 import { FieldFrame, inputBoxStyles } from './FieldFrame';
@@ -80,8 +80,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
   },
   clearableValue: { paddingRight: 0 },
   text: { flex: 1 },

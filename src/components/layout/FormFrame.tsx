@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
-import { COLORS, SPACING } from '@/constants';
+import { PALETTE, SPACE } from '@/constants';
 
 import { ScreenFooter, screenStyles } from './ScreenFrame';
 import { StackHeader } from './StackHeader';
@@ -71,7 +71,7 @@ export function FormFrame({
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <StackHeader title={title} action={headerAction} />
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + SPACING.lg}
+        bottomOffset={footerHeight + SPACE.lg}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={screenStyles.scrollContent}
       >
@@ -114,4 +114,4 @@ export function FormFrame({
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: COLORS.page } });
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: PALETTE.page } });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, SPACING } from '@/constants';
+import { PALETTE, SPACE } from '@/constants';
 
 type ScreenFrameProps = {
   header: ReactNode;
@@ -48,7 +48,7 @@ export function ScreenFooter({
 }: Pick<ScreenFrameProps, 'children' | 'isTabScreen'>): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.footer, { paddingBottom: SPACING.md + (isTabScreen ? 0 : insets.bottom) }]}>
+    <View style={[styles.footer, { paddingBottom: SPACE.md + (isTabScreen ? 0 : insets.bottom) }]}>
       {children}
     </View>
   );
@@ -57,24 +57,24 @@ export function ScreenFooter({
 export const screenStyles = StyleSheet.create({
   scrollContent: {
     flexGrow: 1,
-    paddingHorizontal: SPACING.screen,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xl,
-    gap: SPACING.md,
+    paddingHorizontal: SPACE.screen,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xl,
+    gap: SPACE.md,
   },
   /** For a FlashList's `contentContainerStyle`. */
-  listContent: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xl },
+  listContent: { paddingHorizontal: SPACE.screen, paddingBottom: SPACE.xl },
 });
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: COLORS.page },
+  screen: { flex: 1, backgroundColor: PALETTE.page },
   body: { flex: 1 },
   footer: {
-    paddingHorizontal: SPACING.screen,
-    paddingTop: SPACING.md,
-    gap: SPACING.sm,
+    paddingHorizontal: SPACE.screen,
+    paddingTop: SPACE.md,
+    gap: SPACE.sm,
     borderTopWidth: 1,
-    borderTopColor: COLORS.cardBorder,
-    backgroundColor: COLORS.card,
+    borderTopColor: PALETTE.cardBorder,
+    backgroundColor: PALETTE.card,
   },
 });

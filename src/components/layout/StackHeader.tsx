@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { StyledText } from '@/components/common/StyledText';
-import { SIZE, SPACING } from '@/constants';
+import { METRICS, SPACE } from '@/constants';
 
 type StackHeaderProps = { title?: string; action?: ReactNode };
 
@@ -29,7 +29,7 @@ export function StackHeader({ title, action }: StackHeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
+  header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.sm },
   title: { flex: 1 },
-  action: { minWidth: SIZE.touchTarget },
+  action: { minWidth: METRICS.touchTarget },
 });

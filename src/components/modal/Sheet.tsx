@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/common/IconButton';
 import { StyledText } from '@/components/common/StyledText';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 
 const ENTRY_OFFSET = 240;
 const DISMISS_DISTANCE = 90;
@@ -70,13 +70,13 @@ export function Sheet({
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
-          style={[styles.container, { marginTop: insets.top + SPACING.xl }]}
+          style={[styles.container, { marginTop: insets.top + SPACE.xl }]}
         >
           <Animated.View
             style={[
               styles.panel,
               isFullHeight && styles.fill,
-              { paddingBottom: insets.bottom + SPACING.lg },
+              { paddingBottom: insets.bottom + SPACE.lg },
               offsetStyle,
             ]}
           >
@@ -124,13 +124,13 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: COLORS.backdrop },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: PALETTE.backdrop },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: COLORS.card,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: PALETTE.card,
   },
   fill: { flex: 1 },
   handle: {
@@ -138,17 +138,17 @@ const styles = StyleSheet.create({
     width: 40,
     height: 4,
     marginTop: 10,
-    borderRadius: RADIUS.full,
-    backgroundColor: COLORS.inputBorder,
+    borderRadius: RADII.full,
+    backgroundColor: PALETTE.inputBorder,
   },
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    paddingLeft: SPACING.screen,
-    paddingRight: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    paddingLeft: SPACE.screen,
+    paddingRight: SPACE.sm,
+    paddingVertical: SPACE.xs,
   },
-  titles: { flex: 1, paddingVertical: SPACING.sm },
-  content: { paddingHorizontal: SPACING.screen, gap: SPACING.md },
-  footer: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.md, gap: SPACING.sm },
+  titles: { flex: 1, paddingVertical: SPACE.sm },
+  content: { paddingHorizontal: SPACE.screen, gap: SPACE.md },
+  footer: { paddingHorizontal: SPACE.screen, paddingTop: SPACE.md, gap: SPACE.sm },
 });

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { DateString } from '@domain/dates';
-import { COLORS } from '@/constants';
+import { PALETTE } from '@/constants';
 
 export type DateTimeInputProps = {
   mode: 'date' | 'time';
@@ -42,7 +42,7 @@ function NativeInput({
       minimumDate={minimumDate ? dayjs(minimumDate).toDate() : undefined}
       maximumDate={maximumDate ? dayjs(maximumDate).endOf('day').toDate() : undefined}
       display={Platform.OS === 'ios' ? inlineDisplay : 'default'}
-      accentColor={COLORS.action}
+      accentColor={PALETTE.action}
       themeVariant="light"
       style={styles.picker}
       onValueChange={(_event, date) => onChange(dayjs(date).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm'))}

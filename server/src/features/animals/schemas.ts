@@ -6,7 +6,7 @@ import { createTextSchema, dateSchema, idSchema, nameSchema, noteSchema } from '
 
 const optionalNameSchema = createTextSchema(LIMITS.nameLength).nullable().optional();
 
-export const animalFieldsSchema = z.strictObject({
+const animalFieldsSchema = z.strictObject({
   name: nameSchema,
   species: nameSchema,
   breed: optionalNameSchema,

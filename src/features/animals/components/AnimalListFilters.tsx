@@ -5,7 +5,7 @@ import { formatCount } from '@domain/text';
 import { Notice } from '@/components/common/Notice';
 import { PillTabs } from '@/components/common/PillTabs';
 import { SearchField } from '@/components/form/SearchField';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { ArchiveFilters } from '@/features/archive/components/ArchiveFilters';
 
 import type { AnimalList, AnimalListFilter, AnimalStatus } from '../services/animalList';
@@ -69,4 +69,4 @@ export function AnimalListFilters({ list, filter, onChange }: AnimalListFiltersP
   );
 }
 
-const styles = StyleSheet.create({ filters: { gap: SPACING.sm, paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({ filters: { gap: SPACE.sm, paddingVertical: SPACE.sm } });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BlankState } from '@/components/common/BlankState';
 import { Button } from '@/components/common/Button';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { usePermission } from '@/services/session/GroupContext';
 
 export function NoAnimalsState(): ReactNode {
@@ -35,4 +35,4 @@ export function NoAnimalsState(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ actions: { minWidth: 234, gap: SPACING.sm } });
+const styles = StyleSheet.create({ actions: { minWidth: 234, gap: SPACE.sm } });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Animal } from '@domain/records';
 import { Button } from '@/components/common/Button';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { ArchiveSheet } from '@/features/archive/components/ArchiveSheet';
 import { UnarchiveSheet } from '@/features/archive/components/UnarchiveSheet';
 
@@ -42,6 +42,6 @@ export function SelectionActions({ animals, status, onDone }: SelectionActionsPr
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   action: { flexGrow: 1, flexShrink: 1 },
 });

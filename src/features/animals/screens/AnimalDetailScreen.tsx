@@ -8,7 +8,7 @@ import { AnimalAvatar } from '@/components/common/AnimalAvatar';
 import { PillTabs } from '@/components/common/PillTabs';
 import { StyledText } from '@/components/common/StyledText';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { ArchiveBanner } from '@/features/archive/components/ArchiveBanner';
 import { DocumentsTab } from '@/features/documents/components/DocumentsTab';
 import { HealthTab } from '@/features/health/components/HealthTab';
@@ -66,7 +66,7 @@ export function AnimalDetailScreen({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  header: { gap: SPACE.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
   names: { flex: 1 },
 });

@@ -13,7 +13,7 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/common/F
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { HeaderButton } from '@/components/layout/HeaderButton';
 import { screenStyles } from '@/components/layout/ScreenFrame';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { TabScreenFrame } from '@/features/groups/components/TabScreenFrame';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
@@ -128,5 +128,5 @@ export function AnimalsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { ...screenStyles.listContent, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  actions: { flexDirection: 'row', gap: SPACING.xs },
+  actions: { flexDirection: 'row', gap: SPACE.xs },
 });

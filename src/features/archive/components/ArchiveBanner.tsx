@@ -10,7 +10,7 @@ import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { IconCircle } from '@/components/common/IconCircle';
 import { StyledText } from '@/components/common/StyledText';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { PendingMark } from '@/features/sync/components/PendingMark';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
@@ -73,8 +73,8 @@ export function ArchiveBanner({ animal }: { animal: Animal }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.md, paddingRight: SPACING.sm, gap: 6 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  text: { flex: 1, paddingLeft: SPACING.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  card: { paddingVertical: SPACE.md, paddingRight: SPACE.sm, gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  text: { flex: 1, paddingLeft: SPACE.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
 });

@@ -13,7 +13,7 @@ import { FieldFrame } from '@/components/form/FieldFrame';
 import { FormTextField } from '@/components/form/TextField';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { Sheet } from '@/components/modal/Sheet';
-import { SIZE } from '@/constants';
+import { METRICS } from '@/constants';
 import { useGroup } from '@/services/session/GroupContext';
 
 import { SAVE_FAILURE_MESSAGE } from '../hooks/useEnqueueWithUndo';
@@ -119,4 +119,4 @@ export function ArchiveFormSheet({
   );
 }
 
-const styles = StyleSheet.create({ note: { minHeight: SIZE.input } });
+const styles = StyleSheet.create({ note: { minHeight: METRICS.input } });

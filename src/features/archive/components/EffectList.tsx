@@ -5,7 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { StyledText } from '@/components/common/StyledText';
 import type { ColorName } from '@/constants';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 
 import type { EffectLine } from '../services/effectLabels';
 
@@ -32,4 +32,4 @@ export function EffectList({ lines, iconColor = 'action' }: EffectListProps): Re
   );
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row', gap: SPACING.md }, text: { flex: 1 } });
+const styles = StyleSheet.create({ line: { flexDirection: 'row', gap: SPACE.md }, text: { flex: 1 } });

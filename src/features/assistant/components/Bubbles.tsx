@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { StyledText } from '@/components/common/StyledText';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 
 const TAIL_RADIUS = 6;
 
@@ -28,20 +28,20 @@ export function ReplyBubble({
 }
 
 const styles = StyleSheet.create({
-  bubble: { borderRadius: RADIUS.card, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md - 1 },
+  bubble: { borderRadius: RADII.card, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md - 1 },
   question: {
     alignSelf: 'flex-end',
     maxWidth: '85%',
     borderBottomRightRadius: TAIL_RADIUS,
-    backgroundColor: COLORS.action,
+    backgroundColor: PALETTE.action,
   },
   reply: {
     alignSelf: 'flex-start',
     maxWidth: '92%',
-    gap: SPACING.sm,
+    gap: SPACE.sm,
     borderBottomLeftRadius: TAIL_RADIUS,
     borderWidth: 1,
-    borderColor: COLORS.cardBorder,
-    backgroundColor: COLORS.card,
+    borderColor: PALETTE.cardBorder,
+    backgroundColor: PALETTE.card,
   },
 });

@@ -9,7 +9,7 @@ import { Chip } from '@/components/common/Chip';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { Notice } from '@/components/common/Notice';
 import { screenStyles } from '@/components/layout/ScreenFrame';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { describeError } from '@/services/api/errorMessages';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useDevice } from '@/services/device/DeviceContext';
@@ -129,9 +129,9 @@ export function Chat({ conversation }: { conversation: Conversation }): ReactNod
 
 const styles = StyleSheet.create({
   composer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.screen,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.screen,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.md,
   },
 });

@@ -10,7 +10,7 @@ import { Icon } from '@/components/common/Icon';
 import { IconCircle } from '@/components/common/IconCircle';
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
-import { COLORS, RADIUS, SIZE, SPACING } from '@/constants';
+import { METRICS, PALETTE, RADII, SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useAccount } from '@/services/session/SessionContext';
 import { useGroupRecords } from '@/services/sync/hooks';
@@ -38,7 +38,7 @@ function CitationRow({ citation }: { citation: Citation }): ReactNode {
   const content = (
     <>
       {'animal' in picture ? (
-        <AnimalAvatar animal={picture.animal} size={SIZE.chip} />
+        <AnimalAvatar animal={picture.animal} size={METRICS.chip} />
       ) : (
         <IconCircle {...picture} />
       )}
@@ -100,15 +100,15 @@ export function CitationList({ citedIds }: { citedIds: readonly string[] }): Rea
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 6, paddingBottom: SPACING.xs },
+  list: { gap: 6, paddingBottom: SPACE.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 10,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.input + 2,
-    backgroundColor: COLORS.page,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADII.input + 2,
+    backgroundColor: PALETTE.page,
   },
   text: { flex: 1 },
 });

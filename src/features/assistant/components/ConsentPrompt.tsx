@@ -10,7 +10,7 @@ import { Notice } from '@/components/common/Notice';
 import { StyledText } from '@/components/common/StyledText';
 import { ScreenFooter, screenStyles } from '@/components/layout/ScreenFrame';
 import type { Tone } from '@/constants';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { describeError } from '@/services/api/errorMessages';
 import { useSession } from '@/services/session/SessionContext';
 
@@ -80,7 +80,7 @@ export function ConsentPrompt(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  disclosures: { gap: SPACING.lg },
-  disclosure: { flexDirection: 'row', gap: SPACING.md },
-  text: { flex: 1, gap: SPACING.xxs },
+  disclosures: { gap: SPACE.lg },
+  disclosure: { flexDirection: 'row', gap: SPACE.md },
+  text: { flex: 1, gap: SPACE.xxs },
 });

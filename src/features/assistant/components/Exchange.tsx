@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { StyledText } from '@/components/common/StyledText';
-import { COLORS, SPACING } from '@/constants';
+import { PALETTE, SPACE } from '@/constants';
 
 import type { Message } from '../hooks/useConversation';
 import { QuestionBubble, ReplyBubble } from './Bubbles';
@@ -64,7 +64,7 @@ export function OpenExchange({ question, errorMessage, onRetry, onEdit }: OpenEx
       ) : (
         <ReplyBubble>
           <View aria-live="polite" style={styles.row}>
-            <ActivityIndicator aria-hidden color={COLORS.action} />
+            <ActivityIndicator aria-hidden color={PALETTE.action} />
             <StyledText color="textSecondary" style={styles.shrinking}>
               Reading your records…
             </StyledText>
@@ -76,10 +76,10 @@ export function OpenExchange({ question, errorMessage, onRetry, onEdit }: OpenEx
 }
 
 const styles = StyleSheet.create({
-  exchange: { gap: SPACING.md, paddingBottom: SPACING.md },
+  exchange: { gap: SPACE.md, paddingBottom: SPACE.md },
   wide: { width: '100%' },
-  failed: { backgroundColor: COLORS.dangerCard, borderColor: COLORS.dangerBorder },
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
+  failed: { backgroundColor: PALETTE.dangerCard, borderColor: PALETTE.dangerBorder },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.sm },
   wrapping: { flexWrap: 'wrap' },
   shrinking: { flexShrink: 1 },
 });

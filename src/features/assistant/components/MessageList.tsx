@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { capitalizeText } from '@domain/text';
 import { Button } from '@/components/common/Button';
 import { useToast } from '@/components/common/ToastContext';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { describeError } from '@/services/api/errorMessages';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { formatRelativeDay } from '@/utils/dateFormat';
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'flex-end',
-    paddingHorizontal: SPACING.screen,
-    paddingBottom: SPACING.md,
+    paddingHorizontal: SPACE.screen,
+    paddingBottom: SPACE.md,
   },
 });

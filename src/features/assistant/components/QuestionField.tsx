@@ -6,7 +6,7 @@ import { ASSISTANT_LIMITS } from '@domain/assistant';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { TextField } from '@/components/form/TextField';
-import { COLORS, RADIUS, SIZE, SPACING } from '@/constants';
+import { METRICS, PALETTE, RADII, SPACE } from '@/constants';
 import { createTextSchema } from '@/utils/formSchemas';
 
 const questionSchema = createTextSchema(ASSISTANT_LIMITS.questionLength);
@@ -52,14 +52,14 @@ export function QuestionField({ ref, value, onChange, canSend, onSend }: Questio
 }
 
 const styles = StyleSheet.create({
-  box: { borderRadius: SIZE.input / 2, paddingRight: SPACING.xs, gap: 0 },
+  box: { borderRadius: METRICS.input / 2, paddingRight: SPACE.xs, gap: 0 },
   sendButton: {
     width: 40,
     height: 40,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.full,
-    backgroundColor: COLORS.action,
+    borderRadius: RADII.full,
+    backgroundColor: PALETTE.action,
   },
 });

@@ -10,7 +10,7 @@ import { Icon } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
 import { StyledText } from '@/components/common/StyledText';
 import { FormTextField } from '@/components/form/TextField';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 
 import { describeSignInError } from '../signInErrors';
 import { WelcomeFrame } from './WelcomeFrame';
@@ -65,5 +65,5 @@ export function EmailStep({ initialEmail, hasSessionExpired, onSubmit }: EmailSt
 }
 
 const styles = StyleSheet.create({
-  promise: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  promise: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
 });

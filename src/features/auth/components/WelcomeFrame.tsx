@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SpeciesBubble } from '@/components/common/SpeciesBubble';
 import { StyledText } from '@/components/common/StyledText';
-import { COLORS, RADIUS, SHADOWS, SIZE, SPACING } from '@/constants';
+import { ELEVATION, METRICS, PALETTE, RADII, SPACE } from '@/constants';
 
 const COMPACT_SCREEN_HEIGHT = 700;
 
@@ -26,12 +26,12 @@ export function WelcomeFrame({ title, subtitle, children }: WelcomeFrameProps): 
   return (
     <KeyboardAwareScrollView
       bounces={false}
-      bottomOffset={SIZE.button + SPACING.xxl}
+      bottomOffset={METRICS.button + SPACE.xxl}
       keyboardShouldPersistTaps="handled"
       style={styles.screen}
       contentContainerStyle={styles.content}
     >
-      <View style={[styles.hero, { paddingTop: insets.top + SPACING.lg }]}>
+      <View style={[styles.hero, { paddingTop: insets.top + SPACE.lg }]}>
         <View style={[styles.circle, styles.periwinkleCircle]} />
         <View style={[styles.circle, styles.creamCircle]} />
         <View style={[styles.bubbles, isCompact && styles.compactBubbles]}>
@@ -49,7 +49,7 @@ export function WelcomeFrame({ title, subtitle, children }: WelcomeFrameProps): 
         </StyledText>
         <StyledText isCentered>{"Every animal's care,\nshared with everyone who helps."}</StyledText>
       </View>
-      <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.xl }]}>
+      <View style={[styles.panel, { paddingBottom: insets.bottom + SPACE.xl }]}>
         <View style={styles.titles}>
           <StyledText role="heading" variant="sheetTitle">
             {title}
@@ -65,33 +65,33 @@ export function WelcomeFrame({ title, subtitle, children }: WelcomeFrameProps): 
 }
 
 const styles = StyleSheet.create({
-  screen: { backgroundColor: COLORS.periwinkleFaint },
+  screen: { backgroundColor: PALETTE.periwinkleFaint },
   content: { flexGrow: 1 },
   hero: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingBottom: SPACING.xl,
+    paddingBottom: SPACE.xl,
     overflow: 'hidden',
   },
-  circle: { position: 'absolute', borderRadius: RADIUS.full },
+  circle: { position: 'absolute', borderRadius: RADII.full },
   periwinkleCircle: {
     width: 280,
     height: 280,
     left: -92,
     top: '7%',
-    backgroundColor: COLORS.periwinkleLight,
+    backgroundColor: PALETTE.periwinkleLight,
   },
-  creamCircle: { width: 260, height: 260, right: -82, top: '34%', backgroundColor: COLORS.cream },
-  bubbles: { width: 296, height: 192, marginBottom: SPACING.xxl },
+  creamCircle: { width: 260, height: 260, right: -82, top: '34%', backgroundColor: PALETTE.cream },
+  bubbles: { width: 296, height: 192, marginBottom: SPACE.xxl },
   compactBubbles: { transform: [{ scale: 0.62 }], marginTop: -36, marginBottom: -32 },
-  bubble: { ...SHADOWS.soft, position: 'absolute' },
+  bubble: { ...ELEVATION.soft, position: 'absolute' },
   panel: {
-    padding: SPACING.xl,
-    gap: SPACING.md,
-    borderTopLeftRadius: SPACING.xxl,
-    borderTopRightRadius: SPACING.xxl,
-    backgroundColor: COLORS.card,
+    padding: SPACE.xl,
+    gap: SPACE.md,
+    borderTopLeftRadius: SPACE.xxl,
+    borderTopRightRadius: SPACE.xxl,
+    backgroundColor: PALETTE.card,
   },
-  titles: { gap: SPACING.xs },
+  titles: { gap: SPACE.xs },
 });

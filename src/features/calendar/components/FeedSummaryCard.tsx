@@ -5,7 +5,7 @@ import { PREVIEW_WINDOW_DAYS } from '@domain/limits';
 import { Card } from '@/components/common/Card';
 import { IconCircle } from '@/components/common/IconCircle';
 import { StyledText } from '@/components/common/StyledText';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useGroup } from '@/services/session/GroupContext';
 
 export function FeedSummaryCard(): ReactNode {
@@ -26,6 +26,6 @@ export function FeedSummaryCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1, gap: SPACING.xxs },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  text: { flex: 1, gap: SPACE.xxs },
 });

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
 import type { Tone } from '@/constants';
-import { COLORS } from '@/constants';
+import { PALETTE } from '@/constants';
 import { formatFileSize } from '@/features/files/services/fileMessages';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { formatDate } from '@/utils/dateFormat';
@@ -34,7 +34,7 @@ export function DocumentRow({ document, isDownloading, onOpen, onOpenMenu }: Doc
       title={fileName}
       subtitle={joinDetails([DOCUMENT_KIND_LABELS[kind], uploadDate, formatFileSize(sizeBytes)])}
       leading={<IconCircle icon={icon} tone={TONES_BY_KIND[kind]} />}
-      trailing={isDownloading && <ActivityIndicator aria-label="Downloading" color={COLORS.action} />}
+      trailing={isDownloading && <ActivityIndicator aria-label="Downloading" color={PALETTE.action} />}
       control={
         <IconButton
           icon="ellipsis-horizontal"

@@ -11,7 +11,7 @@ import { BlankState } from '@/components/common/BlankState';
 import { CardSegment } from '@/components/common/Card';
 import { screenStyles } from '@/components/layout/ScreenFrame';
 import { MenuSheet } from '@/components/modal/MenuSheet';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import type { AnimalTabProps } from '@/features/animals/components/AnimalTabFrame';
 import { AnimalTabFrame } from '@/features/animals/components/AnimalTabFrame';
 import { usePermission } from '@/services/session/GroupContext';
@@ -102,4 +102,4 @@ export function DocumentsTab({ animal, header }: AnimalTabProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: SPACING.sm, paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({ header: { paddingTop: SPACE.sm, paddingBottom: SPACE.md } });

@@ -13,7 +13,7 @@ import { IconCircle } from '@/components/common/IconCircle';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { StyledText } from '@/components/common/StyledText';
 import { FormFrame } from '@/components/layout/FormFrame';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { formatFileSize } from '@/features/files/services/fileMessages';
 import type { LocalFile } from '@/services/device/fileTransfer';
 
@@ -71,7 +71,7 @@ export function DocumentUploadScreen({
 }
 
 const styles = StyleSheet.create({
-  preview: { alignItems: 'center', gap: SPACING.sm },
+  preview: { alignItems: 'center', gap: SPACE.sm },
   image: { width: '100%', height: 160 },
   progressRow: {
     flexDirection: 'row',

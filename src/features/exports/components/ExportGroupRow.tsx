@@ -5,7 +5,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
-import { COLORS, SPACING } from '@/constants';
+import { PALETTE, SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 
 import { useShareDownload } from '../hooks/useShareDownload';
@@ -27,7 +27,11 @@ export function ExportGroupRow({ groupId, groupName }: { groupId: string; groupN
         title={TITLE}
         subtitle="Preparing the file. Stay on this screen until it's ready."
         leading={
-          <ActivityIndicator aria-label="Preparing the export" color={COLORS.action} style={styles.spinner} />
+          <ActivityIndicator
+            aria-label="Preparing the export"
+            color={PALETTE.action}
+            style={styles.spinner}
+          />
         }
         control={
           <IconButton icon="close" label="Cancel the export" color="textSecondary" onPress={cancelSharing} />
@@ -55,5 +59,5 @@ export function ExportGroupRow({ groupId, groupName }: { groupId: string; groupN
 
 const styles = StyleSheet.create({
   spinner: { width: 38 },
-  error: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  error: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
 });

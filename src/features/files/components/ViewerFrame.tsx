@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/common/IconButton';
 import { StyledText } from '@/components/common/StyledText';
-import { COLORS, SIZE, SPACING } from '@/constants';
+import { METRICS, PALETTE, SPACE } from '@/constants';
 
 type ViewerFrameProps = { title: string; action?: ReactNode; children: ReactNode };
 
@@ -37,8 +37,8 @@ export function ViewerFrame({ title, action, children }: ViewerFrameProps): Reac
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: COLORS.text },
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm },
+  screen: { flex: 1, backgroundColor: PALETTE.text },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm },
   title: { flex: 1 },
-  action: { minWidth: SIZE.touchTarget },
+  action: { minWidth: METRICS.touchTarget },
 });

@@ -8,7 +8,7 @@ import { ApiImage } from '@/components/common/ApiImage';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { StyledText } from '@/components/common/StyledText';
-import { COLORS, SPACING } from '@/constants';
+import { PALETTE, SPACE } from '@/constants';
 
 import { useZoomGesture } from '../hooks/useZoomGesture';
 
@@ -34,7 +34,7 @@ export function ZoomableImage({ path, label }: { path: string; label: string }):
         {status === 'loading' && (
           <ActivityIndicator
             aria-label="Loading"
-            color={COLORS.actionOnDark}
+            color={PALETTE.actionOnDark}
             style={StyleSheet.absoluteFill}
           />
         )}
@@ -58,5 +58,5 @@ export function ZoomableImage({ path, label }: { path: string; label: string }):
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
-  failure: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.xxl },
+  failure: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md, padding: SPACE.xxl },
 });

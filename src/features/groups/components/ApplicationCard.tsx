@@ -8,7 +8,7 @@ import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { StyledText } from '@/components/common/StyledText';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import type { OwnMembership } from '@/services/sync/AccountStore';
 
 import { useLeaveGroup } from '../useLeaveGroup';
@@ -91,7 +91,7 @@ export function ApplicationCard({ application }: ApplicationProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  titles: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
+  card: { gap: SPACE.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  titles: { flex: 1, alignItems: 'flex-start', gap: SPACE.xs },
 });

@@ -5,7 +5,7 @@ import { Card } from '@/components/common/Card';
 import type { IconName } from '@/components/common/Icon';
 import { Icon } from '@/components/common/Icon';
 import { StyledText } from '@/components/common/StyledText';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 
 export type Consequence = { icon: IconName; text: string; isLoss?: boolean };
 
@@ -28,4 +28,4 @@ export function ConsequenceList({ items }: { items: (Consequence | false)[] }): 
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACING.md }, text: { flex: 1 } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACE.md }, text: { flex: 1 } });

@@ -5,7 +5,7 @@ import { CardList } from '@/components/common/Card';
 import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/modal/Sheet';
-import { SIZE } from '@/constants';
+import { METRICS } from '@/constants';
 import { useSession } from '@/services/session/SessionContext';
 
 import { GroupList } from './GroupList';
@@ -30,12 +30,12 @@ export function GroupSwitcherSheet({ onClose }: { onClose: () => void }): ReactN
       <CardList>
         <ListRow
           title="Create a group"
-          leading={<IconCircle icon="add" size={SIZE.avatar} />}
+          leading={<IconCircle icon="add" size={METRICS.avatar} />}
           onPress={() => openScreen('CreateGroup')}
         />
         <ListRow
           title="Join with a code"
-          leading={<IconCircle icon="key-outline" size={SIZE.avatar} />}
+          leading={<IconCircle icon="key-outline" size={METRICS.avatar} />}
           onPress={() => openScreen('JoinGroup')}
         />
       </CardList>

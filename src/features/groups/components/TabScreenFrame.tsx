@@ -7,7 +7,7 @@ import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
 import { LoadingState } from '@/components/layout/LoadingScreen';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import { useGroup } from '@/services/session/GroupContext';
 import { useSession } from '@/services/session/SessionContext';
@@ -90,14 +90,14 @@ export function TabScreenFrame({
 
 const styles = StyleSheet.create({
   header: {
-    paddingHorizontal: SPACING.screen,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
-    gap: SPACING.sm,
+    paddingHorizontal: SPACE.screen,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+    gap: SPACE.sm,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.xs },
   titles: { flexShrink: 1 },
-  groupName: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  groupName: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   shrinking: { flexShrink: 1 },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -7,7 +7,7 @@ import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { StyledText } from '@/components/common/StyledText';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import { useAccount, useSession } from '@/services/session/SessionContext';
 
@@ -68,9 +68,9 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.screen,
-    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACE.screen,
+    paddingVertical: SPACE.sm,
   },
   titles: { flex: 1 },
-  footer: { gap: SPACING.sm },
+  footer: { gap: SPACE.sm },
 });

@@ -12,7 +12,7 @@ import { StyledText } from '@/components/common/StyledText';
 import { DateField } from '@/components/form/DateField';
 import { FieldFrame, FieldRow } from '@/components/form/FieldFrame';
 import { FormTextField } from '@/components/form/TextField';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useAccount } from '@/services/session/SessionContext';
 import { useGroupRecords } from '@/services/sync/hooks';
@@ -173,4 +173,4 @@ export function EntryFields({
   );
 }
 
-const styles = StyleSheet.create({ unit: { paddingRight: SPACING.lg } });
+const styles = StyleSheet.create({ unit: { paddingRight: SPACE.lg } });

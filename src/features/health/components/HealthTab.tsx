@@ -12,7 +12,7 @@ import { CardSegment } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { screenStyles } from '@/components/layout/ScreenFrame';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import type { AnimalTabProps } from '@/features/animals/components/AnimalTabFrame';
 import { AnimalTabFrame } from '@/features/animals/components/AnimalTabFrame';
 import { useLocalDay } from '@/services/device/ClockContext';
@@ -85,4 +85,4 @@ export function HealthTab({ animal, header }: AnimalTabProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({ header: { gap: SPACE.md, paddingVertical: SPACE.sm } });

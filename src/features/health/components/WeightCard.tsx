@@ -13,7 +13,7 @@ import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
 import { PillTabs } from '@/components/common/PillTabs';
 import { StyledText } from '@/components/common/StyledText';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
 import { useAccount } from '@/services/session/SessionContext';
@@ -114,9 +114,9 @@ export function WeightCard({ animalId }: { animalId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
   readout: { flex: 1 },
   units: { width: UNIT_TABS_WIDTH },
-  change: { marginTop: -SPACING.sm },
-  add: { marginRight: SPACING.sm },
+  change: { marginTop: -SPACE.sm },
+  add: { marginRight: SPACE.sm },
 });

@@ -6,7 +6,7 @@ import Svg, { Circle, Defs, G, Line, LinearGradient, Polygon, Polyline, Stop, Te
 
 import type { DateString } from '@domain/dates';
 import type { DateTickUnit, WeightChart } from '@domain/weightChart';
-import { COLORS, FONTS } from '@/constants';
+import { FONTS, PALETTE } from '@/constants';
 import { createDateFormatter } from '@/utils/dateFormat';
 
 const HEIGHT = 148;
@@ -14,7 +14,7 @@ const MARGIN = { top: 12, right: 18, bottom: 28 };
 const LABEL_CHARACTER_WIDTH = 7;
 const LABEL_GAP = 16;
 const MAX_MARKER_COUNT = 24;
-const LABEL_STYLE = { fontFamily: FONTS.regular, fontSize: 12, fill: COLORS.textSecondary };
+const LABEL_STYLE = { fontFamily: FONTS.regular, fontSize: 12, fill: PALETTE.textSecondary };
 
 const formatMonth = createDateFormatter({ month: 'short' });
 const formatYear = (date: DateString): string => date.slice(0, 4);
@@ -68,13 +68,13 @@ export function WeightPlot({ chart, label, selectedId, onSelect }: WeightPlotPro
         <Svg width={width} height={HEIGHT}>
           <Defs>
             <LinearGradient id="weightArea" x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={COLORS.periwinkle} stopOpacity={0.45} />
-              <Stop offset="1" stopColor={COLORS.periwinkle} stopOpacity={0} />
+              <Stop offset="0" stopColor={PALETTE.periwinkle} stopOpacity={0.45} />
+              <Stop offset="1" stopColor={PALETTE.periwinkle} stopOpacity={0} />
             </LinearGradient>
           </Defs>
           {chart.valueTicks.map(({ value, y }) => (
             <G key={value}>
-              <Line x1={left - 6} x2={width} y1={scaleY(y)} y2={scaleY(y)} stroke={COLORS.cardBorder} />
+              <Line x1={left - 6} x2={width} y1={scaleY(y)} y2={scaleY(y)} stroke={PALETTE.cardBorder} />
               <Text {...LABEL_STYLE} x={0} y={scaleY(y) + 4}>
                 {formatValue(value)}
               </Text>
@@ -89,7 +89,7 @@ export function WeightPlot({ chart, label, selectedId, onSelect }: WeightPlotPro
           <Polyline
             points={linePoints}
             fill="none"
-            stroke={COLORS.action}
+            stroke={PALETTE.action}
             strokeWidth={hasAllMarkers ? 2.5 : 1.5}
             strokeLinejoin="round"
           />
@@ -99,8 +99,8 @@ export function WeightPlot({ chart, label, selectedId, onSelect }: WeightPlotPro
               cx={cx}
               cy={cy}
               r={4}
-              fill={COLORS.card}
-              stroke={COLORS.action}
+              fill={PALETTE.card}
+              stroke={PALETTE.action}
               strokeWidth={2}
             />
           ))}
@@ -111,15 +111,15 @@ export function WeightPlot({ chart, label, selectedId, onSelect }: WeightPlotPro
                 x2={selectedPoint.cx}
                 y1={MARGIN.top}
                 y2={bottom}
-                stroke={COLORS.action}
+                stroke={PALETTE.action}
                 strokeDasharray="3 4"
               />
               <Circle
                 cx={selectedPoint.cx}
                 cy={selectedPoint.cy}
                 r={7}
-                fill={COLORS.action}
-                stroke={COLORS.card}
+                fill={PALETTE.action}
+                stroke={PALETTE.card}
                 strokeWidth={2}
               />
             </>

@@ -17,7 +17,7 @@ import { StyledText } from '@/components/common/StyledText';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { describeAnimal } from '@/features/animals/services/animalLabels';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
@@ -110,6 +110,6 @@ export function HealthEntryDetailScreen({ route }: StaticScreenProps<{ entryId: 
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  titles: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+  titles: { flex: 1, alignItems: 'flex-start', gap: SPACE.xs },
 });

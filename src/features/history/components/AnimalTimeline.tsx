@@ -11,7 +11,7 @@ import { ChipGroup } from '@/components/common/ChipGroup';
 import { Notice } from '@/components/common/Notice';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { screenStyles } from '@/components/layout/ScreenFrame';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useGroup, usePermission } from '@/services/session/GroupContext';
 import { useAccount } from '@/services/session/SessionContext';
@@ -135,6 +135,6 @@ export function AnimalTimeline({ animal }: { animal: Animal }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, paddingTop: SPACING.sm },
-  notice: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xs },
+  header: { gap: SPACE.sm, paddingTop: SPACE.sm },
+  notice: { paddingHorizontal: SPACE.screen, paddingBottom: SPACE.xs },
 });

@@ -9,7 +9,7 @@ import { formatCount } from '@domain/text';
 import { AnimalAvatar } from '@/components/common/AnimalAvatar';
 import { Card } from '@/components/common/Card';
 import { StyledText } from '@/components/common/StyledText';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 import { UnarchiveButton } from '@/features/archive/components/UnarchiveButton';
 import { describePeriod, getPeriodDetails } from '@/features/archive/services/archiveLabels';
 import { useLocalDay } from '@/services/device/ClockContext';
@@ -86,17 +86,17 @@ export function HistorySummary({ animal, care, firstDate }: HistorySummaryProps)
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 14, gap: SPACING.md },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: { padding: 14, gap: SPACE.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   text: { flex: 1 },
-  totals: { flexDirection: 'row', gap: SPACING.sm },
+  totals: { flexDirection: 'row', gap: SPACE.sm },
   total: {
     flex: 1,
     alignItems: 'center',
-    paddingVertical: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADIUS.input,
-    backgroundColor: COLORS.card,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADII.input,
+    backgroundColor: PALETTE.card,
   },
-  mutedTotal: { backgroundColor: COLORS.page },
+  mutedTotal: { backgroundColor: PALETTE.page },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BlankState } from '@/components/common/BlankState';
 import { Button } from '@/components/common/Button';
 import { ListSkeleton } from '@/components/common/ListSkeleton';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 
 import type { CareHistory } from '../hooks/useCareHistory';
 import type { HistoryFilter } from '../services/timeline';
@@ -46,4 +46,4 @@ export function TimelineFooter({ care, filter, isEmpty }: TimelineFooterProps): 
   );
 }
 
-const styles = StyleSheet.create({ footer: { paddingTop: SPACING.md } });
+const styles = StyleSheet.create({ footer: { paddingTop: SPACE.md } });

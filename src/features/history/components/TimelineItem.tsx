@@ -5,7 +5,7 @@ import { Icon } from '@/components/common/Icon';
 import { IconCircle } from '@/components/common/IconCircle';
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 import { PendingMark } from '@/features/sync/components/PendingMark';
 
 import type { TimelineItemRow } from '../services/timeline';
@@ -73,37 +73,37 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderLeftWidth: 1,
     borderRightWidth: 1,
-    borderColor: COLORS.cardBorder,
-    backgroundColor: COLORS.card,
+    borderColor: PALETTE.cardBorder,
+    backgroundColor: PALETTE.card,
   },
   firstSegment: {
     paddingTop: 6,
     borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
   },
   lastSegment: {
     paddingBottom: 6,
     borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
   },
-  content: { flexDirection: 'row', gap: SPACING.md },
+  content: { flexDirection: 'row', gap: SPACE.md },
   markerColumn: { width: MARKER_SIZE, alignItems: 'center' },
-  upperConnector: { height: SPACING.sm },
+  upperConnector: { height: SPACE.sm },
   lowerConnector: { flexGrow: 1 },
-  connector: { width: CONNECTOR_WIDTH, backgroundColor: COLORS.cardBorder },
+  connector: { width: CONNECTOR_WIDTH, backgroundColor: PALETTE.cardBorder },
   text: { flex: 1, paddingVertical: 7 },
   quote: {
-    marginTop: SPACING.xs,
-    paddingLeft: SPACING.sm,
+    marginTop: SPACE.xs,
+    paddingLeft: SPACE.sm,
     borderLeftWidth: 2,
-    borderLeftColor: COLORS.periwinkleLight,
+    borderLeftColor: PALETTE.periwinkleLight,
   },
   trailing: {
-    height: MARKER_SIZE + 2 * SPACING.sm,
+    height: MARKER_SIZE + 2 * SPACE.sm,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: SPACE.xs,
   },
 });

@@ -12,7 +12,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { ChoiceRow } from '@/components/form/ChoiceRow';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { PickerField } from '@/components/form/PickerField';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { formatFullDate } from '@/utils/dateFormat';
 
 import type { AnimalImport } from '../hooks/useAnimalImport';
@@ -110,6 +110,6 @@ export function ColumnsStep({ animalImport, draft, onContinue }: ColumnsStepProp
 }
 
 const styles = StyleSheet.create({
-  form: { gap: SPACING.lg },
+  form: { gap: SPACE.lg },
   lockedForm: { opacity: 0.6, pointerEvents: 'none' },
 });

@@ -7,7 +7,7 @@ import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { StyledText } from '@/components/common/StyledText';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 
 import type { AnimalImport } from '../hooks/useAnimalImport';
 import { LIMITS_TEXT } from '../services/importLabels';
@@ -59,4 +59,4 @@ export function FileStep({ animalImport }: { animalImport: AnimalImport }): Reac
   );
 }
 
-const styles = StyleSheet.create({ introduction: { gap: SPACING.xxs, paddingVertical: SPACING.xs } });
+const styles = StyleSheet.create({ introduction: { gap: SPACE.xxs, paddingVertical: SPACE.xs } });

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { SpeciesBubble } from '@/components/common/SpeciesBubble';
 import { StyledText } from '@/components/common/StyledText';
 import type { ColorName } from '@/constants';
-import { AVATAR_COLORS, SIZE, SPACING } from '@/constants';
+import { AVATAR_COLORS, METRICS, SPACE } from '@/constants';
 import { SEX_LABELS } from '@/features/animals/services/animalLabels';
 import { formatFullDate } from '@/utils/dateFormat';
 
@@ -59,7 +59,7 @@ export function PreviewRow({
         leading={
           <SpeciesBubble
             species={row.animal.species}
-            size={SIZE.avatar}
+            size={METRICS.avatar}
             color={AVATAR_COLORS[row.rowNumber % AVATAR_COLORS.length] ?? 'creamStrong'}
           />
         }
@@ -85,6 +85,6 @@ export function PreviewRow({
 }
 
 const styles = StyleSheet.create({
-  remark: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: 14, paddingBottom: SPACING.md },
+  remark: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: 14, paddingBottom: SPACE.md },
   remarkText: { flex: 1 },
 });

@@ -11,7 +11,7 @@ import { PillTabs } from '@/components/common/PillTabs';
 import { StyledText } from '@/components/common/StyledText';
 import { screenStyles } from '@/components/layout/ScreenFrame';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 
 import type { AnimalImport } from '../hooks/useAnimalImport';
 import type { ImportDraft, RowFilter } from '../services/importDraft';
@@ -111,6 +111,6 @@ export function RowsStep({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
-  summary: { gap: SPACING.xxs },
+  header: { gap: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  summary: { gap: SPACE.xxs },
 });

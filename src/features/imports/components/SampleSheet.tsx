@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SpeciesIllustration } from '@/components/common/SpeciesIllustration';
 import { StyledText } from '@/components/common/StyledText';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 
 const HEADERS = ['Name', 'Species', 'Tag'];
 const ROWS = [
@@ -59,15 +59,15 @@ export function SampleSheet(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { padding: SPACING.screen, borderRadius: RADIUS.sheet, backgroundColor: COLORS.cream },
-  sheet: { borderRadius: RADIUS.input, backgroundColor: COLORS.card },
-  row: { minHeight: 36, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md },
+  backdrop: { padding: SPACE.screen, borderRadius: RADII.sheet, backgroundColor: PALETTE.cream },
+  sheet: { borderRadius: RADII.input, backgroundColor: PALETTE.card },
+  row: { minHeight: 36, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.md },
   headerRow: {
-    borderTopLeftRadius: RADIUS.input,
-    borderTopRightRadius: RADIUS.input,
-    backgroundColor: COLORS.periwinkleSoft,
+    borderTopLeftRadius: RADII.input,
+    borderTopRightRadius: RADII.input,
+    backgroundColor: PALETTE.periwinkleSoft,
   },
-  dataRow: { borderTopWidth: 1, borderTopColor: COLORS.cardBorder },
+  dataRow: { borderTopWidth: 1, borderTopColor: PALETTE.cardBorder },
   illustration: { width: 36 },
   cell: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/common/Notice';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 
 const STEP_NUMBERS = [1, 2, 3];
 
@@ -54,7 +54,7 @@ export function StepFrame({
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
-  step: { flex: 1, height: 4, borderRadius: RADIUS.full, backgroundColor: COLORS.periwinkleLight },
-  reachedStep: { backgroundColor: COLORS.action },
+  steps: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACE.screen, paddingBottom: SPACE.sm },
+  step: { flex: 1, height: 4, borderRadius: RADII.full, backgroundColor: PALETTE.periwinkleLight },
+  reachedStep: { backgroundColor: PALETTE.action },
 });

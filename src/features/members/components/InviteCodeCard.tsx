@@ -8,7 +8,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { StyledText } from '@/components/common/StyledText';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 
 import type { Invite } from '../services/memberLabels';
@@ -39,6 +39,6 @@ export function InviteCodeCard({ invite }: { invite: Invite }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: SPACING.xs },
+  card: { alignItems: 'center', gap: SPACE.xs },
   code: { letterSpacing: 3 },
 });

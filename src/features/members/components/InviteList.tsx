@@ -9,7 +9,7 @@ import { CardSegment } from '@/components/common/Card';
 import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
 import { LoadingState } from '@/components/layout/LoadingScreen';
-import { SIZE, SPACING } from '@/constants';
+import { METRICS, SPACE } from '@/constants';
 import { describeError } from '@/services/api/errorMessages';
 import { useLocalDay } from '@/services/device/ClockContext';
 
@@ -49,7 +49,7 @@ export function InviteList({ query, onSelect }: InviteListProps): ReactNode {
           <ListRow
             title={formatInviteCode(invite.code)}
             subtitle={describeExpiry(invite, today, timezone)}
-            leading={<IconCircle icon="key-outline" size={SIZE.avatar} />}
+            leading={<IconCircle icon="key-outline" size={METRICS.avatar} />}
             badge={<RoleBadge role={invite.role} />}
             hasChevron
             onPress={() => onSelect(invite)}
@@ -60,4 +60,4 @@ export function InviteList({ query, onSelect }: InviteListProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingBottom: SPACING.xl } });
+const styles = StyleSheet.create({ list: { paddingBottom: SPACE.xl } });

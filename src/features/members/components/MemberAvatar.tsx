@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StyledText } from '@/components/common/StyledText';
 import type { ColorName } from '@/constants';
-import { COLORS, RADIUS, SIZE } from '@/constants';
+import { METRICS, PALETTE, RADII } from '@/constants';
 import { getAvatarColor } from '@/utils/getAvatarColor';
 
 import { getInitials } from '../services/memberLabels';
@@ -13,12 +13,12 @@ type MemberAvatarProps = { userId: string; displayName: string; size?: number; c
 export function MemberAvatar({
   userId,
   displayName,
-  size = SIZE.avatar,
+  size = METRICS.avatar,
   color = getAvatarColor(userId),
 }: MemberAvatarProps): ReactNode {
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: COLORS[color] }]}>
-      <StyledText variant={size > SIZE.avatar ? 'sheetTitle' : 'bodyStrong'} maxFontSizeMultiplier={1}>
+    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: PALETTE[color] }]}>
+      <StyledText variant={size > METRICS.avatar ? 'sheetTitle' : 'bodyStrong'} maxFontSizeMultiplier={1}>
         {getInitials(displayName)}
       </StyledText>
     </View>
@@ -26,5 +26,5 @@ export function MemberAvatar({
 }
 
 const styles = StyleSheet.create({
-  circle: { borderRadius: RADIUS.full, alignItems: 'center', justifyContent: 'center' },
+  circle: { borderRadius: RADII.full, alignItems: 'center', justifyContent: 'center' },
 });

@@ -8,7 +8,7 @@ import { BlankState } from '@/components/common/BlankState';
 import { CardSegment } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { SearchField } from '@/components/form/SearchField';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useSession } from '@/services/session/SessionContext';
 import { formatDate } from '@/utils/dateFormat';
@@ -71,6 +71,6 @@ export function MemberList({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, gap: SPACING.md },
-  list: { paddingBottom: SPACING.xl },
+  container: { flex: 1, gap: SPACE.md },
+  list: { paddingBottom: SPACE.xl },
 });

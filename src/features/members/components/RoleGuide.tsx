@@ -5,7 +5,7 @@ import { listManageableRoles } from '@domain/permissions';
 import { Card } from '@/components/common/Card';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { StyledText } from '@/components/common/StyledText';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useGroup } from '@/services/session/GroupContext';
 
 import { ROLE_DESCRIPTIONS } from '../services/memberLabels';
@@ -32,7 +32,7 @@ export function RoleGuide(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  guide: { paddingTop: SPACING.sm },
-  card: { gap: SPACING.md },
-  entry: { alignItems: 'flex-start', gap: SPACING.xs },
+  guide: { paddingTop: SPACE.sm },
+  card: { gap: SPACE.md },
+  entry: { alignItems: 'flex-start', gap: SPACE.xs },
 });

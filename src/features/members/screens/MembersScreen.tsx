@@ -10,7 +10,7 @@ import { Notice } from '@/components/common/Notice';
 import { PillTabs } from '@/components/common/PillTabs';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useAreRecordsLoaded, useGroupRecords, useIsOffline } from '@/services/sync/hooks';
 
 import { InviteList } from '../components/InviteList';
@@ -77,5 +77,5 @@ export function MembersScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingTop: SPACING.xs },
+  body: { flex: 1, gap: SPACE.md, paddingHorizontal: SPACE.screen, paddingTop: SPACE.xs },
 });

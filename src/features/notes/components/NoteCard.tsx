@@ -7,7 +7,7 @@ import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { IconCircle } from '@/components/common/IconCircle';
 import { StyledText } from '@/components/common/StyledText';
-import { SIZE, SPACING } from '@/constants';
+import { METRICS, SPACE } from '@/constants';
 import { PendingMark } from '@/features/sync/components/PendingMark';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
@@ -45,8 +45,8 @@ export function NoteCard({ note }: { note: AnimalNote }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: SPACING.md, paddingTop: SPACING.sm, paddingRight: SPACING.xs, gap: 0 },
-  header: { minHeight: SIZE.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  card: { marginTop: SPACE.md, paddingTop: SPACE.sm, paddingRight: SPACE.xs, gap: 0 },
+  header: { minHeight: METRICS.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   description: { flex: 1 },
-  text: { paddingRight: SPACING.md },
+  text: { paddingRight: SPACE.md },
 });

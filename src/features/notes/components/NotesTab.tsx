@@ -8,7 +8,7 @@ import { listByAnimal } from '@domain/groupRecords';
 import { BlankState } from '@/components/common/BlankState';
 import { Button } from '@/components/common/Button';
 import { screenStyles } from '@/components/layout/ScreenFrame';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import type { AnimalTabProps } from '@/features/animals/components/AnimalTabFrame';
 import { AnimalTabFrame } from '@/features/animals/components/AnimalTabFrame';
 import { usePermission } from '@/services/session/GroupContext';
@@ -53,4 +53,4 @@ export function NotesTab({ animal, header }: AnimalTabProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ list: { ...screenStyles.listContent, paddingTop: SPACING.sm } });
+const styles = StyleSheet.create({ list: { ...screenStyles.listContent, paddingTop: SPACE.sm } });

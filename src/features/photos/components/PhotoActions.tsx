@@ -7,7 +7,7 @@ import type { Animal } from '@domain/records';
 import { Button } from '@/components/common/Button';
 import { useToast } from '@/components/common/ToastContext';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useFileWrite } from '@/features/files/hooks/useFileWrite';
 import { readData } from '@/services/api/client';
 import { describeError } from '@/services/api/errorMessages';
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: SPACING.md,
-    paddingBottom: SPACING.lg,
+    gap: SPACE.md,
+    paddingBottom: SPACE.lg,
   },
 });

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { Animal } from '@domain/records';
 import { ApiImage } from '@/components/common/ApiImage';
 import { Touchable } from '@/components/common/Touchable';
-import { COLORS, RADIUS, SIZE, SPACING } from '@/constants';
+import { METRICS, PALETTE, RADII, SPACE } from '@/constants';
 import { ZoomableImage } from '@/features/files/components/ZoomableImage';
 import { getPhotoPath } from '@/services/api/filePaths';
 
@@ -71,20 +71,20 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: SPACING.xs,
-    padding: SPACING.lg,
+    gap: SPACE.xs,
+    padding: SPACE.lg,
   },
   thumbnail: {
-    padding: SPACING.xxs,
+    padding: SPACE.xxs,
     borderWidth: 2,
-    borderRadius: RADIUS.input,
-    borderColor: COLORS.transparent,
+    borderRadius: RADII.input,
+    borderColor: PALETTE.transparent,
   },
-  currentThumbnail: { borderColor: COLORS.actionOnDark },
+  currentThumbnail: { borderColor: PALETTE.actionOnDark },
   thumbnailImage: {
-    width: SIZE.avatar,
-    height: SIZE.avatar,
-    borderRadius: SPACING.sm,
-    backgroundColor: COLORS.textSecondary,
+    width: METRICS.avatar,
+    height: METRICS.avatar,
+    borderRadius: SPACE.sm,
+    backgroundColor: PALETTE.textSecondary,
   },
 });

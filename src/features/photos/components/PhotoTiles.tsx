@@ -8,7 +8,7 @@ import { Icon } from '@/components/common/Icon';
 import { IconCircle } from '@/components/common/IconCircle';
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
-import { COLORS, RADIUS, SIZE, SPACING } from '@/constants';
+import { METRICS, PALETTE, RADII, SPACE } from '@/constants';
 
 const TILE_SIZE = 104;
 
@@ -35,7 +35,7 @@ export function LocalPhotoTile({ uri, status, onRemove }: LocalPhotoTileProps): 
     <View style={styles.tile}>
       <Image source={uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       {status === 'uploading' ? (
-        <ActivityIndicator aria-label="Uploading photo" color={COLORS.card} style={styles.progress} />
+        <ActivityIndicator aria-label="Uploading photo" color={PALETTE.card} style={styles.progress} />
       ) : (
         <Touchable aria-label="Remove photo" onPress={onRemove} style={styles.remove}>
           <IconCircle icon="close" tone="neutral" size={28} />
@@ -72,13 +72,13 @@ const styles = StyleSheet.create({
     height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.card,
-    backgroundColor: COLORS.periwinkleFaint,
+    borderRadius: RADII.card,
+    backgroundColor: PALETTE.periwinkleFaint,
     overflow: 'hidden',
   },
-  add: { gap: SPACING.xs, borderWidth: 1, borderStyle: 'dashed', borderColor: COLORS.periwinkle },
-  wide: { width: '100%', height: SIZE.button, flexDirection: 'row', gap: SPACING.sm },
+  add: { gap: SPACE.xs, borderWidth: 1, borderStyle: 'dashed', borderColor: PALETTE.periwinkle },
+  wide: { width: '100%', height: METRICS.button, flexDirection: 'row', gap: SPACE.sm },
   badge: { position: 'absolute', left: 6, bottom: 6 },
   remove: { position: 'absolute', top: 0, right: 0, alignItems: 'center' },
-  progress: { position: 'absolute', inset: 0, backgroundColor: COLORS.backdrop },
+  progress: { position: 'absolute', inset: 0, backgroundColor: PALETTE.backdrop },
 });

@@ -6,7 +6,7 @@ import { splitIntoChunks } from '@domain/collections';
 import { formatCount } from '@domain/text';
 import { Icon } from '@/components/common/Icon';
 import { StyledText } from '@/components/common/StyledText';
-import { COLORS, SPACING } from '@/constants';
+import { PALETTE, SPACE } from '@/constants';
 
 const DAYS_PER_ROW = 15;
 const LEGEND = [
@@ -62,15 +62,15 @@ export function CareGridLegend(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: SPACING.xs },
-  row: { flexDirection: 'row', gap: SPACING.xs },
+  grid: { gap: SPACE.xs },
+  row: { flexDirection: 'row', gap: SPACE.xs },
   cell: { flex: 1, aspectRatio: 1, borderRadius: 5, alignItems: 'center', justifyContent: 'center' },
-  done: { backgroundColor: COLORS.periwinkle },
-  skipped: { backgroundColor: COLORS.creamStrong },
-  missed: { backgroundColor: COLORS.dangerBorder },
-  open: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2, outlineColor: COLORS.action },
-  notDue: { backgroundColor: COLORS.muted },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  done: { backgroundColor: PALETTE.periwinkle },
+  skipped: { backgroundColor: PALETTE.creamStrong },
+  missed: { backgroundColor: PALETTE.dangerBorder },
+  open: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2, outlineColor: PALETTE.action },
+  notDue: { backgroundColor: PALETTE.muted },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   legendCell: { width: 14, flexDirection: 'row' },
 });

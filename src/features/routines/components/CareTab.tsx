@@ -11,7 +11,7 @@ import { BlankState } from '@/components/common/BlankState';
 import { Button } from '@/components/common/Button';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { screenStyles } from '@/components/layout/ScreenFrame';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import type { AnimalTabProps } from '@/features/animals/components/AnimalTabFrame';
 import { AnimalTabFrame } from '@/features/animals/components/AnimalTabFrame';
 import { useLocalDay } from '@/services/device/ClockContext';
@@ -86,6 +86,6 @@ export function CareTab({ animal, header }: AnimalTabProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { ...screenStyles.listContent, paddingTop: SPACING.sm },
-  gap: { paddingTop: SPACING.md },
+  list: { ...screenStyles.listContent, paddingTop: SPACE.sm },
+  gap: { paddingTop: SPACE.md },
 });

@@ -14,7 +14,7 @@ import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { DateTimeSheet } from '@/components/modal/DateTimeSheet';
-import { COLORS, RADIUS } from '@/constants';
+import { PALETTE, RADII } from '@/constants';
 import { useDevice } from '@/services/device/DeviceContext';
 import { formatTime } from '@/utils/dateFormat';
 
@@ -95,9 +95,9 @@ const styles = StyleSheet.create({
     right: 0,
     top: 3,
     bottom: 3,
-    borderRadius: RADIUS.full,
+    borderRadius: RADII.full,
     borderWidth: 1,
-    borderColor: COLORS.inputBorder,
+    borderColor: PALETTE.inputBorder,
   },
   time: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 13 },
   removableTime: { paddingRight: 0, marginRight: -6 },

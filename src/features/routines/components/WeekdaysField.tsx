@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
 import { FieldFrame } from '@/components/form/FieldFrame';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 import { createDateFormatter, formatLongWeekday, getWeekdayDate, listWeekdays } from '@/utils/dateFormat';
 
 const formatWeekdayInitial = createDateFormatter({ weekday: 'narrow' });
@@ -47,15 +47,15 @@ export function WeekdaysField({ weekdays, onChange, error }: WeekdaysFieldProps)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xxs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.xxs },
   target: { flexBasis: '14.2%', alignItems: 'center' },
   day: {
     width: 41,
     height: 41,
-    borderRadius: RADIUS.full,
-    backgroundColor: COLORS.page,
+    borderRadius: RADII.full,
+    backgroundColor: PALETTE.page,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  selectedDay: { backgroundColor: COLORS.action },
+  selectedDay: { backgroundColor: PALETTE.action },
 });

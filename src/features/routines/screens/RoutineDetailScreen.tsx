@@ -15,7 +15,7 @@ import { StyledText } from '@/components/common/StyledText';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { SIZE, SPACING } from '@/constants';
+import { METRICS, SPACE } from '@/constants';
 import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { RoutineReminderSwitch } from '@/features/reminders/components/RoutineReminderSwitch';
 import { useLocalDay } from '@/services/device/ClockContext';
@@ -71,7 +71,7 @@ export function RoutineDetailScreen({
         <ListRow
           title={describeRoutineSchedule(details)}
           subtitle={`${describeNextDates(latestRevision, routine.startDate, today)}\n${period}`}
-          leading={<IconCircle icon="repeat" size={SIZE.avatar} />}
+          leading={<IconCircle icon="repeat" size={METRICS.avatar} />}
         />
         <ListRow
           title={describeAnimals(animals) || 'No active animals'}
@@ -88,4 +88,4 @@ export function RoutineDetailScreen({
   );
 }
 
-const styles = StyleSheet.create({ titles: { alignItems: 'flex-start', gap: SPACING.xs } });
+const styles = StyleSheet.create({ titles: { alignItems: 'flex-start', gap: SPACE.xs } });

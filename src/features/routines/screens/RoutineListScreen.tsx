@@ -16,7 +16,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { SearchField } from '@/components/form/SearchField';
 import { ScreenFrame, screenStyles } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { PendingMark } from '@/features/sync/components/PendingMark';
 import { useLocalDay } from '@/services/device/ClockContext';
@@ -120,4 +120,4 @@ export function RoutineListScreen({
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({ search: { paddingBottom: SPACE.md } });

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { StyledText } from '@/components/common/StyledText';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 
 import { useOpenAccountDeletion } from './AccountDeletionProvider';
 import { SettingsRow } from './SettingsRow';
@@ -51,4 +51,4 @@ export function AccountSections(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ version: { paddingTop: SPACING.lg } });
+const styles = StyleSheet.create({ version: { paddingTop: SPACE.lg } });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { CardList } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { GroupTypeAvatar } from '@/features/groups/components/GroupTypeAvatar';
 import { GROUP_TYPE_DETAILS } from '@/features/groups/groupLabels';
 import type { OwnMembership } from '@/services/sync/AccountStore';
@@ -50,6 +50,6 @@ export function OwnedGroupList({ groups, onTransfer, onDelete }: OwnedGroupListP
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: 14, paddingBottom: 10 },
+  actions: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: 14, paddingBottom: 10 },
   action: { flex: 1 },
 });

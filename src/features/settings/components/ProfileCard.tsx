@@ -6,7 +6,7 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 import { displayNameFormSchema } from '@/features/auth/displayNameForm';
 import { MemberAvatar } from '@/features/members/components/MemberAvatar';
 import { describeError } from '@/services/api/errorMessages';
@@ -63,7 +63,7 @@ export function ProfileCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  avatarRing: { padding: 3, borderRadius: RADIUS.full, backgroundColor: COLORS.card },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  avatarRing: { padding: 3, borderRadius: RADII.full, backgroundColor: PALETTE.card },
   text: { flex: 1 },
 });

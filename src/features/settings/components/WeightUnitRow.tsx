@@ -7,7 +7,7 @@ import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
 import { PillTabs } from '@/components/common/PillTabs';
 import { useToast } from '@/components/common/ToastContext';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { describeError } from '@/services/api/errorMessages';
 import { useAccount } from '@/services/session/SessionContext';
 
@@ -38,4 +38,4 @@ export function WeightUnitRow(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ control: { marginRight: SPACING.sm } });
+const styles = StyleSheet.create({ control: { marginRight: SPACE.sm } });

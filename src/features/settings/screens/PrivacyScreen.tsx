@@ -10,7 +10,7 @@ import { StyledText } from '@/components/common/StyledText';
 import { useToast } from '@/components/common/ToastContext';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { describeError } from '@/services/api/errorMessages';
 import { useAccount } from '@/services/session/SessionContext';
 
@@ -81,6 +81,6 @@ export function PrivacyScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   text: { flex: 1 },
 });

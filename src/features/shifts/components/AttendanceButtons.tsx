@@ -5,7 +5,7 @@ import type { ShiftSignup } from '@domain/records';
 import { ATTENDANCE_VALUES } from '@domain/records';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { COLORS, RADIUS, TONES } from '@/constants';
+import { PALETTE, RADII, TONES } from '@/constants';
 
 import { useMarkAttendance } from '../hooks/useMarkAttendance';
 import { SIGNUP_BADGES } from '../services/shiftState';
@@ -18,7 +18,7 @@ export function AttendanceButtons({ signup, name }: { signup: ShiftSignup; name:
       {ATTENDANCE_VALUES.map((attendance) => {
         const { label, tone } = SIGNUP_BADGES[attendance];
         const isSelected = signup.attendance === attendance;
-        const color = COLORS[TONES[tone].foreground];
+        const color = PALETTE[TONES[tone].foreground];
         return (
           <Touchable
             key={attendance}
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,
-    borderColor: COLORS.checkboxBorder,
-    borderRadius: RADIUS.full,
+    borderColor: PALETTE.checkboxBorder,
+    borderRadius: RADII.full,
   },
 });

@@ -7,7 +7,7 @@ import { addDays, countDaysInMonth, getDayOfMonth, listDates } from '@domain/dat
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
 import type { DayMarker } from '@/components/common/WeekStrip';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 import { formatLongDay, formatShortWeekday, listWeekDates } from '@/utils/dateFormat';
 
 import { DAY_MARKERS } from '../services/shiftViews';
@@ -32,7 +32,7 @@ function listMonthWeeks(date: DateString): (DateString | null)[][] {
 }
 
 function MarkerDot({ marker, isInverted }: { marker: DayMarker | null; isInverted?: boolean }): ReactNode {
-  const color = marker ? COLORS[isInverted ? 'card' : marker.color] : COLORS.transparent;
+  const color = marker ? PALETTE[isInverted ? 'card' : marker.color] : PALETTE.transparent;
   return (
     <View
       style={
@@ -110,7 +110,7 @@ export function MonthGrid({ selectedDate, today, onSelect, getMarker }: MonthGri
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -SPACING.md, gap: SPACING.xs },
+  grid: { marginHorizontal: -SPACE.md, gap: SPACE.xs },
   week: { flexDirection: 'row' },
   cell: { flex: 1, alignItems: 'center' },
   day: {
@@ -118,12 +118,12 @@ const styles = StyleSheet.create({
     minHeight: 42,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.input + 2,
+    borderRadius: RADII.input + 2,
   },
-  today: { backgroundColor: COLORS.periwinkleSoft },
-  selectedDay: { backgroundColor: COLORS.action },
-  dot: { width: 6, height: 6, margin: 1, borderRadius: RADIUS.full },
-  ring: { width: 8, height: 8, borderWidth: 2, borderRadius: RADIUS.full },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.md },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  today: { backgroundColor: PALETTE.periwinkleSoft },
+  selectedDay: { backgroundColor: PALETTE.action },
+  dot: { width: 6, height: 6, margin: 1, borderRadius: RADII.full },
+  ring: { width: 8, height: 8, borderWidth: 2, borderRadius: RADII.full },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.md },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

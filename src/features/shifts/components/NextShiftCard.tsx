@@ -7,7 +7,7 @@ import { hasShiftStarted } from '@domain/shifts';
 import { Icon } from '@/components/common/Icon';
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
-import { COLORS, RADIUS, SIZE, SPACING } from '@/constants';
+import { METRICS, PALETTE, RADII, SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 
 import { formatDayAndTimes } from '../services/shiftLabels';
@@ -34,19 +34,19 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.card,
-    backgroundColor: COLORS.periwinkleSoft,
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADII.card,
+    backgroundColor: PALETTE.periwinkleSoft,
   },
   iconCircle: {
-    width: SIZE.chip,
-    height: SIZE.chip,
+    width: METRICS.chip,
+    height: METRICS.chip,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.full,
-    backgroundColor: COLORS.card,
+    borderRadius: RADII.full,
+    backgroundColor: PALETTE.card,
   },
   text: { flex: 1 },
 });

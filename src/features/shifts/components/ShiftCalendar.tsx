@@ -7,7 +7,7 @@ import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { StyledText } from '@/components/common/StyledText';
 import { WeekStrip } from '@/components/common/WeekStrip';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { formatMonthAndYear } from '@/utils/dateFormat';
 
@@ -80,6 +80,6 @@ export function ShiftCalendar({
 }
 
 const styles = StyleSheet.create({
-  navigation: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
-  month: { flex: 1, paddingLeft: SPACING.xxs },
+  navigation: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.sm },
+  month: { flex: 1, paddingLeft: SPACE.xxs },
 });

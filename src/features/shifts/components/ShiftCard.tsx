@@ -8,7 +8,7 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
-import { COLORS, PRESSED_STYLE, SPACING } from '@/constants';
+import { PALETTE, PRESSED_STYLE, SPACE } from '@/constants';
 import { PendingMark } from '@/features/sync/components/PendingMark';
 import { useLocalDay } from '@/services/device/ClockContext';
 
@@ -78,14 +78,14 @@ export function ShiftCard({ roster, context }: { roster: Roster; context: ShiftC
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.md, paddingVertical: 14 },
-  unfilledCard: { borderColor: COLORS.warningMarker },
+  card: { marginBottom: SPACE.md, paddingVertical: 14 },
+  unfilledCard: { borderColor: PALETTE.warningMarker },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.md,
-    rowGap: SPACING.xs,
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
   },
   growing: { flexGrow: 1, flexBasis: 110 },
 });

@@ -6,7 +6,7 @@ import { CUTOFF_HOURS } from '@domain/shifts';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { StepList } from '@/components/common/StepList';
 import { StyledText } from '@/components/common/StyledText';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 
 import type { Roster } from '../services/rosters';
 import { findUserSignup } from '../services/rosters';
@@ -50,4 +50,4 @@ export function ShiftChecklist({ roster, context }: { roster: Roster; context: S
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.md } });
+const styles = StyleSheet.create({ content: { gap: SPACE.md } });

@@ -7,7 +7,7 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { IconCircle } from '@/components/common/IconCircle';
 import { StyledText } from '@/components/common/StyledText';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { formatLongDay } from '@/utils/dateFormat';
 
@@ -45,9 +45,9 @@ export function ShiftSummary({ roster, context }: { roster: Roster; context: Shi
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
-  titleRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.xs },
+  card: { gap: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.md },
+  titleRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACE.xs },
   title: { flexShrink: 1 },
   period: { flex: 1 },
 });

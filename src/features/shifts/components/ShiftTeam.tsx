@@ -11,7 +11,7 @@ import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { useToast } from '@/components/common/ToastContext';
-import { SIZE } from '@/constants';
+import { METRICS } from '@/constants';
 import { MemberAvatar } from '@/features/members/components/MemberAvatar';
 import { PendingMark } from '@/features/sync/components/PendingMark';
 import { useGroupRecords } from '@/services/sync/hooks';
@@ -92,7 +92,7 @@ export function ShiftTeam({ roster, context }: { roster: Roster; context: ShiftC
               <IconCircle
                 icon="person-add-outline"
                 tone={hasFreeSlots ? 'warning' : 'neutral'}
-                size={SIZE.avatar}
+                size={METRICS.avatar}
               />
             }
           />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { StyledText } from '@/components/common/StyledText';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 
 import type { Roster } from '../services/rosters';
 
@@ -18,4 +18,4 @@ export function SlotProgress({ roster: { shift, filledCount } }: { roster: Roste
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: SPACING.xs } });
+const styles = StyleSheet.create({ container: { gap: SPACE.xs } });

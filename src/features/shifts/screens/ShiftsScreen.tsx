@@ -11,7 +11,7 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/common/F
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { HeaderButton } from '@/components/layout/HeaderButton';
 import { screenStyles } from '@/components/layout/ScreenFrame';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { TabScreenFrame } from '@/features/groups/components/TabScreenFrame';
 import { VolunteersButton } from '@/features/volunteers/components/VolunteersButton';
 import { useLocalDay } from '@/services/device/ClockContext';
@@ -135,5 +135,5 @@ export function ShiftsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { ...screenStyles.listContent, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  header: { gap: SPACING.md, paddingTop: SPACING.sm },
+  header: { gap: SPACE.md, paddingTop: SPACE.sm },
 });

@@ -7,7 +7,7 @@ import { Button } from '@/components/common/Button';
 import { CardSegment } from '@/components/common/Card';
 import { StyledText } from '@/components/common/StyledText';
 import { Sheet } from '@/components/modal/Sheet';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useGroupRecords } from '@/services/sync/hooks';
 import type { CompletionConflict } from '@/services/sync/writes/writeDefinition';
@@ -56,6 +56,6 @@ export function ConflictSheet({ conflicts, onDismiss, onClose }: ConflictSheetPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md, padding: 14 },
+  row: { flexDirection: 'row', gap: SPACE.md, padding: 14 },
   text: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { StyledText } from '@/components/common/StyledText';
 import { useToast } from '@/components/common/ToastContext';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 
 import { useOriginText } from '../hooks/useOriginText';
 import type { Failure } from '../services/syncLabels';
@@ -78,15 +78,15 @@ export function FailureCard({ failure, onRetry, onDiscard }: FailureCardProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.md, paddingBottom: SPACING.md },
+  card: { marginBottom: SPACE.md, paddingBottom: SPACE.md },
   quote: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    borderRadius: RADIUS.input,
-    backgroundColor: COLORS.page,
+    borderRadius: RADII.input,
+    backgroundColor: PALETTE.page,
   },
-  quotedText: { flex: 1, paddingLeft: SPACING.md, paddingVertical: 11 },
+  quotedText: { flex: 1, paddingLeft: SPACE.md, paddingVertical: 11 },
   reason: { flexDirection: 'row', gap: 6 },
   reasonText: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
 });

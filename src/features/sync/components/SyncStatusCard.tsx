@@ -6,7 +6,7 @@ import { Card } from '@/components/common/Card';
 import { IconCircle } from '@/components/common/IconCircle';
 import { Notice } from '@/components/common/Notice';
 import { StyledText } from '@/components/common/StyledText';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { usePullToRefresh } from '@/services/sync/usePullToRefresh';
 
 import type { SyncStatus } from '../services/syncLabels';
@@ -54,8 +54,8 @@ export function SyncStatusCard({ status }: { status: SyncStatus }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.md, paddingVertical: SPACING.sm },
-  card: { gap: SPACING.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  container: { gap: SPACE.md, paddingVertical: SPACE.sm },
+  card: { gap: SPACE.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   titles: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { ProgressBar } from '@/components/common/ProgressBar';
-import { SIZE, SPACING } from '@/constants';
+import { METRICS, SPACE } from '@/constants';
 import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
@@ -93,14 +93,14 @@ export function AgendaGroupRow({ row, actions }: AgendaGroupRowProps): ReactNode
 const styles = StyleSheet.create({
   // The fixed minimum height keeps the list still when the button disappears.
   progressRow: {
-    minHeight: SIZE.touchTarget,
+    minHeight: METRICS.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    marginTop: -SPACING.sm,
-    marginBottom: SPACING.sm,
+    marginTop: -SPACE.sm,
+    marginBottom: SPACE.sm,
     paddingHorizontal: 14,
   },
-  progress: { flex: 1, minWidth: SPACING.xxl, paddingRight: SPACING.md },
+  progress: { flex: 1, minWidth: SPACE.xxl, paddingRight: SPACE.md },
 });

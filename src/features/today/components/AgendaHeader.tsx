@@ -9,7 +9,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { StyledText } from '@/components/common/StyledText';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { ReminderPermissionBanner } from '@/features/reminders/components/ReminderPermissionBanner';
 import { ConflictNotice } from '@/features/sync/components/ConflictNotice';
@@ -76,7 +76,7 @@ export function AgendaHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingTop: SPACING.sm },
-  otherDay: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: SPACING.md },
+  header: { gap: SPACE.md, paddingTop: SPACE.sm },
+  otherDay: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: SPACE.md },
   otherDayText: { flexGrow: 1 },
 });

@@ -8,7 +8,7 @@ import { CardSegment } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { SectionTitle } from '@/components/common/SectionTitle';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { isEqualToDepth } from '@/utils/isEqualToDepth';
 
@@ -85,4 +85,4 @@ function AgendaRowContent({
 /** Rows are rebuilt on every change, so they are compared by content: props, then the row, then its occurrence and animal lists. */
 export const AgendaRowView = memo(AgendaRowContent, (previous, next) => isEqualToDepth(previous, next, 3));
 
-const styles = StyleSheet.create({ gap: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({ gap: { paddingBottom: SPACE.md } });

@@ -7,7 +7,7 @@ import { formatCount } from '@domain/text';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { StyledText } from '@/components/common/StyledText';
-import { COLORS, SPACING } from '@/constants';
+import { PALETTE, SPACE } from '@/constants';
 import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { formatTime } from '@/utils/dateFormat';
 
@@ -54,11 +54,11 @@ export function DayProgress({
     <Card tone="periwinkle" style={styles.card}>
       <View role="img" accessible aria-label={`${doneCount} of ${totalCount} done`} style={styles.ring}>
         <Svg width={RING_SIZE} height={RING_SIZE} style={styles.arc}>
-          <Circle {...ring} stroke={COLORS.card} />
+          <Circle {...ring} stroke={PALETTE.card} />
           {doneCount > 0 && (
             <Circle
               {...ring}
-              stroke={COLORS.action}
+              stroke={PALETTE.action}
               strokeLinecap="round"
               strokeDasharray={[(RING_LENGTH * doneCount) / totalCount, RING_LENGTH]}
             />
@@ -87,7 +87,7 @@ export function DayProgress({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.md },
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   text: { flex: 1 },

@@ -7,7 +7,7 @@ import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { MemberAvatar } from '@/features/members/components/MemberAvatar';
 import { readData } from '@/services/api/client';
 import { describeError } from '@/services/api/errorMessages';
@@ -86,7 +86,7 @@ export function ApplicantRow({ applicant }: { applicant: Membership }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: 14, paddingBottom: SPACING.md, gap: SPACING.sm },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  footer: { paddingHorizontal: 14, paddingBottom: SPACE.md, gap: SPACE.sm },
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
   button: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import { Icon } from '@/components/common/Icon';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { PendingMark } from '@/features/sync/components/PendingMark';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useGroupRecords } from '@/services/sync/hooks';
@@ -66,9 +66,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACE.sm,
     paddingHorizontal: 14,
-    paddingVertical: SPACING.md,
+    paddingVertical: SPACE.md,
   },
-  text: { flex: 1, gap: SPACING.xxs },
+  text: { flex: 1, gap: SPACE.xxs },
 });

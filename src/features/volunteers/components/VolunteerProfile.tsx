@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Membership } from '@domain/records';
 import { Card } from '@/components/common/Card';
 import { StyledText } from '@/components/common/StyledText';
-import { COLORS, RADIUS, SPACING } from '@/constants';
+import { PALETTE, RADII, SPACE } from '@/constants';
 import { MemberAvatar } from '@/features/members/components/MemberAvatar';
 
 import type { AttendanceCounts } from '../services/volunteers';
@@ -52,17 +52,17 @@ export function VolunteerProfile({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  avatarRing: { padding: 3, borderRadius: RADIUS.full, backgroundColor: COLORS.card },
+  card: { gap: SPACE.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  avatarRing: { padding: 3, borderRadius: RADII.full, backgroundColor: PALETTE.card },
   names: { flex: 1 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   tile: {
     flexGrow: 1,
     minWidth: 76,
     alignItems: 'center',
-    padding: SPACING.sm,
-    borderRadius: RADIUS.input,
-    backgroundColor: COLORS.card,
+    padding: SPACE.sm,
+    borderRadius: RADII.input,
+    backgroundColor: PALETTE.card,
   },
 });

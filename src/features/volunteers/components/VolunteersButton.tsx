@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
-import { COLORS, RADIUS, SIZE, SPACING } from '@/constants';
+import { METRICS, PALETTE, RADII, SPACE } from '@/constants';
 import { useGroupRecords } from '@/services/sync/hooks';
 
 import { listVolunteers } from '../services/volunteers';
@@ -35,24 +35,24 @@ export function VolunteersButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { alignItems: 'center', marginRight: SPACING.xs },
+  target: { alignItems: 'center', marginRight: SPACE.xs },
   surface: {
-    width: SIZE.chip,
-    height: SIZE.chip,
+    width: METRICS.chip,
+    height: METRICS.chip,
     borderWidth: 1,
-    borderColor: COLORS.inputBorder,
-    borderRadius: RADIUS.full,
-    backgroundColor: COLORS.card,
+    borderColor: PALETTE.inputBorder,
+    borderRadius: RADII.full,
+    backgroundColor: PALETTE.card,
     alignItems: 'center',
     justifyContent: 'center',
   },
   badge: {
     position: 'absolute',
-    top: -SPACING.xxs,
-    right: -SPACING.xxs,
+    top: -SPACE.xxs,
+    right: -SPACE.xxs,
     minWidth: 18,
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADIUS.full,
-    backgroundColor: COLORS.danger,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADII.full,
+    backgroundColor: PALETTE.danger,
   },
 });

@@ -13,7 +13,7 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { ScreenFrame, screenStyles } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { useShiftContext } from '@/features/shifts/hooks/useShiftContext';
 import { findUserSignup, listRosters } from '@/features/shifts/services/rosters';
 import { formatDayAndTimes } from '@/features/shifts/services/shiftLabels';
@@ -78,4 +78,4 @@ export function VolunteerDetailScreen({ route }: StaticScreenProps<{ userId: str
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: SPACING.sm, gap: SPACING.xs } });
+const styles = StyleSheet.create({ header: { paddingTop: SPACE.sm, gap: SPACE.xs } });

@@ -15,7 +15,7 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { SearchField } from '@/components/form/SearchField';
 import { ScreenFrame, screenStyles } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { SPACING } from '@/constants';
+import { SPACE } from '@/constants';
 import { MemberAvatar } from '@/features/members/components/MemberAvatar';
 import { useShiftContext } from '@/features/shifts/hooks/useShiftContext';
 import { listRosters } from '@/features/shifts/services/rosters';
@@ -116,6 +116,6 @@ export function VolunteersScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  blankState: { paddingVertical: SPACING.xxl },
-  search: { paddingBottom: SPACING.md },
+  blankState: { paddingVertical: SPACE.xxl },
+  search: { paddingBottom: SPACE.md },
 });
