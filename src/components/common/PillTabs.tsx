@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PALETTE, RADII, SPACE } from '@/constants';
 
@@ -12,7 +12,7 @@ type PillTabsProps<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** A segmented control. It scrolls sideways when large text makes it wider than the screen. */
+/** A segmented control. It wraps when large text makes it wider than the screen, so that every option stays visible. */
 export function PillTabs<Value extends string>({
   options,
   value,
@@ -20,48 +20,42 @@ export function PillTabs<Value extends string>({
 }: PillTabsProps<Value>): ReactNode {
   return (
     <View role="tablist" style={styles.frame}>
-      <ScrollView
-        horizontal
-        bounces={false}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, isSelected && styles.selectedPill]}>
-                <StyledText
-                  variant={isSelected ? 'label' : 'detailMedium'}
-                  color={isSelected ? 'textOnAction' : 'textSecondary'}
-                >
-                  {option.label}
-                </StyledText>
-              </View>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+              <StyledText
+                variant={isSelected ? 'label' : 'detailMedium'}
+                maxFontSizeMultiplier={1.5}
+                color={isSelected ? 'textOnAction' : 'textSecondary'}
+              >
+                {option.label}
+              </StyledText>
+            </View>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    borderRadius: RADII.full,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADII.sheet,
     borderWidth: 1,
     borderColor: PALETTE.cardBorder,
     backgroundColor: PALETTE.card,
-    overflow: 'hidden',
   },
-  content: { flexGrow: 1, paddingHorizontal: SPACE.xs },
   tab: { flexGrow: 1, paddingVertical: SPACE.xs },
   pill: {
     minHeight: 36,

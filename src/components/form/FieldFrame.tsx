@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StyledText } from '@/components/common/StyledText';
 import { METRICS, PALETTE, RADII, SPACE } from '@/constants';
+import { useIsCompact } from '@/utils/useIsCompact';
 
 export type FieldFrameProps = {
   label: string;
@@ -42,10 +43,11 @@ export function FieldFrame({
 
 /** Lays fields out side by side, and one below the other when the screen is too narrow. */
 export function FieldRow({ children }: { children: ReactNode[] }): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <View style={styles.row}>
       {children.map((child, index) => (
-        <View key={index} style={styles.column}>
+        <View key={index} style={[styles.column, isCompact && styles.fullColumn]}>
           {child}
         </View>
       ))}
@@ -71,4 +73,5 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   column: { flexGrow: 1, flexBasis: 150 },
+  fullColumn: { flexBasis: '100%' },
 });
