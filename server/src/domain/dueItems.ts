@@ -1,5 +1,5 @@
 import { getOpenArchivePeriod } from './animals.ts';
-import { groupBy, indexBy, sumBy } from './collections.ts';
+import { groupBy, sumBy } from './collections.ts';
 import type { DateString } from './dates.ts';
 import { addDays, compareAscending, listDates } from './dates.ts';
 import type { GroupRecords, RecordMap } from './groupRecords.ts';
@@ -20,13 +20,13 @@ export type HealthDueItem = { entry: HealthEntry; animal: Animal; dueDate: DateS
 
 const joinCompletions = memoize(
   (tasks: readonly ScheduledTask[], completions: RecordMap<Completion>): RoutineTask[] => {
-    const completionsByRoutineId = groupBy(completions.values(), (completion) => completion.routineId);
+    const completionsByTimeSlotId = groupBy(completions.values(), (completion) => completion.timeSlotId);
     return tasks.map((task) => {
-      const routineCompletions = completionsByRoutineId.get(task.revision.routineId) ?? [];
-      const completionsByAnimalId = indexBy(
-        routineCompletions.filter((completion) => completion.timeSlotId === task.timeSlot.id),
-        (completion) => completion.animalId,
-      );
+      const completionsByAnimalId = new Map<string, Completion>();
+      for (const completion of completionsByTimeSlotId.get(task.timeSlot.id) ?? []) {
+        if (completion.routineId === task.revision.routineId)
+          completionsByAnimalId.set(completion.animalId, completion);
+      }
       const openAnimals =
         completionsByAnimalId.size === 0
           ? task.animals

@@ -1,5 +1,5 @@
 import type { FindOptions, Model, ModelStatic, ProjectionAlias, WhereOptions } from 'sequelize';
-import { Op } from 'sequelize';
+import { DataTypes, literal, Op } from 'sequelize';
 import type { z } from 'zod';
 
 import type { Permission } from '../../domain/permissions.ts';
@@ -22,17 +22,28 @@ export type RecordSource<Item> = {
 
 type SourceRow<Item> = { id: string; syncVersion: number; record: Item | null };
 
+/** PostgreSQL formats timestamps, which is cheaper than parsing a `Date` and formatting it again. */
+function selectField<Item>(
+  { model, computedFields }: RecordSource<Item>,
+  fieldName: string,
+): string | ProjectionAlias {
+  const expression = computedFields?.[fieldName];
+  if (expression) return [expression, fieldName];
+  const column = model.getAttributes()[fieldName];
+  if (!(column?.type instanceof DataTypes.DATE)) return fieldName;
+  return [
+    literal(`to_char("${column.field}" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`),
+    fieldName,
+  ];
+}
+
 /** Reads raw rows of the reader's group, with timestamps as ISO strings. */
 export async function readSourceRows<Item>(
   source: RecordSource<Item>,
   access: GroupAccess,
   options: Pick<FindOptions, 'where' | 'order' | 'limit'>,
 ): Promise<SourceRow<Item>[]> {
-  const fieldNames = Object.keys(source.schema.shape);
-  const attributes = fieldNames.map((name): string | ProjectionAlias => {
-    const expression = source.computedFields?.[name];
-    return expression ? [expression, name] : name;
-  });
+  const attributes = Object.keys(source.schema.shape).map((fieldName) => selectField(source, fieldName));
   const rows = (await source.model.findAll({
     ...options,
     where: { [Op.and]: [{ groupId: access.groupId }, options.where ?? {}] },
@@ -40,17 +51,8 @@ export async function readSourceRows<Item>(
     raw: true,
   })) as unknown as (Record<string, unknown> & { id: string; syncVersion: number })[];
 
-  return rows.map((row) => {
-    const fields: Record<string, unknown> = {};
-    for (const name of fieldNames) {
-      const value = row[name];
-      fields[name] = value instanceof Date ? value.toISOString() : value;
-    }
+  return rows.map(({ syncVersion, ...fields }) => {
     const record = fields as Item;
-    return {
-      id: row.id,
-      syncVersion: row.syncVersion,
-      record: source.redact ? source.redact(record, access) : record,
-    };
+    return { id: fields.id, syncVersion, record: source.redact ? source.redact(record, access) : record };
   });
 }
