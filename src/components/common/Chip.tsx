@@ -50,6 +50,7 @@ export function Chip({
           variant={isSelected ? 'controlStrong' : 'control'}
           color={foreground}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.6}
           style={styles.label}
         >
           {label}

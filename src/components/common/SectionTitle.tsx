@@ -22,7 +22,12 @@ export function SectionTitle({ title, color, action }: SectionTitleProps): React
       </StyledText>
       {action && (
         <Touchable onPress={action.onPress}>
-          <StyledText variant="controlStrong" color="action" style={styles.action}>
+          <StyledText
+            variant="controlStrong"
+            color="action"
+            maxFontSizeMultiplier={1.5}
+            style={styles.action}
+          >
             {action.label}
           </StyledText>
         </Touchable>
@@ -35,10 +40,12 @@ const styles = StyleSheet.create({
   row: {
     minHeight: METRICS.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACE.md,
+    alignContent: 'center',
+    columnGap: SPACE.md,
     paddingHorizontal: SPACE.xxs,
   },
-  title: { flex: 1, paddingTop: SPACE.xs },
+  title: { flexGrow: 1, flexShrink: 1, paddingTop: SPACE.xs },
   action: { paddingTop: SPACE.xs, textAlign: 'right' },
 });

@@ -37,7 +37,7 @@ export function ShiftCard({ roster, context }: { roster: Roster; context: ShiftC
     <Card style={[styles.card, isHighlighted && styles.unfilledCard]}>
       <Touchable onPress={openShift}>
         <View style={styles.row}>
-          <View style={styles.growing}>
+          <View style={styles.titles}>
             <StyledText
               variant="cardTitle"
               color={shift.cancelledAt ? 'textSecondary' : 'text'}
@@ -87,5 +87,7 @@ const styles = StyleSheet.create({
     columnGap: SPACE.md,
     rowGap: SPACE.xs,
   },
+  // Its width follows its text, so the badge moves below a long or enlarged title.
+  titles: { flexGrow: 1, flexShrink: 1 },
   growing: { flexGrow: 1, flexBasis: 110 },
 });
