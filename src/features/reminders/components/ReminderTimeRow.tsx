@@ -30,7 +30,7 @@ export function ReminderTimeRow(): ReactNode {
       <ListRow
         title="Reminder time"
         leading={<IconCircle icon="time-outline" />}
-        trailing={
+        badge={
           <StyledText variant="bodyStrong" color="action">
             {formatTime(timeOfDay)}
           </StyledText>

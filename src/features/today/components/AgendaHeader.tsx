@@ -78,5 +78,5 @@ export function AgendaHeader({
 const styles = StyleSheet.create({
   header: { gap: SPACE.md, paddingTop: SPACE.sm },
   otherDay: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: SPACE.md },
-  otherDayText: { flexGrow: 1 },
+  otherDayText: { flexGrow: 1, flexShrink: 1 },
 });
