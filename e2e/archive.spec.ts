@@ -198,3 +198,43 @@ test('offline, the delete confirmation offers only Archive', async ({ openPhone 
   await tapButton(page, 'Archive instead');
   await expect(findText(page, 'Archive Pip')).toBeVisible();
 });
+
+test('several archived animals are unarchived in one action', async ({ openPhone }) => {
+  const { group, animal } = await createScenario();
+  await archiveAnimals(group, [animal, await createAnimal(group, { name: 'Bo' })]);
+  const page = await openPhone(group.owner);
+  await tapTab(page, 'Animals');
+  await tapTab(page, 'Archived');
+  await tapButton(page, 'Select');
+  await tapButton(page, 'Select all');
+  await tapButton(page, /^Unarchive$/);
+  await tapButton(page, /^Unarchive$/);
+  await pollRecords(group, 'archivePeriods').toMatchObject([{ endDate: getDate() }, { endDate: getDate() }]);
+});
+
+test('a period archived by mistake is removed later', async ({ openPhone }) => {
+  const { group, animal } = await createScenario();
+  await archiveAnimals(group, [animal]);
+  const page = await openPhone(group.owner);
+  await openAnimal(page, 'Pip', 'Archived');
+  await tapButton(page, 'Edit archive details');
+  await tapButton(page, 'Archived by mistake?');
+  await tapButton(page, /^Remove$/);
+  await pollRecords(group, 'archivePeriods').toEqual([]);
+});
+
+test('one health entry is logged for the selected animals', async ({ openPhone }) => {
+  const { group } = await createScenario();
+  await createAnimal(group, { name: 'Bo' });
+  const page = await openPhone(group.owner);
+  await tapTab(page, 'Animals');
+  await tapButton(page, 'Select');
+  await tapButton(page, 'Select all');
+  await tapButton(page, 'Log health entry');
+  await fillField(page, 'Vaccine', 'Myxomatosis');
+  await tapButton(page, /^Save/);
+  await pollRecords(group, 'healthEntries').toMatchObject([
+    { title: 'Myxomatosis' },
+    { title: 'Myxomatosis' },
+  ]);
+});
