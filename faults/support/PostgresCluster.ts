@@ -1,10 +1,10 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+
+import { findFreePort } from '../../server/dev/findFreePort';
 
 const COMMAND_TIMEOUT_MS = 60_000;
 const BINARY_DIRECTORY = execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim();
@@ -25,14 +25,6 @@ function runAsDatabaseUser(program, programArguments) {
 
 export const runPostgresClient = (programName, ...programArguments) =>
   runProgram(getProgramPath(programName), programArguments);
-
-async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** A temporary cluster on loopback. The role in `url` can create databases, but is not a superuser. */
 export class PostgresCluster {

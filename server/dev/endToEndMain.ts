@@ -1,22 +1,13 @@
 // The server for the Playwright tests: a temporary database and files directory, and the exported preview.
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { createTemporaryDatabase } from './databaseAdmin.ts';
+import { findFreePort } from './findFreePort.ts';
 import { startDevServer } from './startDevServer.ts';
-
-async function findFreePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 const database = await createTemporaryDatabase();
 const filesDirectory = await mkdtemp(path.join(tmpdir(), 'tendfold-files-'));

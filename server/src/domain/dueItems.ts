@@ -101,7 +101,7 @@ export function listHealthDueItems(records: GroupRecords): readonly HealthDueIte
   );
 }
 
-export function countOpenItems(tasks: readonly RoutineTask[]): number {
+export function countOpenItems(tasks: readonly Pick<RoutineTask, 'openAnimals'>[]): number {
   return sumBy(tasks, (task) => task.openAnimals.length);
 }
 

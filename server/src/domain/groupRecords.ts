@@ -1,5 +1,6 @@
 import { groupBy, indexBy } from './collections.ts';
 import type { DateString } from './dates.ts';
+import { compareAscending } from './dates.ts';
 import { memoize } from './memoize.ts';
 import type {
   Animal,
@@ -152,4 +153,11 @@ export function getCompletionTitle(
     (records.routineRevisions.get(revisionId ?? '') ?? records.healthEntries.get(healthEntryId ?? ''))
       ?.title ?? 'Care item'
   );
+}
+
+/** The animal's routine completions that `records` holds, latest `completedAt` first. */
+export function listRecentCompletions(records: GroupRecords, animalId: string): Completion[] {
+  return [...records.routineCompletionsByDate.values()]
+    .flatMap((completions) => listByAnimal(completions, animalId))
+    .sort((first, second) => compareAscending(second.completedAt, first.completedAt));
 }

@@ -3,8 +3,12 @@ import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { compareAscending } from '@domain/dates';
-import { findCompletion, getCompletionTitle, getMemberName, listByAnimal } from '@domain/groupRecords';
+import {
+  findCompletion,
+  getCompletionTitle,
+  getMemberName,
+  listRecentCompletions,
+} from '@domain/groupRecords';
 import type { Animal, Completion } from '@domain/records';
 import { capitalizeText, joinDetails } from '@domain/text';
 import { Card, CardList } from '@/components/common/Card';
@@ -27,10 +31,7 @@ export function RecentCare({ animal }: { animal: Animal }): ReactNode {
   const { today, timezone } = useLocalDay();
   const [openedId, setOpenedId] = useState('');
   const openedCompletion = findCompletion(records, openedId);
-  const completions = [...records.routineCompletionsByDate.values()]
-    .flatMap((dayCompletions) => listByAnimal(dayCompletions, animal.id))
-    .sort((first, second) => compareAscending(second.completedAt, first.completedAt))
-    .slice(0, RECENT_COUNT);
+  const completions = listRecentCompletions(records, animal.id).slice(0, RECENT_COUNT);
 
   function describeCompletion({ status, completedAt, completedBy, note }: Completion): string {
     const { date, timeOfDay } = toDeviceLocalTime(completedAt, timezone);

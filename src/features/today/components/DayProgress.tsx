@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { sumBy } from '@domain/collections';
+import { countOpenItems } from '@domain/dueItems';
 import { formatCount } from '@domain/text';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
@@ -19,9 +20,6 @@ const RING_WIDTH = 7;
 const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const MAX_FRACTION_TOTAL = 9;
-
-const countOpenItems = (tasks: readonly AgendaTask[]): number =>
-  sumBy(tasks, ({ openAnimals }) => openAnimals.length);
 
 function describeNextTask({ occurrence, openAnimals }: AgendaTask): string {
   const time = occurrence.kind === 'routine' ? ` at ${formatTime(occurrence.timeSlot.timeOfDay)}` : '';

@@ -1,6 +1,7 @@
 import { groupBy, sumBy } from '@domain/collections';
 import type { DateString } from '@domain/dates';
 import { addDays, compareAscending, listDates } from '@domain/dates';
+import { countOpenItems } from '@domain/dueItems';
 import type { GroupRecords } from '@domain/groupRecords';
 import { OVERDUE_WINDOW_DAYS } from '@domain/limits';
 import type { Animal, Completion, HealthEntry } from '@domain/records';
@@ -137,6 +138,10 @@ function buildTaskRows(
   ];
 }
 
+function countListedOpenItems(listedTasks: ListedTask[]): number {
+  return countOpenItems(listedTasks.map(({ task }) => task));
+}
+
 function getSeriesKey({ task: { occurrence } }: ListedTask): string {
   return occurrence.kind === 'routine' ? occurrence.revision.routineId : occurrence.key;
 }
@@ -152,7 +157,7 @@ function buildOverdueRows(listedTasks: ListedTask[], expandedKeys: ReadonlySet<s
 
     const key = `backlog/${getSeriesKey(listedTask)}`;
     const isExpanded = expandedKeys.has(key);
-    const itemCount = sumBy(series, ({ task }) => task.openAnimals.length);
+    const itemCount = countListedOpenItems(series);
     const { animals } = series.reduce((largest, other) =>
       other.animals.length > largest.animals.length ? other : largest,
     );
@@ -196,8 +201,6 @@ export function buildAgenda(records: GroupRecords, options: AgendaOptions): Agen
     animals: listUnsettledAnimals(task, records, options),
   });
   const hasAnimals = ({ animals }: ListedTask): boolean => animals.length > 0;
-  const countOpenItems = (listedTasks: ListedTask[]): number =>
-    sumBy(listedTasks, ({ task }) => task.openAnimals.length);
 
   const overdue = filterTasks(date === today ? listEarlierTasks(records, today) : [], filter)
     .map(listUnsettled)
@@ -216,10 +219,10 @@ export function buildAgenda(records: GroupRecords, options: AgendaOptions): Agen
     .filter(hasAnimals);
 
   const rows = [
-    ...addSectionRow('overdue', countOpenItems(overdue), buildOverdueRows(overdue, expandedKeys)),
+    ...addSectionRow('overdue', countListedOpenItems(overdue), buildOverdueRows(overdue, expandedKeys)),
     ...addSectionRow(
       'due',
-      countOpenItems(due),
+      countListedOpenItems(due),
       due.flatMap((listedTask) => buildTaskRows(listedTask, 'due', expandedKeys)),
     ),
     ...addSectionRow(

@@ -1,8 +1,7 @@
 import { splitIntoChunks } from '@domain/collections';
-import { compareAscending } from '@domain/dates';
 import { listRoutineTasks } from '@domain/dueItems';
 import type { GroupRecords } from '@domain/groupRecords';
-import { listByAnimal } from '@domain/groupRecords';
+import { listRecentCompletions } from '@domain/groupRecords';
 import { LIMITS } from '@domain/limits';
 import type { Completion } from '@domain/records';
 import type { Write } from '@/services/sync/writes';
@@ -62,9 +61,7 @@ export function findLastDoneCompletion(
   routineId: string,
   animalId: string,
 ): Completion | undefined {
-  return [...records.routineCompletionsByDate.values()]
-    .flatMap((completions) => listByAnimal(completions, animalId))
-    .filter((completion) => completion.routineId === routineId && completion.status === 'done')
-    .sort((first, second) => compareAscending(first.completedAt, second.completedAt))
-    .at(-1);
+  return listRecentCompletions(records, animalId).find(
+    (completion) => completion.routineId === routineId && completion.status === 'done',
+  );
 }

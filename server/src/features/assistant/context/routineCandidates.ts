@@ -3,22 +3,19 @@ import { groupBy } from '../../../domain/collections.ts';
 import type { DateString } from '../../../domain/dates.ts';
 import { listDates } from '../../../domain/dates.ts';
 import { countOpenItems, listRoutineTasks } from '../../../domain/dueItems.ts';
+import { summarizeNames } from '../../../domain/nameSummary.ts';
 import type { Animal, RoutineRevision } from '../../../domain/records/index.ts';
 import { isPausedOn } from '../../../domain/recurrence.ts';
 import { describeSchedule } from '../../../domain/routineSummary.ts';
 import { getRoutinesById } from '../../../domain/schedule.ts';
-import { joinWithAnd } from '../../../domain/text.ts';
 import type { Candidate, RoutineRecord } from './contextRecords.ts';
 import type { ContextSource } from './contextSource.ts';
 
 const MAX_LISTED_NAME_COUNT = 10;
 
 /** "Clover, Hazel and 120 more". */
-function summarizeNames(animals: readonly Animal[]): string {
-  const distinctAnimals = [...new Set(animals)];
-  const names = distinctAnimals.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => name);
-  const unlistedCount = distinctAnimals.length - names.length;
-  return joinWithAnd(unlistedCount > 0 ? [...names, `${unlistedCount} more`] : names);
+function summarizeAnimals(animals: readonly Animal[]): string {
+  return summarizeNames([...new Set(animals)], ({ name }) => name, MAX_LISTED_NAME_COUNT);
 }
 
 function getRoutineStatus(revision: RoutineRevision, today: DateString): RoutineRecord['status'] {
@@ -59,16 +56,16 @@ export function listRoutineCandidates({
         startDate: routine.startDate,
         endDate,
         status,
-        animals: summarizeNames(animals),
+        animals: summarizeAnimals(animals),
         doneCount: completionCounts.get(`${routine.id}/done`) ?? 0,
         skippedCount: completionCounts.get(`${routine.id}/skipped`) ?? 0,
         today: todayTasks.map((task) => ({
           time: task.timeSlot.timeOfDay,
           dueCount: task.animals.length,
-          notDoneFor: summarizeNames(task.openAnimals),
+          notDoneFor: summarizeAnimals(task.openAnimals),
         })),
         overdueCount,
-        overdueFor: summarizeNames(earlierTasks.flatMap((task) => task.openAnimals)),
+        overdueFor: summarizeAnimals(earlierTasks.flatMap((task) => task.openAnimals)),
       },
       animalIds: animals.map(({ id }) => id),
       searchText: [
