@@ -11,6 +11,7 @@ import { browserFileTransfer } from './fakes/browserFileTransfer';
 import { browserMediaPicker } from './fakes/browserMediaPicker';
 import { browserSharing } from './fakes/browserSharing';
 import { browserStorage, browserTokenStore } from './fakes/browserStorage';
+import { browserUnsentFileStore } from './fakes/browserUnsentFileStore';
 import { createDevReminderServices } from './fakes/devReminderServices';
 
 const DEV_API_PORT = 3000;
@@ -28,6 +29,7 @@ const browserServices = {
   tokenStore: browserTokenStore,
   dateTimePicker: browserDateTimePicker,
   fileTransfer: browserFileTransfer,
+  unsentFileStore: browserUnsentFileStore,
   mediaPicker: browserMediaPicker,
   sharing: browserSharing,
 };

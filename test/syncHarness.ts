@@ -89,6 +89,7 @@ export class SyncHarness {
   storage = createLimitedStorage();
   animal = this.server.builder.addAnimal({ notes: 'Shy. '.repeat(1_000) });
   deleteDownloads = jest.fn(async () => {});
+  deleteUnsentDirectory = jest.fn(async () => {});
   onEnd = jest.fn();
   session;
   queryClient;
@@ -128,6 +129,7 @@ export class SyncHarness {
       createId: randomUUID,
       tokenStore: { deleteToken: async () => {} },
       fileTransfer: { deleteDownloads: this.deleteDownloads },
+      unsentFileStore: { deleteDirectory: this.deleteUnsentDirectory },
     };
     const credentials = { userId: USER_ID, token: 'token' };
     this.session = await openSession({

@@ -18,6 +18,8 @@ import type { KeyValueStorage } from './storage';
 import { asyncStorage } from './storage';
 import type { TokenStore } from './tokenStore';
 import { secureTokenStore } from './tokenStore';
+import type { UnsentFileStore } from './unsentFileStore';
+import { expoUnsentFileStore } from './unsentFileStore';
 
 /** Everything that the entry point passes to `<App>`. */
 export type DeviceServices = ReminderServices & {
@@ -31,6 +33,7 @@ export type DeviceServices = ReminderServices & {
   connectivity: Connectivity;
   dateTimePicker: DateTimePicker;
   fileTransfer: FileTransfer;
+  unsentFileStore: UnsentFileStore;
   mediaPicker: MediaPicker;
   sharing: Sharing;
 };
@@ -46,6 +49,7 @@ export function createExpoServices(apiUrl: string): DeviceServices {
     connectivity: expoConnectivity,
     dateTimePicker: nativeDateTimePicker,
     fileTransfer: expoFileTransfer,
+    unsentFileStore: expoUnsentFileStore,
     mediaPicker: expoMediaPicker,
     sharing: expoSharing,
   };

@@ -32,6 +32,10 @@ describe('a revoked token', () => {
     expect(harness.listSentNames()).toEqual(['Clover']);
   });
 
+  test('keeps the unsent files', () => {
+    expect(harness.deleteUnsentDirectory).not.toHaveBeenCalled();
+  });
+
   test('makes no further request', async () => {
     harness.server.intercept = jest.fn();
     await harness.start();
@@ -58,4 +62,15 @@ test('removal from a group deletes cached photos and downloads', async () => {
   await harness.engine.syncNow();
   expect(clearDiskCache).toHaveBeenCalled();
   expect(harness.deleteDownloads).toHaveBeenCalled();
+});
+
+test("removal from a group deletes that group's unsent files", async () => {
+  harness.server.groupIds = [];
+  await harness.engine.syncNow();
+  expect(harness.deleteUnsentDirectory.mock.calls).toEqual([[`${harness.session.userId}/${GROUP_ID}`]]);
+});
+
+test("sign-out deletes all of the user's unsent files", async () => {
+  await harness.session.signOut();
+  expect(harness.deleteUnsentDirectory.mock.calls).toEqual([[harness.session.userId]]);
 });

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 
 import { createApiClient } from '@/services/api/client';
 import type { DeviceServices } from '@/services/device/deviceServices';
+import { getUnsentDirectoryPath } from '@/services/device/unsentFileStore';
 import { SyncEngine } from '@/services/sync/SyncEngine';
 
 import type { Credentials } from './credentials';
@@ -35,6 +36,8 @@ export async function openSession({
   onEnd,
 }: SessionOptions): Promise<Session> {
   let endReason: SessionEndReason | null = null;
+  const deleteUnsentFiles = (groupId?: string): Promise<void> =>
+    device.unsentFileStore.deleteDirectory(getUnsentDirectoryPath(userId, groupId));
 
   /**
    * A revoked token may mean a deleted account, so the group records leave the phone either way. An expired
@@ -49,6 +52,7 @@ export async function openSession({
       deleteCredentials(device),
       deleteCachedFiles(device),
       reason === 'signedOut' && engine.storage.purge(),
+      reason === 'signedOut' && deleteUnsentFiles(),
     ]);
     onEnd(endReason);
   }
@@ -65,7 +69,8 @@ export async function openSession({
     connection,
     queryClient,
     device,
-    onGroupRemoved: () => void deleteCachedFiles(device),
+    onGroupRemoved: (groupId) =>
+      void Promise.allSettled([deleteCachedFiles(device), deleteUnsentFiles(groupId)]),
   });
   await engine.load();
 

@@ -30,7 +30,7 @@ type SyncEngineOptions = {
   queryClient: QueryClient;
   device: Pick<DeviceServices, 'storage' | 'clock' | 'createId'>;
   /** Called when the user has lost access to a group, to delete the files that the engine does not hold. */
-  onGroupRemoved?: () => void;
+  onGroupRemoved?: (groupId: string) => void;
 };
 
 /** The entry point to one user's account, write queue and groups. It has no React or React Native dependency. */
@@ -163,7 +163,7 @@ export class SyncEngine {
       }
       await this.groups.removeGroup(group);
       await this.conflictStore.dismiss(group.groupId);
-      this.options.onGroupRemoved?.();
+      this.options.onGroupRemoved?.(group.groupId);
     }
   }
 }
