@@ -2,6 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 const MAX_FILE_NAME_BYTES = 255;
+/** Reserved by file systems, or left unescaped in the file's URI and then rejected by Android's URI parser. */
+const UNSAFE_CHARACTER_PATTERN = /[/\\:*?"<>|%#[\]^\t\r\n]/g;
 
 export type LocalFile = { uri: string; name: string; mimeType: string | null; sizeBytes: number | null };
 
@@ -26,7 +28,7 @@ const getDownloadsDirectory = (): Directory => new Directory(Paths.cache, 'downl
 
 /** Keeps the end of the name, which holds the extension, within the file system's limit. */
 function toSafeFileName(fileName: string): string {
-  const characters = [...fileName.replace(/[/\\:*?"<>|%#\t\r\n]/g, '_')];
+  const characters = [...fileName.replace(UNSAFE_CHARACTER_PATTERN, '_')];
   while (new TextEncoder().encode(characters.join('')).length > MAX_FILE_NAME_BYTES) characters.shift();
   return characters.join('');
 }
