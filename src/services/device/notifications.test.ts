@@ -62,6 +62,15 @@ test('notifications turned off in the system settings count as not granted', asy
   expect(await expoNotifications.getPermission()).toEqual({ isGranted: false, canAskAgain: false });
 });
 
+test('a permission that is held while notifications are off cannot be asked for again', async () => {
+  ExpoNotifications.getPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+    granted: true,
+    canAskAgain: true,
+  });
+  expect((await expoNotifications.getPermission()).canAskAgain).toBe(false);
+});
+
 test('a notification is shown while the app is open', async () => {
   expect(await foregroundHandler.handleNotification()).toMatchObject({ shouldShowBanner: true });
 });

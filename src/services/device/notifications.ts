@@ -94,9 +94,9 @@ ExpoNotifications.setNotificationHandler({
 
 export const expoNotifications: Notifications = {
   async getPermission() {
-    // On Android, `granted` stays true when the user has turned the app's notifications off.
-    const { status, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
-    return { isGranted: status === 'granted', canAskAgain };
+    // On Android, `granted` can stay true while the app's notifications are off, and then no prompt appears.
+    const { status, granted, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
+    return { isGranted: status === 'granted', canAskAgain: canAskAgain && !granted };
   },
   async requestPermission() {
     await createChannel();
