@@ -1,11 +1,13 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import dayjs from 'dayjs';
 import type { ComponentType, ReactNode } from 'react';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import type { DateString } from '@domain/dates';
+import type { DateString, TimeOfDay } from '@domain/dates';
 import { PALETTE } from '@/constants';
+import { toDeviceInstant, toDeviceLocalTime } from '@/utils/deviceTime';
+
+import { systemClock } from './clock';
 
 export type DateTimeInputProps = {
   mode: 'date' | 'time';
@@ -21,8 +23,18 @@ export type DateTimeInputProps = {
 /** A `dialog` input opens when mounted and reports once. An `inline` input needs a surrounding sheet. */
 export type DateTimePicker = { presentation: 'dialog' | 'inline'; Input: ComponentType<DateTimeInputProps> };
 
-// Noon keeps the calendar date stable across daylight saving changes.
-const toLocalNoon = (date: DateString): Date => dayjs(`${date}T12:00`).toDate();
+/** Any date without a daylight saving change. */
+const TIME_PICKER_DATE = '2000-01-15';
+
+// The native picker uses the system's time zone, while a `Date`'s local fields use the one that Hermes has cached.
+function toPickerDate(date: DateString, timeOfDay: TimeOfDay): Date {
+  return toDeviceInstant(date, timeOfDay, systemClock.getTimezone());
+}
+
+function readPickerDate(pickerDate: Date, mode: DateTimeInputProps['mode']): string {
+  const { date, timeOfDay } = toDeviceLocalTime(pickerDate, systemClock.getTimezone());
+  return mode === 'date' ? date : timeOfDay;
+}
 
 function NativeInput({
   mode,
@@ -38,14 +50,14 @@ function NativeInput({
     <NativeDateTimePicker
       mode={mode}
       accessibilityLabel={label}
-      value={mode === 'date' ? toLocalNoon(value) : dayjs(`2000-01-15T${value}`).toDate()}
-      minimumDate={minimumDate ? dayjs(minimumDate).toDate() : undefined}
-      maximumDate={maximumDate ? dayjs(maximumDate).endOf('day').toDate() : undefined}
+      value={mode === 'date' ? toPickerDate(value, '12:00') : toPickerDate(TIME_PICKER_DATE, value)}
+      minimumDate={minimumDate ? toPickerDate(minimumDate, '00:00') : undefined}
+      maximumDate={maximumDate ? toPickerDate(maximumDate, '23:59') : undefined}
       display={Platform.OS === 'ios' ? inlineDisplay : 'default'}
       accentColor={PALETTE.action}
       themeVariant="light"
       style={styles.picker}
-      onValueChange={(_event, date) => onChange(dayjs(date).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm'))}
+      onValueChange={(_event, date) => onChange(readPickerDate(date, mode))}
       onDismiss={onDismiss}
     />
   );
