@@ -22,11 +22,17 @@ module.exports = {
   userInterfaceStyle: 'light',
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
+  primaryColor: ACTION_COLOR,
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // Required by "Save Image" in the share sheet.
+      NSPhotoLibraryAddUsageDescription:
+        'Tendfold saves the photos and documents you choose to your library.',
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [
@@ -71,8 +77,9 @@ module.exports = {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-background-task',
-    'expo-localization',
-    '@react-native-community/datetimepicker',
+    // The text is English only, so the layout is not mirrored on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
+    './plugins/withAccentColor',
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 256 }],
   ],
 };

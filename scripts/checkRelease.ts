@@ -7,7 +7,7 @@ import path from 'node:path';
 const OUTPUT_DIRECTORY = 'dist';
 const PROJECT_SOURCE_PATTERN = /^\/(index\.ts|package\.json|src\/|assets\/|server\/src\/domain\/)/;
 const DEV_TEXT_PATTERN = /tendfold\.test|Test logins|\/dev\/(sessions|logins|push)/;
-// The image picker needs the storage permissions on Android 12 and earlier only.
+// The app's own manifest; the build merges the libraries' into it. The storage permissions end with Android 12.
 const EXPECTED_ANDROID_PERMISSIONS = [
   'INTERNET',
   'READ_EXTERNAL_STORAGE',
@@ -15,7 +15,11 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'VIBRATE',
   'WRITE_EXTERNAL_STORAGE',
 ];
-const EXPECTED_IOS_PURPOSE_KEYS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
+const EXPECTED_IOS_PURPOSE_KEYS = [
+  'NSCameraUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
 
 type ManifestPermission = { $: { 'android:name': string; 'tools:node'?: string } };
 type ModResults = {
