@@ -1,10 +1,7 @@
 import { getNotificationKind } from '@/services/device/notifications';
 import { createLocalPushService } from '@/services/device/pushService';
 
-/**
- * The production push service over in-memory notifications. `launchTarget` is the notification whose
- * `isPromptAccepted` is the user's answer to the permission prompt.
- */
+/** The production push service over in-memory notifications. `isPromptAccepted` answers the permission prompt. */
 export function createFakeReminderServices({
   permission = { isGranted: true, canAskAgain: true },
   isPromptAccepted = true,

@@ -8,6 +8,7 @@ import { SyncEngine } from '@/services/sync/SyncEngine';
 
 import type { Credentials } from './credentials';
 import { deleteCredentials } from './credentials';
+import { deleteExpiryTime, saveExpiryTime } from './expiredSessions';
 import type { Session } from './SessionContext';
 
 export type SessionEndReason = 'signedOut' | 'expired';
@@ -48,6 +49,7 @@ export async function openSession({
     if (endReason === 'signedOut' || endReason === reason) return;
     endReason = reason;
     await Promise.allSettled([
+      reason === 'expired' ? saveExpiryTime(device, userId) : deleteExpiryTime(device, userId),
       engine.close(),
       deleteCredentials(device),
       deleteCachedFiles(device),
@@ -72,7 +74,7 @@ export async function openSession({
     onGroupRemoved: (groupId) =>
       void Promise.allSettled([deleteCachedFiles(device), deleteUnsentFiles(groupId)]),
   });
-  await engine.load();
+  await Promise.all([engine.load(), deleteExpiryTime(device, userId)]);
 
   async function signOut(): Promise<void> {
     await endSession('signedOut');

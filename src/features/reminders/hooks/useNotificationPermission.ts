@@ -32,6 +32,7 @@ export function useNotificationPermission(): PermissionControls {
   const { data: status } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => readStatus(device),
+    refetchOnMount: 'always',
     refetchOnWindowFocus: 'always',
   });
   const request = useMutation({

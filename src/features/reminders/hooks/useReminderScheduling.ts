@@ -37,8 +37,7 @@ export function useReminderScheduling(): { hasReminders: boolean } {
       scheduler.refresh(engine).catch(reportFailure);
     }
     function requestRefresh(): void {
-      // In the background this engine does not sync, and its plan would replace the background task's newer one.
-      if (AppState.currentState !== 'background') timer ??= setTimeout(refreshNow, REFRESH_DELAY_MS);
+      timer ??= setTimeout(refreshNow, REFRESH_DELAY_MS);
     }
 
     requestRefresh();

@@ -3,7 +3,6 @@ import type { DeviceServices } from '@/services/device/deviceServices';
 import type { LocalNotification } from '@/services/device/notifications';
 import { loadCredentials } from '@/services/session/credentials';
 import type { SyncEngine } from '@/services/sync/SyncEngine';
-import { UserStorage } from '@/services/sync/UserStorage';
 import { createTaskQueue } from '@/utils/async';
 import { formatTime } from '@/utils/dateFormat';
 
@@ -41,8 +40,7 @@ class ReminderScheduler {
       const pendingIds = new Set(await notifications.listPendingIds());
       if (!(await notifications.getPermission()).isGranted) return this.applyPlan([], pendingIds);
 
-      // Not `engine.storage`, which discards writes in the background task.
-      const storage = new UserStorage(this.device.storage, account.user.id);
+      const { storage } = engine;
       const { isMorningEnabled, routineIds } = await readPreferences(storage);
       const now = clock.getNow();
       const messages = account.pushMessages.filter(({ groupId }) => isActiveGroup(groupId));

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { deleteCredentials, saveCredentials } from '@/services/session/credentials';
+import { RecordCache } from '@/services/sync/RecordCache';
+import { UserStorage } from '@/services/sync/UserStorage';
 
 import { RecordBuilder } from '../../../../server/test/recordBuilders';
 import { createFakeReminderServices } from '../../../../test/fakeReminderServices';
 import { createMemoryStorage } from '../../../../test/memoryStorage';
+import { createProblemResponse } from '../../../../test/syncHarness';
 import { refreshInBackground } from './refreshInBackground';
+
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() } }));
 
 const TODAY = '2027-01-13';
 const TOMORROW = '2027-01-14';
@@ -28,7 +33,9 @@ async function createPhone() {
     tokenStore: { getToken: async () => 'token', setToken: jest.fn(), deleteToken: jest.fn() },
     clock: { getNow: () => new Date(), getTimezone: () => account.user.timezone },
     createId: randomUUID,
-    async fetch({ url }) {
+    fileTransfer: { deleteDownloads: jest.fn() },
+    unsentFileStore: { deleteDirectory: jest.fn() },
+    fetch: jest.fn(async ({ url }) => {
       const page = {
         records: builder.lists,
         deletions: [],
@@ -38,7 +45,7 @@ async function createPhone() {
         firstCompletionDate: TODAY,
       };
       return new Response(JSON.stringify(url.endsWith('/me') ? account : page));
-    },
+    }),
   };
   await saveCredentials(device, { userId: 'user', token: 'token' });
   await refreshInBackground(device);
@@ -54,9 +61,25 @@ test("schedules reminders from the server's records", async () => {
   expect(listPendingTimes()).toEqual([`${TODAY}T07:00:00.000Z`, `${TOMORROW}T07:00:00.000Z`]);
 });
 
-test("writes nothing to the app's cache", async () => {
-  const { device } = await createPhone();
-  expect([...device.storage.values.keys()]).toEqual(['signedInUserId']);
+test('stores the records for a later launch without signal', async () => {
+  const { device, animal } = await createPhone();
+  const snapshot = await new RecordCache(new UserStorage(device.storage, 'user'), 'home').load();
+  expect(snapshot.records.animals.get(animal.id)).toEqual(animal);
+});
+
+test('plans from the cache when the server is unreachable', async () => {
+  const { device, notifications, listPendingTimes } = await createPhone();
+  notifications.pending.clear();
+  device.fetch.mockRejectedValue(new TypeError('Network request failed'));
+  await refreshInBackground(device);
+  expect(listPendingTimes()).toHaveLength(2);
+});
+
+test('withdraws everything when the server has revoked the session', async () => {
+  const { device, listPendingTimes } = await createPhone();
+  device.fetch.mockResolvedValue(createProblemResponse(401, 'unauthenticated'));
+  await refreshInBackground(device);
+  expect(listPendingTimes()).toEqual([]);
 });
 
 test("withdraws only the reminder of another member's check-off", async () => {
