@@ -1,7 +1,8 @@
 import { Router } from 'express';
 import { z } from 'zod';
 
-import type { PushSender } from '../src/features/push/pushSender.ts';
+import type { PushMessage } from '../src/features/push/pushSender.ts';
+import { PushSender } from '../src/features/push/pushSender.ts';
 import type { Account } from '../src/features/users/schemas.ts';
 
 type RecordedMessage = Account['pushMessages'][number] & {
@@ -12,31 +13,36 @@ type RecordedMessage = Account['pushMessages'][number] & {
 const userQuerySchema = z.object({ userId: z.string() });
 
 /** Records what `delegate` sends, so that a message can be fired before its time. */
-export class FakePushSender implements PushSender {
+export class FakePushSender extends PushSender {
   private readonly messagesById = new Map<string, RecordedMessage>();
 
-  constructor(private readonly delegate: PushSender) {}
+  constructor(private readonly delegate: PushSender) {
+    super();
+  }
 
-  send: PushSender['send'] = async (userId, title, body, at, target) => {
-    const id = await this.delegate.send(userId, title, body, at, target);
-    this.messagesById.set(id, {
-      id,
-      userId,
-      title,
-      body,
-      deliverAt: at.toISOString(),
-      groupId: target?.groupId ?? null,
-      shiftId: target?.shiftId ?? null,
-      status: 'scheduled',
-    });
-    return id;
-  };
+  async sendMessages(messages: PushMessage[]): Promise<string[]> {
+    const messageIds = await this.delegate.sendMessages(messages);
+    for (const [index, { deliverAt, groupId = null, shiftId = null, ...fields }] of messages.entries()) {
+      const id = messageIds[index] as string;
+      this.messagesById.set(id, {
+        ...fields,
+        id,
+        deliverAt: deliverAt.toISOString(),
+        groupId,
+        shiftId,
+        status: 'scheduled',
+      });
+    }
+    return messageIds;
+  }
 
-  cancelMessage: PushSender['cancelMessage'] = async (messageId) => {
-    await this.delegate.cancelMessage(messageId);
-    const message = this.messagesById.get(messageId);
-    if (message) message.status = 'cancelled';
-  };
+  async cancelMessages(messageIds: string[]): Promise<void> {
+    await this.delegate.cancelMessages(messageIds);
+    for (const messageId of messageIds) {
+      const message = this.messagesById.get(messageId);
+      if (message) message.status = 'cancelled';
+    }
+  }
 
   listMessages(userId: string): RecordedMessage[] {
     return [...this.messagesById.values()].filter((message) => message.userId === userId);

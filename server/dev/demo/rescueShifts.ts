@@ -4,7 +4,7 @@ import { getWeekday } from '../../src/domain/dates.ts';
 import { hasShiftEnded, MILLISECONDS_PER_HOUR } from '../../src/domain/shifts.ts';
 import { requireGroupAccess } from '../../src/features/groups/access.ts';
 import { ShiftModel, ShiftSignupModel } from '../../src/features/shifts/model.ts';
-import { rescheduleReminders } from '../../src/features/shifts/reminders.ts';
+import { notifySignups } from '../../src/features/shifts/reminders.ts';
 import { UserModel } from '../../src/features/users/model.ts';
 import { VolunteerNoteModel } from '../../src/features/volunteers/model.ts';
 import type { GroupSeeder } from './GroupSeeder.ts';
@@ -122,7 +122,7 @@ async function seedRota(seeder: GroupSeeder, volunteerIds: string[]): Promise<vo
           ...(hasEnded && buildOutcome(shift, dayOffset, signupIndex++)),
         })),
       );
-      if (!hasEnded) await rescheduleReminders(dependencies, { access, shift, signups });
+      if (!hasEnded) await notifySignups(dependencies, { access, shift, signups });
     }
   }
 }

@@ -2,22 +2,41 @@ import { PushMessageModel } from './model.ts';
 
 /** The screen that tapping the message opens. */
 export type PushTarget = { groupId: string; shiftId: string };
+export type PushMessage = {
+  userId: string;
+  title: string;
+  body: string;
+  deliverAt: Date;
+} & Partial<PushTarget>;
 
-export type PushSender = {
+export abstract class PushSender {
+  /** Schedules the messages and returns their IDs in the same order. */
+  abstract sendMessages(messages: PushMessage[]): Promise<string[]>;
+
+  abstract cancelMessages(messageIds: string[]): Promise<void>;
+
   /** Schedules a message for the instant `at` and returns its ID. */
-  send: (userId: string, title: string, body: string, at: Date, target?: PushTarget) => Promise<string>;
-  cancelMessage: (messageId: string) => Promise<void>;
-};
+  async send(userId: string, title: string, body: string, at: Date, target?: PushTarget): Promise<string> {
+    const [messageId] = await this.sendMessages([{ userId, title, body, deliverAt: at, ...target }]);
+    return messageId as string;
+  }
+
+  cancelMessage(messageId: string): Promise<void> {
+    return this.cancelMessages([messageId]);
+  }
+}
+
+class DatabasePushSender extends PushSender {
+  async sendMessages(messages: PushMessage[]): Promise<string[]> {
+    return (await PushMessageModel.bulkCreate(messages)).map(({ id }) => id);
+  }
+
+  async cancelMessages(messageIds: string[]): Promise<void> {
+    await PushMessageModel.destroy({ where: { id: messageIds } });
+  }
+}
 
 /** Stores messages for `GET /me`; each phone schedules them as local notifications. */
 export function createDatabasePushSender(): PushSender {
-  return {
-    async send(userId, title, body, at, target) {
-      const message = await PushMessageModel.create({ userId, title, body, deliverAt: at, ...target });
-      return message.id;
-    },
-    async cancelMessage(messageId) {
-      await PushMessageModel.destroy({ where: { id: messageId } });
-    },
-  };
+  return new DatabasePushSender();
 }

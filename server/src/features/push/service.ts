@@ -1,10 +1,11 @@
 import { Op } from 'sequelize';
 
+import { MILLISECONDS_PER_DAY } from '../../domain/dates.ts';
 import { ShiftModel } from '../shifts/model.ts';
 import type { Account } from '../users/schemas.ts';
 import { PushMessageModel } from './model.ts';
 
-const LATE_DELIVERY_WINDOW_MS = 7 * 86_400_000;
+const LATE_DELIVERY_WINDOW_MS = 7 * MILLISECONDS_PER_DAY;
 
 /**
  * Lists the messages that the user's phones should deliver, earliest first. A phone learns of a

@@ -1,19 +1,11 @@
 import type { Model, ModelStatic } from 'sequelize';
 
-import type { Dependencies } from '../../dependencies.ts';
 import type { Permission } from '../../domain/permissions.ts';
 import type { UserContext } from '../../http/route.ts';
-import type { MailMessage } from '../../mail/mailer.ts';
 import type { GroupAccess } from '../groups/access.ts';
 import { runRecordWrite } from '../sync/groupWrite.ts';
-
-async function sendMailMessages({ mailer, logger }: Dependencies, messages: MailMessage[]): Promise<void> {
-  for (const message of messages) {
-    await mailer
-      .sendMail(message)
-      .catch((error: unknown) => logger.error({ error }, 'Sending e-mail failed'));
-  }
-}
+import type { MailNotice } from './mailNotices.ts';
+import { sendMailNotices } from './mailNotices.ts';
 
 /**
  * `runRecordWrite` for a write that returns e-mails. They are sent after commit, without delaying
@@ -22,12 +14,12 @@ async function sendMailMessages({ mailer, logger }: Dependencies, messages: Mail
 export async function runMailingWrite<Instance extends Model & { groupId: string }>(
   context: UserContext,
   target: { model: ModelStatic<Instance>; id: string; permission: Permission },
-  write: (record: Instance, access: GroupAccess) => Promise<MailMessage[]>,
+  write: (record: Instance, access: GroupAccess) => Promise<MailNotice[]>,
 ): Promise<{ syncVersion: number }> {
-  let messages: MailMessage[] = [];
+  let notices: MailNotice[] = [];
   const result = await runRecordWrite(context, target, async (record, access) => {
-    messages = await write(record, access);
+    notices = await write(record, access);
   });
-  void sendMailMessages(context.dependencies, messages);
+  void sendMailNotices(context.dependencies, notices);
   return result;
 }

@@ -7,7 +7,7 @@ export type ShiftChange =
   | { type: 'shiftMoved'; previousPeriod: ShiftPeriod }
   | { type: 'shiftCancelled' | 'signupCancelled' | 'signupRemoved' };
 
-type MessageSubject = { shift: ShiftModel; groupName: string; timezone: string };
+export type MessageSubject = { shift: ShiftModel; groupName: string; timezone: string };
 type Message = { title: string; body: string };
 
 /** "Thursday 14 January, 08:00–10:00" */

@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 
-import { fetchRecords, writeDirectly } from '../../../test/factories.ts';
+import { addMember, fetchRecords, writeDirectly } from '../../../test/factories.ts';
 import { createShift, createSignup, createSignupScenario } from '../../../test/shiftFactories.ts';
 import { dependencies, setNow, smtpSink } from '../../../test/testServer.ts';
 import { cancelFutureSignups } from './memberExit.ts';
@@ -61,6 +61,16 @@ describe('editing a shift', () => {
       { deliverAt: '2027-01-15T14:00:00.000Z' },
       { deliverAt: '2027-01-16T12:00:00.000Z' },
     ]);
+  });
+
+  test("a volunteer's cancellation after a move leaves the other volunteer's messages", async () => {
+    const { group, shift, volunteer, signupId } = await createSignupScenario();
+    const otherVolunteer = await addMember(group, 'volunteer');
+    await createSignup(otherVolunteer, shift);
+    await group.owner.client.patch(`/shifts/${shift.id}`).send(NEW_PERIOD).expect(200);
+    await volunteer.client.post(`/signups/${signupId}/cancel`).expect(200);
+    expect(await fetchPushMessages(volunteer)).toHaveLength(0);
+    expect(await fetchPushMessages(otherVolunteer)).toHaveLength(3);
   });
 
   test('a move e-mails the new and the previous time', async () => {

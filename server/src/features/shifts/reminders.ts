@@ -1,12 +1,14 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { hasShiftEnded, MILLISECONDS_PER_HOUR } from '../../domain/shifts.ts';
-import type { MailMessage } from '../../mail/mailer.ts';
 import type { GroupAccess } from '../groups/access.ts';
 import { MembershipModel } from '../groups/model.ts';
+import type { PushMessage } from '../push/pushSender.ts';
 import { UserModel } from '../users/model.ts';
-import type { ShiftChange } from './messages.ts';
+import type { MailNotice } from './mailNotices.ts';
+import type { MessageSubject, ShiftChange } from './messages.ts';
 import { buildChangeMessage, buildReminder } from './messages.ts';
-import type { ShiftModel, ShiftSignupModel } from './model.ts';
+import type { ShiftModel } from './model.ts';
+import { ShiftSignupModel } from './model.ts';
 
 const REMINDER_LEAD_HOURS = [24, 2];
 
@@ -31,69 +33,63 @@ async function listRecipients({
   );
 }
 
-export async function withdrawReminders(
-  { pushSender }: Dependencies,
-  signups: ShiftSignupModel[],
-): Promise<void> {
-  for (const messageId of signups.flatMap((signup) => signup.reminderMessageIds)) {
-    await pushSender.cancelMessage(messageId);
-  }
+function listUpcomingReminders(subject: MessageSubject, now: Date): Omit<PushMessage, 'userId'>[] {
+  return REMINDER_LEAD_HOURS.map((leadHours) => ({
+    ...buildReminder(subject, leadHours),
+    deliverAt: new Date(subject.shift.start.getTime() - leadHours * MILLISECONDS_PER_HOUR),
+  })).filter(({ deliverAt }) => deliverAt > now);
 }
 
-/** Replaces the signups' reminders with those that the shift's current state calls for. */
-export async function rescheduleReminders(
-  dependencies: Dependencies,
-  affected: AffectedSignups,
-): Promise<void> {
-  const { access, shift, signups } = affected;
-  const target = { groupId: shift.groupId, shiftId: shift.id };
-  const upcomingReminders = REMINDER_LEAD_HOURS.map((leadHours) => ({
-    leadHours,
-    deliverAt: new Date(shift.start.getTime() - leadHours * MILLISECONDS_PER_HOUR),
-  })).filter(({ deliverAt }) => deliverAt > dependencies.getNow());
+/** A change to a shift that is over, and was over before, is not announced. */
+function shouldAnnounceChange(shift: ShiftModel, change: ShiftChange, now: Date): boolean {
+  const previousPeriod = change.type === 'shiftMoved' ? change.previousPeriod : shift;
+  return !hasShiftEnded(shift, now) || !hasShiftEnded(previousPeriod, now);
+}
 
+export function withdrawReminders({ pushSender }: Dependencies, signups: ShiftSignupModel[]): Promise<void> {
+  return pushSender.cancelMessages(signups.flatMap((signup) => signup.reminderMessageIds));
+}
+
+/** Each signup keeps the IDs of its user's messages, so that the next change can withdraw them. */
+async function replacePushMessages(
+  dependencies: Dependencies,
+  signups: ShiftSignupModel[],
+  messages: PushMessage[],
+): Promise<void> {
   await withdrawReminders(dependencies, signups);
-  for (const { user, signup } of await listRecipients(affected)) {
-    const subject = { shift, groupName: access.groupName, timezone: user.timezone };
-    const reminderMessageIds: string[] = [];
-    for (const { leadHours, deliverAt } of shift.cancelledAt || signup.cancelledAt ? [] : upcomingReminders) {
-      const { title, body } = buildReminder(subject, leadHours);
-      reminderMessageIds.push(await dependencies.pushSender.send(user.id, title, body, deliverAt, target));
-    }
-    await signup.update({ reminderMessageIds });
-  }
+  const messageIds = await dependencies.pushSender.sendMessages(messages);
+  const rows = signups.map((signup) => ({
+    ...signup.get(),
+    reminderMessageIds: messageIds.filter((_, index) => messages[index]?.userId === signup.userId),
+  }));
+  await ShiftSignupModel.bulkCreate(rows, { updateOnDuplicate: ['reminderMessageIds'] });
 }
 
 /**
- * Pushes `change` to the signed-up users other than its author, and returns the e-mails to send
- * after commit. A change to a shift that is over, and was over before, is not announced.
+ * Replaces the signups' reminders with those that the shift's current state calls for. Pushes
+ * `change` to the signed-up users other than its author, and returns the e-mails about it.
  */
-export async function announceChange(
-  { pushSender, getNow }: Dependencies,
+export async function notifySignups(
+  dependencies: Dependencies,
   affected: AffectedSignups,
-  change: ShiftChange,
-): Promise<MailMessage[]> {
-  const { access, shift } = affected;
-  const now = getNow();
-  const previousPeriod = change.type === 'shiftMoved' ? change.previousPeriod : shift;
-  if (hasShiftEnded(shift, now) && hasShiftEnded(previousPeriod, now)) return [];
-
-  const target = { groupId: shift.groupId, shiftId: shift.id };
-  const mailMessages: MailMessage[] = [];
+  change?: ShiftChange,
+): Promise<MailNotice[]> {
+  const { access, shift, signups } = affected;
+  const now = dependencies.getNow();
+  const pushMessages: PushMessage[] = [];
+  const mailNotices: MailNotice[] = [];
   for (const { user, signup } of await listRecipients(affected)) {
-    const { title, body } = buildChangeMessage(
-      { shift, groupName: access.groupName, timezone: user.timezone },
-      change,
-    );
-    mailMessages.push({
-      to: user.email,
-      subject: title,
-      text: `${body}\n\nOpen Tendfold to see your shifts.`,
-    });
-    if (user.id === access.userId) continue;
-    // Stored with the reminders, so that the next change withdraws it from a phone that has not synced.
-    const messageId = await pushSender.send(user.id, title, body, now, target);
-    await signup.update({ reminderMessageIds: [...signup.reminderMessageIds, messageId] });
+    const subject = { shift, groupName: access.groupName, timezone: user.timezone };
+    const messages = shift.cancelledAt || signup.cancelledAt ? [] : listUpcomingReminders(subject, now);
+    if (change && shouldAnnounceChange(shift, change, now)) {
+      const { title, body } = buildChangeMessage(subject, change);
+      const text = `${body}\n\nOpen Tendfold to see your shifts.`;
+      mailNotices.push({ recordId: signup.id, message: { to: user.email, subject: title, text } });
+      if (user.id !== access.userId) messages.push({ title, body, deliverAt: now });
+    }
+    const address = { userId: user.id, groupId: shift.groupId, shiftId: shift.id };
+    pushMessages.push(...messages.map((message) => ({ ...message, ...address })));
   }
-  return mailMessages;
+  await replacePushMessages(dependencies, signups, pushMessages);
+  return mailNotices;
 }

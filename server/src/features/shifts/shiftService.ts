@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../dependencies.ts';
 import { countFilledSlots, hasShiftEnded, isPastCutoff, listWeeklyPeriods } from '../../domain/shifts.ts';
 import { createFieldError, HttpError } from '../../http/HttpError.ts';
-import type { MailMessage } from '../../mail/mailer.ts';
 import type { GroupAccess } from '../groups/access.ts';
+import type { MailNotice } from './mailNotices.ts';
 import { ShiftModel, ShiftSignupModel } from './model.ts';
-import { announceChange, rescheduleReminders } from './reminders.ts';
+import { notifySignups } from './reminders.ts';
 import type { ShiftCreation, ShiftUpdate } from './schemas.ts';
 
 function parsePeriod(start: Date | string, end: Date | string): { start: Date; end: Date } {
@@ -73,7 +73,7 @@ export async function updateShift(
   access: GroupAccess,
   shift: ShiftModel,
   { start, end, ...fields }: ShiftUpdate,
-): Promise<MailMessage[]> {
+): Promise<MailNotice[]> {
   requireUncancelledShift(shift);
   const previousPeriod = { start: shift.start, end: shift.end };
   const signups = await listActiveSignups(shift);
@@ -83,9 +83,9 @@ export async function updateShift(
   const isRenamed = shift.changed('title');
   await shift.save();
 
-  const affected = { access, shift, signups };
-  if (isMoved || isRenamed) await rescheduleReminders(dependencies, affected);
-  return isMoved ? announceChange(dependencies, affected, { type: 'shiftMoved', previousPeriod }) : [];
+  if (!isMoved && !isRenamed) return [];
+  const change = isMoved ? ({ type: 'shiftMoved', previousPeriod } as const) : undefined;
+  return notifySignups(dependencies, { access, shift, signups }, change);
 }
 
 /** Keeps the signups, so that their holders still see the shift, marked as cancelled. */
@@ -93,10 +93,9 @@ export async function cancelShift(
   dependencies: Dependencies,
   access: GroupAccess,
   shift: ShiftModel,
-): Promise<MailMessage[]> {
+): Promise<MailNotice[]> {
   if (shift.cancelledAt) return [];
   await shift.update({ cancelledAt: dependencies.getNow() });
   const affected = { access, shift, signups: await listActiveSignups(shift) };
-  await rescheduleReminders(dependencies, affected);
-  return announceChange(dependencies, affected, { type: 'shiftCancelled' });
+  return notifySignups(dependencies, affected, { type: 'shiftCancelled' });
 }

@@ -2,12 +2,12 @@ import type { Dependencies } from '../../dependencies.ts';
 import { hasPermission } from '../../domain/permissions.ts';
 import { countFilledSlots, getCutoff, hasShiftEnded, isPastCutoff } from '../../domain/shifts.ts';
 import { createFieldError, createNotFoundError, HttpError } from '../../http/HttpError.ts';
-import type { MailMessage } from '../../mail/mailer.ts';
 import type { GroupAccess } from '../groups/access.ts';
 import { requirePermission } from '../groups/access.ts';
 import { requireRecord } from '../sync/groupWrite.ts';
+import type { MailNotice } from './mailNotices.ts';
 import { ShiftModel, ShiftSignupModel } from './model.ts';
-import { announceChange, rescheduleReminders } from './reminders.ts';
+import { notifySignups } from './reminders.ts';
 import type { AttendanceUpdate, ChecklistSubmission } from './schemas.ts';
 import { listActiveSignups, requireUncancelledShift } from './shiftService.ts';
 
@@ -33,7 +33,7 @@ export async function createSignup(
     throw new HttpError(409, 'shift_full', `All ${shift.slotsNeeded} slots of shift ${shift.id} are filled`);
   }
   await signup.set({ cancelledAt: null, attendance: null, submittedAt: null }).save();
-  await rescheduleReminders(dependencies, { access, shift, signups: [signup] });
+  await notifySignups(dependencies, { access, shift, signups: [signup] });
   return signup.id;
 }
 
@@ -42,7 +42,7 @@ export async function cancelSignup(
   dependencies: Dependencies,
   access: GroupAccess,
   signup: ShiftSignupModel,
-): Promise<MailMessage[]> {
+): Promise<MailNotice[]> {
   const isOwnSignup = signup.userId === access.userId;
   if (!isOwnSignup) requirePermission(access.role, 'coordinateVolunteers');
   if (signup.cancelledAt) return [];
@@ -59,8 +59,7 @@ export async function cancelSignup(
   }
   await signup.update({ cancelledAt: now });
   const affected = { access, shift, signups: [signup] };
-  await rescheduleReminders(dependencies, affected);
-  return announceChange(dependencies, affected, { type: isOwnSignup ? 'signupCancelled' : 'signupRemoved' });
+  return notifySignups(dependencies, affected, { type: isOwnSignup ? 'signupCancelled' : 'signupRemoved' });
 }
 
 /** A second submission replaces the first. There is no deadline, because the phone may be offline for days. */

@@ -3,6 +3,7 @@ import { HttpError } from '../../http/HttpError.ts';
 import type { MailMessage } from '../../mail/mailer.ts';
 import type { GroupAccess } from '../groups/access.ts';
 import type { MembershipModel } from '../groups/model.ts';
+import type { MailNotice } from '../shifts/mailNotices.ts';
 import { UserModel } from '../users/model.ts';
 
 type Decision = Extract<MembershipStatus, 'active' | 'rejected'>;
@@ -24,7 +25,7 @@ export async function decideApplication(
   { groupName }: GroupAccess,
   membership: MembershipModel,
   decision: Decision,
-): Promise<MailMessage[]> {
+): Promise<MailNotice[]> {
   const { id, role, status, userId } = membership;
   if (role === 'volunteer' && status === decision) return [];
   if (status !== 'pending' && status !== 'rejected') {
@@ -32,5 +33,5 @@ export async function decideApplication(
   }
   await membership.update({ status: decision });
   const { email } = await UserModel.findByPk(userId, { rejectOnEmpty: true });
-  return [{ to: email, ...buildDecisionMail(decision, groupName) }];
+  return [{ recordId: id, message: { to: email, ...buildDecisionMail(decision, groupName) } }];
 }
