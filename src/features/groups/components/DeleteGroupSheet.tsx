@@ -7,8 +7,8 @@ import { Sheet } from '@/components/modal/Sheet';
 import { ExportGroupRow } from '@/features/exports/components/ExportGroupRow';
 import { listActiveMembers } from '@/features/members/services/memberList';
 import type { OwnMembership } from '@/services/sync/AccountStore';
+import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 
-import { useGroupRequest } from '../useGroupRequest';
 import { useRecordsOfGroup } from '../useRecordsOfGroup';
 import { ConsequenceList } from './ConsequenceList';
 import { TypedConfirmation } from './TypedConfirmation';
@@ -20,7 +20,7 @@ export function DeleteGroupSheet({ group, onClose }: DeleteGroupSheetProps): Rea
   const records = useRecordsOfGroup(groupId);
   const animalCount = records?.animals.size ?? 0;
   const otherMemberCount = records ? listActiveMembers(records.memberships).length - 1 : 0;
-  const { send, ...requestState } = useGroupRequest({
+  const { send, ...requestState } = useOnlineWrite({
     groupId,
     callApi: (api) => api.DELETE('/groups/{groupId}', { params: { path: { groupId } } }),
     successMessage: `${groupName} was deleted`,

@@ -5,19 +5,19 @@ import { hasPermission } from '@domain/permissions';
 import type { Membership } from '@domain/records';
 import { Notice } from '@/components/common/Notice';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
-import { useGroupRequest } from '@/features/groups/useGroupRequest';
 import { useGroup } from '@/services/session/GroupContext';
+import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 
-import { ROLE_PHRASES } from '../services/memberLabels';
+import { MEMBER_ERROR_MESSAGES, ROLE_PHRASES } from '../services/memberLabels';
 import { RoleField } from './RoleField';
 
 export function ChangeRoleSheet({ member, onClose }: { member: Membership; onClose: () => void }): ReactNode {
-  const { groupId, groupType } = useGroup();
+  const { groupType } = useGroup();
   const [role, setRole] = useState(member.role);
-  const { send, ...requestState } = useGroupRequest({
-    groupId,
+  const { send, ...requestState } = useOnlineWrite({
     callApi: (api) => api.PATCH('/memberships/{id}', { params: { path: { id: member.id } }, body: { role } }),
     successMessage: `${member.displayName} is now ${ROLE_PHRASES[role]}`,
+    errorMessages: MEMBER_ERROR_MESSAGES,
     onSuccess: onClose,
   });
   const losesShifts =

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import type { Membership } from '@domain/records';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { ConsequenceList } from '@/features/groups/components/ConsequenceList';
-import { useGroupRequest } from '@/features/groups/useGroupRequest';
 import { useGroup } from '@/services/session/GroupContext';
+import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
+
+import { MEMBER_ERROR_MESSAGES } from '../services/memberLabels';
 
 export function RemoveMemberSheet({
   member,
@@ -13,11 +15,11 @@ export function RemoveMemberSheet({
   member: Membership;
   onClose: () => void;
 }): ReactNode {
-  const { groupId, groupName, groupType } = useGroup();
-  const { send, ...requestState } = useGroupRequest({
-    groupId,
+  const { groupName, groupType } = useGroup();
+  const { send, ...requestState } = useOnlineWrite({
     callApi: (api) => api.DELETE('/memberships/{id}', { params: { path: { id: member.id } } }),
     successMessage: `${member.displayName} was removed`,
+    errorMessages: MEMBER_ERROR_MESSAGES,
     onSuccess: onClose,
   });
   return (

@@ -10,13 +10,13 @@ import { Notice } from '@/components/common/Notice';
 import { LoadingState } from '@/components/layout/LoadingScreen';
 import { Sheet } from '@/components/modal/Sheet';
 import { ConsequenceList } from '@/features/groups/components/ConsequenceList';
-import { useGroupRequest } from '@/features/groups/useGroupRequest';
 import { useRecordsOfGroup } from '@/features/groups/useRecordsOfGroup';
 import { useSession } from '@/services/session/SessionContext';
 import type { OwnMembership } from '@/services/sync/AccountStore';
 import { useIsOffline } from '@/services/sync/hooks';
+import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 
-import { ROLE_PHRASES } from '../services/memberLabels';
+import { MEMBER_ERROR_MESSAGES, ROLE_PHRASES } from '../services/memberLabels';
 import { listActiveMembers } from '../services/memberList';
 import { MemberList } from './MemberList';
 
@@ -24,10 +24,11 @@ type TransferConfirmationProps = { group: OwnMembership; recipient: Membership; 
 
 function TransferConfirmation({ group, recipient, onClose }: TransferConfirmationProps): ReactNode {
   const { id, displayName } = recipient;
-  const { send, isBusy, errorMessage } = useGroupRequest({
+  const { send, isBusy, errorMessage } = useOnlineWrite({
     groupId: group.groupId,
     callApi: (api) => api.POST('/memberships/{id}/transfer-ownership', { params: { path: { id } } }),
     successMessage: `${displayName} now owns ${group.groupName}`,
+    errorMessages: MEMBER_ERROR_MESSAGES,
     onSuccess: onClose,
   });
   return (

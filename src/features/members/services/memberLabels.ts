@@ -24,6 +24,11 @@ export const ROLE_PHRASES: Record<Role, string> = {
   volunteer: 'a volunteer',
 };
 
+export const MEMBER_ERROR_MESSAGES = {
+  not_found: 'This person is no longer in the group.',
+  member_inactive: 'This person is no longer in the group.',
+};
+
 /** "Sam Lee" gives "SL". `Array.from` keeps a surrogate pair together. */
 export function getInitials(displayName: string): string {
   const words = displayName.split(/\s+/).slice(0, 2);

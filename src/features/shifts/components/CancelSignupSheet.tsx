@@ -4,13 +4,12 @@ import { getMemberName } from '@domain/groupRecords';
 import type { Shift, ShiftSignup } from '@domain/records';
 import { getShiftTitle, hasShiftEnded } from '@domain/shifts';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
-import { readData } from '@/services/api/client';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useGroupRecords } from '@/services/sync/hooks';
 import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 
 import { useShiftContext } from '../hooks/useShiftContext';
-import { describeShiftError } from '../services/shiftErrors';
+import { SHIFT_ERROR_MESSAGES } from '../services/shiftErrors';
 import { formatDayAndTimes } from '../services/shiftLabels';
 
 type CancelSignupSheetProps = { shift: Shift; signup: ShiftSignup; onClose: () => void };
@@ -21,10 +20,12 @@ export function CancelSignupSheet({ shift, signup, onClose }: CancelSignupSheetP
   const name = getMemberName(useGroupRecords(), signup.userId);
   const isOwnSignup = signup.userId === userId;
   const shiftSummary = `${getShiftTitle(shift)} · ${formatDayAndTimes(shift, useLocalDay())}`;
-  const cancellation = useOnlineWrite(
-    (api) => readData(api.POST('/signups/{id}/cancel', { params: { path: { id: signup.id } } })),
-    isOwnSignup ? 'Your sign-up is cancelled' : `${name} is off the shift`,
-  );
+  const { send, isBusy, errorMessage } = useOnlineWrite({
+    callApi: (api) => api.POST('/signups/{id}/cancel', { params: { path: { id: signup.id } } }),
+    successMessage: isOwnSignup ? 'Your sign-up is cancelled' : `${name} is off the shift`,
+    errorMessages: { ...SHIFT_ERROR_MESSAGES, offline: 'Connect to cancel a sign-up.' },
+    onSuccess: onClose,
+  });
   const upcomingEffect = isOwnSignup
     ? 'Your place opens up for someone else.'
     : "Their place opens up, and they're told by e-mail.";
@@ -39,11 +40,9 @@ export function CancelSignupSheet({ shift, signup, onClose }: CancelSignupSheetP
       confirmLabel={isOwnSignup ? 'Cancel sign-up' : 'Take off shift'}
       cancelLabel={isOwnSignup ? 'Keep my place' : 'Keep on shift'}
       isDestructive
-      isBusy={cancellation.isPending}
-      errorMessage={
-        cancellation.error && describeShiftError(cancellation.error, 'Connect to cancel a sign-up.')
-      }
-      onConfirm={() => cancellation.mutate(undefined, { onSuccess: onClose })}
+      isBusy={isBusy}
+      errorMessage={errorMessage}
+      onConfirm={() => send()}
       onClose={onClose}
     />
   );

@@ -7,12 +7,11 @@ import { formatCount } from '@domain/text';
 import { IconButton } from '@/components/common/IconButton';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { MenuSheet } from '@/components/modal/MenuSheet';
-import { readData } from '@/services/api/client';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 
 import type { Roster } from '../services/rosters';
-import { describeShiftError } from '../services/shiftErrors';
+import { SHIFT_ERROR_MESSAGES } from '../services/shiftErrors';
 import { formatDayAndTimes } from '../services/shiftLabels';
 import { isUpcoming } from '../services/shiftState';
 
@@ -20,10 +19,12 @@ type ShiftMenuProps = { roster: Roster; now: Date };
 
 function CancelShiftSheet({ roster, now, onClose }: ShiftMenuProps & { onClose: () => void }): ReactNode {
   const { shift, signups } = roster;
-  const cancellation = useOnlineWrite(
-    (api) => readData(api.POST('/shifts/{id}/cancel', { params: { path: { id: shift.id } } })),
-    'Shift cancelled',
-  );
+  const { send, isBusy, errorMessage } = useOnlineWrite({
+    callApi: (api) => api.POST('/shifts/{id}/cancel', { params: { path: { id: shift.id } } }),
+    successMessage: 'Shift cancelled',
+    errorMessages: { ...SHIFT_ERROR_MESSAGES, offline: 'Connect to cancel a shift.' },
+    onSuccess: onClose,
+  });
   const mailNotice =
     signups.length > 0 && isUpcoming(roster, now)
       ? `${formatCount(signups.length, 'person', 'people')} will be told by e-mail. `
@@ -35,11 +36,9 @@ function CancelShiftSheet({ roster, now, onClose }: ShiftMenuProps & { onClose: 
       confirmLabel="Cancel shift"
       cancelLabel="Keep shift"
       isDestructive
-      isBusy={cancellation.isPending}
-      errorMessage={
-        cancellation.error && describeShiftError(cancellation.error, 'Connect to cancel a shift.')
-      }
-      onConfirm={() => cancellation.mutate(undefined, { onSuccess: onClose })}
+      isBusy={isBusy}
+      errorMessage={errorMessage}
+      onConfirm={() => send()}
       onClose={onClose}
     />
   );

@@ -5,7 +5,6 @@ import { CUTOFF_HOURS, getShiftTitle, isPastCutoff } from '@domain/shifts';
 import { Button } from '@/components/common/Button';
 import { useToast } from '@/components/common/ToastContext';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
-import { readData } from '@/services/api/client';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useGroupRecords } from '@/services/sync/hooks';
 import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
@@ -13,7 +12,7 @@ import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 import { useShiftContext } from '../hooks/useShiftContext';
 import type { Roster } from '../services/rosters';
 import { listRosters } from '../services/rosters';
-import { describeShiftError } from '../services/shiftErrors';
+import { SHIFT_ERROR_MESSAGES } from '../services/shiftErrors';
 import { formatDayAndTimes } from '../services/shiftLabels';
 import { findOverlappingRoster } from '../services/shiftState';
 
@@ -26,19 +25,17 @@ export function SignUpButton({ roster, size }: { roster: Roster; size: 'large' |
   const localDay = useLocalDay();
   const showToast = useToast();
   const [warning, setWarning] = useState<string | null>(null);
-  const signup = useOnlineWrite(
-    (api) => readData(api.POST('/shifts/{id}/signups', { params: { path: { id: shift.id } } })),
-    `You're signed up for ${title}`,
-  );
+  const { send, isBusy } = useOnlineWrite({
+    callApi: (api) => api.POST('/shifts/{id}/signups', { params: { path: { id: shift.id } } }),
+    successMessage: `You're signed up for ${title}`,
+    errorMessages: { ...SHIFT_ERROR_MESSAGES, offline: 'Connect to sign up for a shift.' },
+    // A toast outlives this button, which a filled shift unmounts.
+    onError: (message) => showToast({ message }),
+  });
 
   function sendSignup(): void {
     setWarning(null);
-    // `mutateAsync` also reports an error after the filled shift has unmounted this button.
-    signup
-      .mutateAsync()
-      .catch((error: unknown) =>
-        showToast({ message: describeShiftError(error, 'Connect to sign up for a shift.') }),
-      );
+    send();
   }
 
   function checkAndSendSignup(): void {
@@ -60,7 +57,7 @@ export function SignUpButton({ roster, size }: { roster: Roster; size: 'large' |
         label="Sign up"
         accessibilityLabel={`Sign up for ${title}`}
         size={size}
-        isBusy={signup.isPending}
+        isBusy={isBusy}
         onPress={checkAndSendSignup}
       />
       {warning && (

@@ -13,8 +13,6 @@ import { ChecklistEditor } from '@/components/form/ChecklistEditor';
 import { Stepper } from '@/components/form/Stepper';
 import { FormTextField } from '@/components/form/TextField';
 import { FormFrame, INVALID_FORM_MESSAGE } from '@/components/layout/FormFrame';
-import type { ApiClient } from '@/services/api/client';
-import { readData } from '@/services/api/client';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useDevice } from '@/services/device/DeviceContext';
 import { useGroup } from '@/services/session/GroupContext';
@@ -25,7 +23,7 @@ import { pickChangedFields } from '@/utils/pickChangedFields';
 import { RepeatFields } from '../components/RepeatFields';
 import { ShiftTimeFields } from '../components/ShiftTimeFields';
 import { findRoster } from '../services/rosters';
-import { describeShiftError } from '../services/shiftErrors';
+import { SHIFT_ERROR_MESSAGES } from '../services/shiftErrors';
 import type { ShiftFormValues } from '../services/shiftForm';
 import {
   createShiftFormSchema,
@@ -63,22 +61,22 @@ export function ShiftEditScreen({ route }: StaticScreenProps<ShiftEditParams>): 
   const { dirtyFields, errors } = formState;
   const isMoved = Boolean(dirtyFields.date || dirtyFields.startTime || dirtyFields.endTime);
 
-  function sendShift(api: ApiClient, values: ShiftFormValues): Promise<unknown> {
-    const fields = toShiftFields(values, timezone);
-    if (shiftId) {
-      const changes = pickChangedFields(toShiftFields(initialValues, timezone), fields);
-      return readData(api.PATCH('/shifts/{id}', { params: { path: { id: shiftId } }, body: changes }));
-    }
-    const weekCount = values.isRepeated ? Number(values.weekCount) : 1;
-    return readData(api.POST('/shifts', { body: { id: newShiftId, groupId, ...fields, weekCount } }));
-  }
-
-  const shiftWrite = useOnlineWrite(sendShift, shiftId ? 'Shift updated' : 'Added to the calendar');
-  const requestErrorMessage =
-    shiftWrite.error && describeShiftError(shiftWrite.error, 'Connect to save this shift.');
+  const { sendAsync, errorMessage } = useOnlineWrite({
+    callApi(api, values: ShiftFormValues) {
+      const fields = toShiftFields(values, timezone);
+      if (shiftId) {
+        const changes = pickChangedFields(toShiftFields(initialValues, timezone), fields);
+        return api.PATCH('/shifts/{id}', { params: { path: { id: shiftId } }, body: changes });
+      }
+      const weekCount = values.isRepeated ? Number(values.weekCount) : 1;
+      return api.POST('/shifts', { body: { id: newShiftId, groupId, ...fields, weekCount } });
+    },
+    successMessage: shiftId ? 'Shift updated' : 'Added to the calendar',
+    errorMessages: { ...SHIFT_ERROR_MESSAGES, offline: 'Connect to save this shift.' },
+  });
 
   async function saveAndClose(values: ShiftFormValues): Promise<void> {
-    await shiftWrite.mutateAsync(values);
+    await sendAsync(values);
     // The previous screen shows an edited shift, or a new one on the calendar's selected date.
     if (shiftId || values.date === date) navigation.goBack();
     else navigation.dispatch(StackActions.replace('ShiftDetail', { shiftId: newShiftId }));
@@ -88,7 +86,7 @@ export function ShiftEditScreen({ route }: StaticScreenProps<ShiftEditParams>): 
     <FormFrame
       title={shiftId ? 'Edit shift' : 'New shift'}
       hasUnsavedChanges={formState.isDirty}
-      errorMessage={Object.keys(errors).length > 0 ? INVALID_FORM_MESSAGE : requestErrorMessage}
+      errorMessage={Object.keys(errors).length > 0 ? INVALID_FORM_MESSAGE : errorMessage}
       primaryAction={{ label: 'Save shift', onSubmit: handleSubmit(saveAndClose) }}
     >
       <FormTextField

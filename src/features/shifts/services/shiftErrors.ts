@@ -1,9 +1,8 @@
 import { CUTOFF_HOURS } from '@domain/shifts';
-import { describeError } from '@/services/api/errorMessages';
 
 export const CANCELLATION_CLOSED_MESSAGE = `Cancelling closed ${CUTOFF_HOURS} hours before the start. If you can't make it, tell a coordinator.`;
 
-const MESSAGES = {
+export const SHIFT_ERROR_MESSAGES = {
   already_exists: 'This shift is already saved. Go back to see it.',
   cancellation_closed: CANCELLATION_CLOSED_MESSAGE,
   shift_already_worked:
@@ -13,7 +12,3 @@ const MESSAGES = {
   shift_full: 'Someone has just taken the last place on this shift.',
   slots_below_filled: 'More people than that have signed up. Take someone off the shift first.',
 };
-
-export function describeShiftError(error: unknown, offlineMessage: string): string {
-  return describeError(error, { ...MESSAGES, offline: offlineMessage });
-}

@@ -9,8 +9,6 @@ import { Notice } from '@/components/common/Notice';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { SPACE } from '@/constants';
 import { MemberAvatar } from '@/features/members/components/MemberAvatar';
-import { readData } from '@/services/api/client';
-import { describeError } from '@/services/api/errorMessages';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 import { formatRelativeDay } from '@/utils/dateFormat';
@@ -27,14 +25,17 @@ export function ApplicantRow({ applicant }: { applicant: Membership }): ReactNod
   const { today, timezone } = useLocalDay();
   const [isRejecting, setIsRejecting] = useState(false);
   const options = { params: { path: { id } } };
-  const approval = useOnlineWrite(
-    (api) => readData(api.POST('/memberships/{id}/approve', options)),
-    `${displayName} can now sign up for shifts`,
-  );
-  const rejection = useOnlineWrite(
-    (api) => readData(api.POST('/memberships/{id}/reject', options)),
-    'Application rejected',
-  );
+  const approval = useOnlineWrite({
+    callApi: (api) => api.POST('/memberships/{id}/approve', options),
+    successMessage: `${displayName} can now sign up for shifts`,
+    errorMessages: ERROR_MESSAGES,
+  });
+  const rejection = useOnlineWrite({
+    callApi: (api) => api.POST('/memberships/{id}/reject', options),
+    successMessage: 'Application rejected',
+    errorMessages: ERROR_MESSAGES,
+    onSuccess: () => setIsRejecting(false),
+  });
   const applicationDay = formatRelativeDay(toDeviceLocalTime(joinedAt, timezone).date, today);
 
   return (
@@ -45,7 +46,7 @@ export function ApplicantRow({ applicant }: { applicant: Membership }): ReactNod
         leading={<MemberAvatar userId={userId} displayName={displayName} />}
       />
       <View style={styles.footer}>
-        {approval.error && <Notice tone="danger" message={describeError(approval.error, ERROR_MESSAGES)} />}
+        {approval.errorMessage && <Notice tone="danger" message={approval.errorMessage} />}
         <View style={styles.buttons}>
           {status === 'pending' && (
             <Button
@@ -53,7 +54,7 @@ export function ApplicantRow({ applicant }: { applicant: Membership }): ReactNod
               accessibilityLabel={`Reject ${displayName}`}
               variant="outline"
               size="pill"
-              isDisabled={approval.isPending}
+              isDisabled={approval.isBusy}
               onPress={() => setIsRejecting(true)}
               style={styles.button}
             />
@@ -63,8 +64,8 @@ export function ApplicantRow({ applicant }: { applicant: Membership }): ReactNod
             accessibilityLabel={`Approve ${displayName}`}
             variant={status === 'pending' ? 'primary' : 'secondary'}
             size="pill"
-            isBusy={approval.isPending}
-            onPress={() => approval.mutate()}
+            isBusy={approval.isBusy}
+            onPress={() => approval.send()}
             style={styles.button}
           />
         </View>
@@ -75,9 +76,9 @@ export function ApplicantRow({ applicant }: { applicant: Membership }): ReactNod
           message="They're told by e-mail and can't see the group. You can still approve them later."
           confirmLabel="Reject application"
           isDestructive
-          isBusy={rejection.isPending}
-          errorMessage={rejection.error && describeError(rejection.error, ERROR_MESSAGES)}
-          onConfirm={() => rejection.mutate(undefined, { onSuccess: () => setIsRejecting(false) })}
+          isBusy={rejection.isBusy}
+          errorMessage={rejection.errorMessage}
+          onConfirm={() => rejection.send()}
           onClose={() => setIsRejecting(false)}
         />
       )}
