@@ -162,6 +162,16 @@ test('consent to the assistant can be withdrawn', async ({ openPhone }) => {
   await expect.poll(async () => (await callApi(owner, 'GET', '/me')).user.hasAssistantConsent).toBe(false);
 });
 
+test("Privacy leads to the operator's address", async ({ openPhone }) => {
+  const page = await openSettings(openPhone, (await createGroup()).owner);
+  await tapButton(page, 'Privacy');
+  const [browserPage] = await Promise.all([
+    page.context().waitForEvent('page'),
+    tapButton(page, 'Contact us'),
+  ]);
+  await expect(browserPage.getByRole('link', { name: 'hello@tendfold.test' })).toBeVisible();
+});
+
 test('signing out warns about an unsent check-off', async ({ openPhone }) => {
   const group = await createGroup();
   await createRoutine(group, [await createAnimal(group)]);

@@ -20,6 +20,14 @@ test('every bad variable is named', () => {
   );
 });
 
+test.each([
+  [{ MAIL_FROM: 'hello@tendfold.test' }, 'hello@tendfold.test'],
+  [{ MAIL_FROM: '"Tendfold@Home" <hello@tendfold.test>' }, 'hello@tendfold.test'],
+  [{ CONTACT_EMAIL: 'privacy@tendfold.test' }, 'privacy@tendfold.test'],
+])('with %j, CONTACT_EMAIL is %s', (variables, expectedEmail) => {
+  expect(parseConfiguration({ ...VALID_ENVIRONMENT, ...variables }).CONTACT_EMAIL).toBe(expectedEmail);
+});
+
 test('an assistant URL requires a model', () => {
   expect(() =>
     parseConfiguration({ ...VALID_ENVIRONMENT, ASSISTANT_BASE_URL: 'http://localhost/v1' }),

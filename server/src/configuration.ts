@@ -1,15 +1,19 @@
 import { z } from 'zod';
 
+const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
 const positiveIntegerSchema = z.coerce.number().int().positive();
+/** The address in "Tendfold <hello@example.com>", or a bare address. */
+const MAILBOX_PATTERN = /[^\s<>"]+@[^\s<>"]+(?=>?\s*$)/;
 
 const environmentSchema = z
   .object({
-    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+    DATABASE_URL: databaseUrlSchema,
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     HOST: z.string().default('127.0.0.1'),
     PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-    MAIL_FROM: z.string().includes('@'),
+    MAIL_FROM: z.string().regex(MAILBOX_PATTERN, 'must contain an e-mail address'),
+    CONTACT_EMAIL: z.email().optional(),
     FILES_DIRECTORY: z.string(),
     /** The number of reverse proxies in front of the server. */
     TRUST_PROXY: z.coerce.number().int().min(0).default(0),
@@ -23,7 +27,11 @@ const environmentSchema = z
   .refine((environment) => !environment.ASSISTANT_BASE_URL || environment.ASSISTANT_MODEL, {
     path: ['ASSISTANT_MODEL'],
     error: 'required when ASSISTANT_BASE_URL is set',
-  });
+  })
+  .transform((environment) => ({
+    ...environment,
+    CONTACT_EMAIL: environment.CONTACT_EMAIL ?? MAILBOX_PATTERN.exec(environment.MAIL_FROM)?.[0] ?? '',
+  }));
 
 export type Configuration = z.infer<typeof environmentSchema>;
 type Environment = Record<string, string | undefined>;
@@ -47,6 +55,5 @@ export function parseConfiguration(environment: Environment): Configuration {
 
 /** For commands that need the database only. */
 export function parseDatabaseUrl(environment: Environment): string {
-  return parseEnvironment(z.object({ DATABASE_URL: environmentSchema.shape.DATABASE_URL }), environment)
-    .DATABASE_URL;
+  return parseEnvironment(z.object({ DATABASE_URL: databaseUrlSchema }), environment).DATABASE_URL;
 }

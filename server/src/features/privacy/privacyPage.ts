@@ -5,8 +5,8 @@ const sectionsHtml = PRIVACY_SECTIONS.map(
     `<section id="${id}"><h2>${title}</h2>${paragraphs.map((text) => `<p>${text}</p>`).join('')}</section>`,
 ).join('\n');
 
-/** Self-contained, so that opening it sends no further request. */
-export const PRIVACY_PAGE_HTML = `<!doctype html>
+/** Self-contained, so that opening it sends no further request. `contactEmail` holds no angle bracket or quote. */
+export const renderPrivacyPage = (contactEmail: string): string => `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
@@ -22,6 +22,7 @@ export const PRIVACY_PAGE_HTML = `<!doctype html>
   h1 { margin: 0; font-size: 26px; line-height: 1.3; }
   h2 { margin: 0; font-size: 18px; }
   p { margin: 8px 0 0; }
+  a { color: #4560cf; overflow-wrap: anywhere; }
   section p { color: #5f6475; }
 </style>
 </head>
@@ -29,6 +30,7 @@ export const PRIVACY_PAGE_HTML = `<!doctype html>
 <main>
 <header><h1>Privacy at Tendfold</h1><p>${PRIVACY_SUMMARY}</p></header>
 ${sectionsHtml}
+<section id="contact"><h2>Contact</h2><p>For a question or request about your data, write to <a href="mailto:${contactEmail}">${contactEmail}</a>.</p></section>
 </main>
 </body>
 </html>

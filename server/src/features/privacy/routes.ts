@@ -1,6 +1,6 @@
 import type { Route } from '../../http/route.ts';
 import { definePublicRoute } from '../../http/route.ts';
-import { PRIVACY_PAGE_HTML } from './privacyPage.ts';
+import { renderPrivacyPage } from './privacyPage.ts';
 
 export const privacyRoutes: Route[] = [
   definePublicRoute({
@@ -9,8 +9,8 @@ export const privacyRoutes: Route[] = [
     operationId: 'getPrivacyPage',
     summary: 'Returns the privacy page, which explains how to delete an account',
     response: { status: 200, contentType: 'text/html' },
-    handle(_input, { response }) {
-      response.type('html').send(PRIVACY_PAGE_HTML);
+    handle(_input, { dependencies, response }) {
+      response.type('html').send(renderPrivacyPage(dependencies.configuration.CONTACT_EMAIL));
       return Promise.resolve();
     },
   }),

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 
 import { PRIVACY_SECTIONS, PRIVACY_SUMMARY } from '@domain/privacyNotice';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
+import { Card, CardList } from '@/components/common/Card';
 import type { IconName } from '@/components/common/Icon';
 import { IconCircle } from '@/components/common/IconCircle';
 import { StyledText } from '@/components/common/StyledText';
@@ -12,8 +12,10 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { SPACE } from '@/constants';
 import { describeError } from '@/services/api/errorMessages';
+import { useDevice } from '@/services/device/DeviceContext';
 import { useAccount } from '@/services/session/SessionContext';
 
+import { SettingsRow } from '../components/SettingsRow';
 import { useAccountUpdate } from '../hooks/useAccountUpdate';
 
 const SECTION_ICONS: Record<(typeof PRIVACY_SECTIONS)[number]['id'], IconName> = {
@@ -51,6 +53,26 @@ function WithdrawConsentButton(): ReactNode {
   );
 }
 
+/** The address is part of the server's configuration, so it is shown on the server's page. */
+function ContactRow(): ReactNode {
+  const { apiUrl } = useDevice();
+  const showToast = useToast();
+  const openContactPage = (): void =>
+    void Linking.openURL(`${apiUrl}/privacy#contact`).catch(() =>
+      showToast({ message: "Couldn't open your browser." }),
+    );
+  return (
+    <CardList>
+      <SettingsRow
+        title="Contact us about your data"
+        subtitle="Opens in your browser"
+        icon="mail-outline"
+        onPress={openContactPage}
+      />
+    </CardList>
+  );
+}
+
 export function PrivacyScreen(): ReactNode {
   return (
     <ScreenFrame header={<StackHeader title="Privacy" />} isScrollable>
@@ -76,6 +98,7 @@ export function PrivacyScreen(): ReactNode {
           {id === 'assistant' && <WithdrawConsentButton />}
         </Card>
       ))}
+      <ContactRow />
     </ScreenFrame>
   );
 }
