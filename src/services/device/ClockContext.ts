@@ -3,7 +3,7 @@ import { createContext } from 'react';
 import type { DateString, TimeOfDay } from '@domain/dates';
 import { useRequiredContext } from '@/utils/useRequiredContext';
 
-type LocalDay = { today: DateString; timezone: string };
+export type LocalDay = { today: DateString; timezone: string };
 
 // Two contexts, so that only the readers of the time re-render each minute.
 export const LocalDayContext = createContext<LocalDay | null>(null);

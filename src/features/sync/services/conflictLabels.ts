@@ -1,10 +1,10 @@
 import type { GroupRecords } from '@domain/groupRecords';
 import { getCompletionTitle } from '@domain/groupRecords';
 import { joinWithAnd } from '@domain/text';
+import type { LocalDay } from '@/services/device/ClockContext';
 import type { CompletionConflict } from '@/services/sync/writes/writeDefinition';
 import { getAnimalName } from '@/services/sync/writes/writeDefinition';
 
-import type { LocalDay } from './syncLabels';
 import { formatMoment } from './syncLabels';
 
 const MAX_NAME_COUNT = 2;

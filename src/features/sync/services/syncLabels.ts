@@ -1,17 +1,16 @@
-import type { DateString, Timestamp } from '@domain/dates';
+import type { Timestamp } from '@domain/dates';
 import { IDEMPOTENCY_RETENTION_DAYS } from '@domain/limits';
 import { formatCount } from '@domain/text';
 import type { IconName } from '@/components/common/Icon';
 import type { Tone } from '@/constants';
 import type { ErrorMessages } from '@/services/api/errorMessages';
 import { describeErrorCode } from '@/services/api/errorMessages';
+import type { LocalDay } from '@/services/device/ClockContext';
 import type { QueuedWrite, UnreadableWrite } from '@/services/sync/queuedWrite';
 import { getWriteDefinition } from '@/services/sync/writes';
 import type { WriteOrigin, WriteSummary } from '@/services/sync/writes/writeDefinition';
 import { formatRelativeDay, formatTime } from '@/utils/dateFormat';
 import { toDeviceLocalTime } from '@/utils/deviceTime';
-
-export type LocalDay = { today: DateString; timezone: string };
 
 /** An entry of the "Couldn't save" list. `origin` is null when it is unreadable, and then it cannot be retried. */
 export type Failure = WriteSummary & { id: string; reason: string; origin: WriteOrigin | null };
