@@ -1,6 +1,15 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, findControl, findText, setAirplaneMode, tapButton, tapTab, test } from './support/phone';
+import {
+  expect,
+  findControl,
+  findText,
+  pickOption,
+  setAirplaneMode,
+  tapButton,
+  tapTab,
+  test,
+} from './support/phone';
 import { createAnimal, createGroup, listRecords } from './support/server';
 import { blockRequests, chooseSpreadsheet, openHistory } from './support/transfers';
 
@@ -57,6 +66,18 @@ test('a file without species takes the one chosen', async ({ openPhone }) => {
   await tapButton(page, 'Use this species');
   await importRows(page, 'Import 1 animal');
   expect(await listRecords(group, 'animals')).toMatchObject([{ name: '017', species: 'Sheep' }]);
+});
+
+test('a Central European file is read again with the chosen letters', async ({ openPhone }) => {
+  // "Řehoř" in Windows-1250.
+  const { group, page } = await openImport(
+    openPhone,
+    Buffer.from('Name,Species\n\xd8eho\xf8,Goat', 'latin1'),
+  );
+  await pickOption(page, 'Letters and accents', 'Central European');
+  await expect(findText(page, 'The file reads “Řehoř”')).toBeVisible();
+  await importRows(page, 'Import 1 animal');
+  expect(await listRecords(group, 'animals')).toMatchObject([{ name: 'Řehoř' }]);
 });
 
 test('a problem is named by row and column', async ({ openPhone }) => {

@@ -58,6 +58,26 @@ test('a workbook without species', async ({ openPhone }) => {
   await captureScreen(page, 'import-species-sheet');
 });
 
+test('files that need a second look', async ({ openPhone }) => {
+  const page = await openImport(openPhone);
+  await chooseSpreadsheet(page, Buffer.from('Name,Species\n\xd8eho\xf8,Goat', 'latin1'));
+  await expect(findText(page, 'Letters and accents')).toBeVisible();
+  await captureScreen(page, 'import-code-page');
+  const styles = '<styleSheet><numFmts><numFmt numFmtId="164" formatCode="000"/></numFmts></styleSheet>';
+  const workbook = buildWorkbook(
+    {
+      Ewes: [
+        ['Tag', 'Species'],
+        [17, 'Sheep'],
+      ],
+    },
+    { 'xl/styles.xml': styles },
+  );
+  await chooseSpreadsheet(page, workbook, { buttonName: 'Herd 2027.csv', name: 'Flock.xlsx' });
+  await expect(findText(page, /leading zeros/)).toBeVisible();
+  await captureScreen(page, 'import-leading-zeros');
+});
+
 test('previewing and importing', async ({ openPhone }) => {
   const page = await openImport(openPhone, [
     { name: 'Fern', species: 'Goat', tagId: '017' },

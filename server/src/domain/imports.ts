@@ -24,6 +24,18 @@ export const IMPORT_FIELDS = [
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 
+/** The code pages that spreadsheet programs use for a CSV file that is not Unicode. */
+export const CODE_PAGES = [
+  'windows-1252',
+  'windows-1250',
+  'windows-1257',
+  'windows-1254',
+  'windows-1251',
+  'windows-1253',
+  'macintosh',
+] as const;
+
+export type CodePage = (typeof CODE_PAGES)[number];
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 export type DateOrder = (typeof DATE_ORDERS)[number];
 

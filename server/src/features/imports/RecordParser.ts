@@ -12,6 +12,8 @@ export type ParsingOptions = { today: DateString; dateOrder?: DateOrder; default
 const MAX_QUOTED_LENGTH = 80;
 /** The traces of a wrong encoding: the replacement character, and UTF-8 read as Windows-1252 ("ZoÃ«"). */
 const MOJIBAKE_PATTERN = /\ufffd|[ÂÃÄÅ][\u00a1-\u00bf€‚„…†‡ˆ‰‹˜™›œŸ]|â€|ðŸ/;
+/** Excel saves a long number, such as a microchip's, to CSV as "9.85141E+14". */
+const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 
 export function truncateCellText(text: string): string {
   return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
@@ -30,6 +32,7 @@ export class RecordParser {
   parseRow(): ImportRow {
     if (this.record.excessCell) this.addError('too_many_cells', null);
     const tagId = this.readLine('tagId');
+    if (ROUNDED_NUMBER_PATTERN.test(tagId ?? '')) this.addError('rounded_tag', 'tagId');
     const name = this.readLine('name') ?? tagId;
     if (!name) this.addError('missing_name', 'name');
     const animal = {

@@ -14,7 +14,7 @@ const ALIASES_BY_FIELD: Record<ImportField, string> = {
   breed: 'breed, primary breed, breed 1, species breed',
   sex: 'sex, gender',
   birthDate: 'birth date, date of birth, dob, born, born on, date born, birthday, hatch date, hatched',
-  location: 'location, current location, pen, paddock, pasture, room, kennel, stall',
+  location: 'location, current location, pen, paddock, pasture, field, barn, enclosure, room, kennel, stall',
   notes: 'notes, note, description, comments, comment, remarks',
   outcome: 'outcome, outcome type, archive reason, current status, status',
   outcomeDate: `outcome date, archive date, date archived, archived on, archived, adoption date, date adopted,
@@ -42,7 +42,9 @@ const matchesByHeader = new Map(
 /** Returns one field per header, using each field once at most. */
 export function matchColumnFields(headers: readonly string[]): (ImportField | null)[] {
   const matches = headers.map((header) => matchesByHeader.get(normalizeHeader(header)));
-  const rankedMatches = matches.filter((match) => match !== undefined).sort((a, b) => a.rank - b.rank);
+  const rankedMatches = matches
+    .filter((match) => match !== undefined)
+    .sort((first, second) => first.rank - second.rank);
   return matches.map((match, index) => {
     const bestMatch = rankedMatches.find(({ field }) => field === match?.field);
     return bestMatch && matches.indexOf(bestMatch) === index ? bestMatch.field : null;

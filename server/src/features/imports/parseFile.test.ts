@@ -89,6 +89,35 @@ describe('file forms', () => {
     },
   );
 
+  test.each([
+    ['windows-1250', 'Řehoř'],
+    ['macintosh', 'Zoë'],
+  ])('codePage decodes %s', async (codePage, name) => {
+    const rows = await parseRows(iconv.encode(`Name,Species\n${name},Goat`, codePage), { codePage });
+    expect(rows[0].animal.name).toBe(name);
+  });
+
+  test('a file that is not Unicode asks about its accented words', async () => {
+    const content = iconv.encode('Name,Species\nPip,Goat\nOld Řehoř,Goat', 'windows-1250');
+    expect((await parseContent(content)).codePageQuestion).toEqual({
+      codePage: 'windows-1252',
+      samples: ['Øehoø'],
+    });
+  });
+
+  test('a Unicode file has no code page question', async () => {
+    expect((await parseContent(CLEAN_CSV)).codePageQuestion).toBeUndefined();
+  });
+
+  test.each([
+    ['000', true],
+    ['0.00', false],
+  ])('the number format %s sets hasZeroPadding to %s', async (formatCode, hasZeroPadding) => {
+    const styles = `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${formatCode}"/></numFmts></styleSheet>`;
+    const workbook = buildWorkbook({ Herd: CLEAN_ROWS }, { 'xl/styles.xml': styles });
+    expect(await parseContent(workbook)).toMatchObject({ hasZeroPadding });
+  });
+
   test('an accent late in a large file is decoded', async () => {
     const rows = await parseRows(`Name,Species\n${'Clover,Goat\n'.repeat(9_000)}Zoë,Goat`);
     expect(rows.at(-1).animal.name).toBe('Zoë');
@@ -158,6 +187,7 @@ describe('exports of other products', () => {
       'name,animal_type,birthdate,sex,notes,archived',
       'name,species,birthDate,sex,notes,outcomeDate',
     ],
+    ['a flock book', 'Ear tag,Field', 'tagId,location'],
     ['a sheet with numbered rows', '#,Name', ',name'],
     ['a sheet with two identifiers', 'Microchip,Ear tag,Name', ',tagId,name'],
   ])('matches the headers of %s', async (_, header, expectedFields) => {
@@ -305,6 +335,7 @@ describe('row problems', () => {
     [{ Name: 'x'.repeat(61) }, 'too_long', 'name'],
     [{ Name: 'Pi\u0007p' }, 'unreadable_text', 'name'],
     [{ Name: 'ZoÃ« and RenÃ©e' }, 'unreadable_text', 'name'],
+    [{ Tag: '9.85141E+14' }, 'rounded_tag', 'tagId'],
     [{ Sex: 'Brown' }, 'invalid_sex', 'sex'],
     [{ Born: '2026-02-30' }, 'invalid_date', 'birthDate'],
     [{ Born: 'March 2021' }, 'invalid_date', 'birthDate'],

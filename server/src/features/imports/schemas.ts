@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DATE_ORDERS, IMPORT_FIELDS, IMPORT_LIMITS } from '../../domain/imports.ts';
+import { CODE_PAGES, DATE_ORDERS, IMPORT_FIELDS, IMPORT_LIMITS } from '../../domain/imports.ts';
 import { ARCHIVE_REASONS, SEXES } from '../../domain/records/index.ts';
 import { dateSchema, nameSchema, writeResultSchema } from '../../http/schemas.ts';
 
@@ -20,6 +20,10 @@ export const previewOptionsSchema = z.strictObject({
   sheetName: z.string().optional(),
   columnFields: columnFieldsSchema.optional(),
   dateOrder: z.enum(DATE_ORDERS).optional(),
+  codePage: z
+    .enum(CODE_PAGES)
+    .optional()
+    .meta({ description: 'Replaces the detected encoding of a CSV file' }),
   defaultSpecies: nameSchema.optional().meta({ description: 'The species of rows that name none' }),
 });
 
@@ -34,6 +38,7 @@ const problemSchema = z
       'missing_species',
       'too_long',
       'unreadable_text',
+      'rounded_tag',
       'invalid_sex',
       'invalid_date',
       'ambiguous_date',
@@ -95,6 +100,10 @@ export const previewSchema = z
     ),
     /** Present when the file does not determine the order of day and month, even once it is answered. */
     dateQuestion: dateQuestionSchema.optional(),
+    /** Present for a CSV file that is not Unicode: the code page that was applied, and words that depend on it. */
+    codePageQuestion: z.object({ codePage: z.enum(CODE_PAGES), samples: z.array(z.string()) }).optional(),
+    /** The workbook formats some numbers with leading zeros, which their cells do not hold. */
+    hasZeroPadding: z.boolean(),
     rows: z.array(rowSchema),
   })
   .meta({ id: 'ImportPreview' });

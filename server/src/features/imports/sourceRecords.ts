@@ -1,7 +1,8 @@
 import type { ImportField } from '../../domain/imports.ts';
 import { normalizeText } from '../../domain/text.ts';
 import { isMissingValue } from './cellValues.ts';
-import type { Table, TableRow } from './table.ts';
+import type { SheetRow } from './sheet.ts';
+import type { Table } from './table.ts';
 
 export type Cell = { rowNumber: number; text: string };
 
@@ -15,7 +16,7 @@ export type SourceRecord = {
 
 const IDENTITY_FIELDS = ['name', 'species', 'birthDate'] as const;
 
-function toSourceRecord({ rowNumber, cells }: TableRow, fields: (ImportField | null)[]): SourceRecord {
+function toSourceRecord({ rowNumber, cells }: SheetRow, fields: (ImportField | null)[]): SourceRecord {
   // Our own export has no markers for missing values, so an animal named "NA" keeps its name.
   const isExportedRow = Boolean(cells[fields.indexOf('tendfoldId')]);
   const record: SourceRecord = { rowNumber, cells: {} };

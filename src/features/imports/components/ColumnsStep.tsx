@@ -9,6 +9,7 @@ import { Button } from '@/components/common/Button';
 import { CardList } from '@/components/common/Card';
 import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
 import { ChoiceRow } from '@/components/form/ChoiceRow';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { PickerField } from '@/components/form/PickerField';
@@ -18,6 +19,7 @@ import { formatFullDate } from '@/utils/dateFormat';
 import type { AnimalImport } from '../hooks/useAnimalImport';
 import type { ImportDraft } from '../services/importDraft';
 import { assignColumnField, findOpenQuestion, needsDefaultSpecies } from '../services/importDraft';
+import { CodePageField } from './CodePageField';
 import { ColumnList } from './ColumnList';
 import { DefaultSpeciesField } from './DefaultSpeciesField';
 import { StepFrame } from './StepFrame';
@@ -33,7 +35,7 @@ type ColumnsStepProps = { animalImport: AnimalImport; draft: ImportDraft; onCont
 export function ColumnsStep({ animalImport, draft, onContinue }: ColumnsStepProps): ReactNode {
   const { isReading, errorMessage, chooseFile, setOptions } = animalImport;
   const { file, options, preview } = draft;
-  const { columns, dateQuestion, sheetNames } = preview;
+  const { columns, codePageQuestion, dateQuestion, hasZeroPadding, sheetNames } = preview;
   const [refusedDraft, setRefusedDraft] = useState<ImportDraft | null>(null);
   const openQuestion = findOpenQuestion(draft);
 
@@ -64,6 +66,15 @@ export function ColumnsStep({ animalImport, draft, onContinue }: ColumnsStepProp
             onPress={chooseFile}
           />
         </CardList>
+        {hasZeroPadding && (
+          <Notice message="This workbook only displays some leading zeros, so a tag like 017 may arrive as 17. To keep them, save it as CSV and choose that file." />
+        )}
+        {codePageQuestion && (
+          <CodePageField
+            question={codePageQuestion}
+            onChange={(codePage) => setOptions({ ...options, codePage })}
+          />
+        )}
         {sheetNames.length > 1 && (
           <PickerField
             label="Sheet"

@@ -1,4 +1,4 @@
-import type { DateOrder, ImportField } from '@domain/imports';
+import type { CodePage, DateOrder, ImportField } from '@domain/imports';
 import type { ApiSchemas } from '@/services/api/client';
 import type { LocalFile } from '@/services/device/fileTransfer';
 
@@ -13,6 +13,7 @@ export type ImportOptions = {
   sheetName?: string;
   columnFields?: string;
   dateOrder?: DateOrder;
+  codePage?: CodePage;
   defaultSpecies?: string;
 };
 

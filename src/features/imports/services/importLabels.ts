@@ -63,6 +63,8 @@ function describeCause({ code, field, value, otherAnimalName }: ImportProblem): 
     }
     case 'unreadable_text':
       return "Has characters that can't be read. Retype them, or save the file as .xlsx.";
+    case 'rounded_tag':
+      return `“${value}” has lost digits. Import the original workbook as .xlsx instead.`;
     case 'invalid_sex':
       return `“${value}” should be female, male or empty.`;
     case 'invalid_date':
