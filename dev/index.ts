@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { createExpoServices } from '@/services/device/deviceServices';
 
 import { DevApp } from './DevApp';
+import { browserConnectivity } from './fakes/browserConnectivity';
 import { browserDateTimePicker } from './fakes/browserDateTimePicker';
 import { browserFileTransfer } from './fakes/browserFileTransfer';
 import { browserMediaPicker } from './fakes/browserMediaPicker';
@@ -27,6 +28,7 @@ function getApiUrl(): string {
 const browserServices = {
   storage: browserStorage,
   tokenStore: browserTokenStore,
+  connectivity: browserConnectivity,
   dateTimePicker: browserDateTimePicker,
   fileTransfer: browserFileTransfer,
   unsentFileStore: browserUnsentFileStore,
