@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   askQuestion,
   askThroughApi,
@@ -16,7 +18,7 @@ import {
   tapTab,
   test,
 } from './support/phone';
-import { callApi } from './support/server';
+import { callApi, createAnimal, createRoutine, getDate } from './support/server';
 
 const QUESTION = 'What was Duke given last week?';
 const ANSWER = /^Duke was given 75 mg of Carprofen on/;
@@ -45,6 +47,46 @@ test('a suggested question is asked with one tap', async ({ openPhone }) => {
   await tapButton(page, 'What was Duke given this week?');
 
   await expect(findText(page, ANSWER)).toBeVisible();
+});
+
+test("an animal's citation opens its profile", async ({ openPhone }) => {
+  const { group } = await createDukeHousehold();
+  await createAnimal(group, { name: 'Miso', species: 'Cat', breed: 'Siamese' });
+  const page = await openAssistant(openPhone, group.owner);
+
+  await askQuestion(page, 'What breed is Miso?');
+  await tapButton(page, 'Miso · Cat');
+
+  await expect(findControl(page, 'heading', 'Miso')).toBeVisible();
+  await expect(findControl(page, 'tab', 'Profile')).toHaveAttribute('aria-selected', 'true');
+});
+
+test("a note's citation opens the animal's notes", async ({ openPhone }) => {
+  const { group, duke } = await createDukeHousehold();
+  await callApi(group.owner, 'POST', '/animal-notes', {
+    id: randomUUID(),
+    animalId: duke.id,
+    date: getDate(),
+    text: 'Scared of fireworks',
+  });
+  const page = await openAssistant(openPhone, group.owner);
+
+  await askQuestion(page, 'Is Duke scared of fireworks?');
+  await tapButton(page, 'Scared of fireworks');
+
+  await expect(findControl(page, 'tab', 'Notes')).toHaveAttribute('aria-selected', 'true');
+  await expect(findText(page, /^Scared of fireworks$/)).toBeVisible();
+});
+
+test("a routine's citation opens the routine", async ({ openPhone }) => {
+  const { group, duke } = await createDukeHousehold();
+  await createRoutine(group, [duke], { title: 'Brush coat' });
+  const page = await openAssistant(openPhone, group.owner);
+
+  await askQuestion(page, 'When is Brush coat due?');
+  await tapButton(page, 'Brush coat · Routine');
+
+  await expect(findControl(page, 'heading', 'Brush coat')).toBeVisible();
 });
 
 test('a citation says when its record was deleted', async ({ openPhone }) => {

@@ -30,8 +30,8 @@ function CitationRow({ citation }: { citation: Citation }): ReactNode {
         return navigation.navigate('HealthEntryDetail', { entryId: destination.entryId });
       case 'AnimalDetail':
         return navigation.navigate('AnimalDetail', { animalId: destination.animalId, tab: destination.tab });
-      case 'RoutineList':
-        return navigation.navigate('RoutineList', {});
+      case 'RoutineDetail':
+        return navigation.navigate('RoutineDetail', { routineId: destination.routineId });
     }
   }
 

@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
   wide: { width: '100%' },
   failed: { backgroundColor: PALETTE.dangerCard, borderColor: PALETTE.dangerBorder },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.sm },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', rowGap: SPACE.xs },
   shrinking: { flexShrink: 1 },
 });

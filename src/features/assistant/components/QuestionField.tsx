@@ -8,6 +8,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { TextField } from '@/components/form/TextField';
 import { METRICS, PALETTE, RADII, SPACE } from '@/constants';
 import { createTextSchema } from '@/utils/formSchemas';
+import { useIsCompact } from '@/utils/useIsCompact';
 
 const questionSchema = createTextSchema(ASSISTANT_LIMITS.questionLength);
 
@@ -21,6 +22,7 @@ type QuestionFieldProps = {
 };
 
 export function QuestionField({ ref, value, onChange, canSend, onSend }: QuestionFieldProps): ReactNode {
+  const isCompact = useIsCompact();
   const { data: question, error } = questionSchema.safeParse(value);
 
   function sendQuestion(): void {
@@ -32,7 +34,7 @@ export function QuestionField({ ref, value, onChange, canSend, onSend }: Questio
       ref={ref}
       label="Your question"
       isLabelHidden
-      placeholder="Ask about your animals"
+      placeholder={isCompact ? 'Ask a question' : 'Ask about your animals'}
       value={value}
       onChangeText={onChange}
       error={error?.issues[0]?.message}

@@ -6,14 +6,16 @@ import { joinDetails } from '@domain/text';
 import type { IconName } from '@/components/common/Icon';
 import type { Tone } from '@/constants';
 import type { AnimalTabName } from '@/features/animals/screens/AnimalDetailScreen';
+import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { HEALTH_TYPE_DETAILS } from '@/features/health/healthEntryTypes';
 import { getEntryTitle } from '@/features/health/services/entryLabels';
+import { listActiveAssignedAnimals } from '@/features/routines/services/routineLabels';
 import { formatDate } from '@/utils/dateFormat';
 
 export type CitationTarget =
   | { screen: 'HealthEntryDetail'; entryId: string }
   | { screen: 'AnimalDetail'; animalId: string; tab: AnimalTabName }
-  | { screen: 'RoutineList' };
+  | { screen: 'RoutineDetail'; routineId: string };
 
 export type Citation = {
   id: string;
@@ -66,24 +68,15 @@ function resolveAnimal(id: string, { records }: CitationContext): Citation | und
   };
 }
 
-/** Opens the Care tab when the citation concerns one animal: the only one cited with it, or its only one. */
-function resolveRoutine(
-  id: string,
-  citedIds: readonly string[],
-  { records }: CitationContext,
-): Citation | undefined {
+function resolveRoutine(id: string, { records }: CitationContext): Citation | undefined {
   const details = getRoutinesById(records).get(id);
   if (!details) return undefined;
-  const assignedIds = details.assignments.filter(({ endDate }) => !endDate).map(({ animalId }) => animalId);
-  const citedAnimalIds = assignedIds.filter((animalId) => citedIds.includes(animalId));
-  const [animalId, ...otherIds] = citedAnimalIds.length > 0 ? citedAnimalIds : assignedIds;
-  const animal = animalId && otherIds.length === 0 ? records.animals.get(animalId) : undefined;
   return {
     id,
     title: details.latestRevision.title,
-    subtitle: joinDetails([animal?.name, 'Routine']),
+    subtitle: joinDetails(['Routine', describeAnimals(listActiveAssignedAnimals(records, details))]),
     picture: { icon: 'repeat', tone: 'action' },
-    target: animal ? { screen: 'AnimalDetail', animalId: animal.id, tab: 'Care' } : { screen: 'RoutineList' },
+    target: { screen: 'RoutineDetail', routineId: id },
   };
 }
 
@@ -93,7 +86,7 @@ export function resolveCitations(citedIds: readonly string[], context: CitationC
       resolveHealthEntry(id, context) ??
       resolveNote(id, context) ??
       resolveAnimal(id, context) ??
-      resolveRoutine(id, citedIds, context) ?? {
+      resolveRoutine(id, context) ?? {
         id,
         title: 'This record was deleted',
         picture: { icon: 'trash-outline', tone: 'neutral' },
