@@ -94,6 +94,14 @@ test('an incorrect code shows the tries left', async ({ openPhone }) => {
   await expect(findText(page, "That code isn't right. 2 tries left.")).toBeVisible();
 });
 
+test('an incorrect code cannot be sent again', async ({ openPhone }) => {
+  const page = await openPhone();
+  const code = await requestCode(page, createEmail());
+  await fillField(page, 'Sign-in code', code === '00000000' ? '00000001' : '00000000');
+  await expect(findText(page, '2 tries left')).toBeVisible();
+  await expect(findControl(page, 'button', 'Sign in')).toBeDisabled();
+});
+
 test('signing in offline says to connect', async ({ openPhone }) => {
   const page = await openPhone();
   await setAirplaneMode(page, true);

@@ -2,6 +2,10 @@ import { formatCount } from '@domain/text';
 import { describeError } from '@/services/api/errorMessages';
 import { ApiError } from '@/services/api/errors';
 
+export function isCodeRefusal(error: unknown): boolean {
+  return error instanceof ApiError && ['code_incorrect', 'code_expired'].includes(error.code);
+}
+
 export function describeSignInError(error: unknown): string {
   const remainingAttempts = error instanceof ApiError ? error.problem.remainingAttempts : undefined;
   return describeError(error, {

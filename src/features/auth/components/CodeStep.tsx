@@ -9,7 +9,7 @@ import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/form/TextField';
 import { FONTS } from '@/constants';
 
-import { describeSignInError } from '../signInErrors';
+import { describeSignInError, isCodeRefusal } from '../signInErrors';
 import { WelcomeFrame } from './WelcomeFrame';
 
 type CodeStepProps = {
@@ -24,6 +24,8 @@ export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepP
   const verification = useMutation({ mutationFn: onSubmit });
   const resend = useMutation({ mutationFn: onResend });
   const error = verification.error ?? resend.error;
+  // Sending a refused code again would use up another attempt.
+  const isRefused = code === verification.variables && isCodeRefusal(verification.error);
 
   function verifyCode(digits: string): void {
     resend.reset();
@@ -66,7 +68,7 @@ export function CodeStep({ email, onSubmit, onResend, onChangeEmail }: CodeStepP
       <Button
         label="Sign in"
         isBusy={verification.isPending}
-        isDisabled={code.length < LIMITS.signInCodeLength}
+        isDisabled={code.length < LIMITS.signInCodeLength || isRefused}
         onPress={() => verifyCode(code)}
       />
       <View style={styles.links}>

@@ -54,7 +54,7 @@ export function EmailStep({ initialEmail, hasSessionExpired, onSubmit }: EmailSt
       />
       {request.error && <Notice tone="danger" message={describeSignInError(request.error)} />}
       <Button label="Send code" isBusy={request.isPending} onPress={() => void submitEmail()} />
-      <View style={styles.promise}>
+      <View style={styles.privacyNote}>
         <Icon name="lock-closed-outline" size={15} color="textSecondary" />
         <StyledText variant="detail" color="textSecondary">
           No ads. No tracking.
@@ -65,5 +65,5 @@ export function EmailStep({ initialEmail, hasSessionExpired, onSubmit }: EmailSt
 }
 
 const styles = StyleSheet.create({
-  promise: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
+  privacyNote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SpeciesBubble } from '@/components/common/SpeciesBubble';
 import { StyledText } from '@/components/common/StyledText';
 import { ELEVATION, METRICS, PALETTE, RADII, SPACE } from '@/constants';
+import { useIsCompact } from '@/utils/useIsCompact';
 
 const COMPACT_SCREEN_HEIGHT = 700;
 
@@ -22,7 +23,8 @@ type WelcomeFrameProps = { title: string; subtitle: string; children: ReactNode 
 /** The illustrated frame of the steps before the group picker. */
 export function WelcomeFrame({ title, subtitle, children }: WelcomeFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
+  const { height } = useWindowDimensions();
+  const isCompact = useIsCompact() || height < COMPACT_SCREEN_HEIGHT;
   return (
     <KeyboardAwareScrollView
       bounces={false}
@@ -47,11 +49,13 @@ export function WelcomeFrame({ title, subtitle, children }: WelcomeFrameProps): 
         <StyledText role="heading" variant="brand" maxFontSizeMultiplier={1.3}>
           Tendfold
         </StyledText>
-        <StyledText isCentered>{"Every animal's care,\nshared with everyone who helps."}</StyledText>
+        <StyledText isCentered maxFontSizeMultiplier={1.2}>
+          {"Every animal's care,\nshared with everyone who helps."}
+        </StyledText>
       </View>
       <View style={[styles.panel, { paddingBottom: insets.bottom + SPACE.xl }]}>
         <View style={styles.titles}>
-          <StyledText role="heading" variant="sheetTitle">
+          <StyledText role="heading" variant="sheetTitle" maxFontSizeMultiplier={1.4}>
             {title}
           </StyledText>
           <StyledText variant="control" color="textSecondary">
