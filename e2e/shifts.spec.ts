@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import dayjs from 'dayjs';
 
 import {
@@ -14,7 +15,7 @@ import {
 import { callApi, getDate, listRecords } from './support/server';
 import { addVolunteer, createRescue, createShift, createSignup, endShift } from './support/shifts';
 
-async function createScenario(shiftFields = {}) {
+async function createSignupScenario(shiftFields = {}) {
   const group = await createRescue();
   const shift = await createShift(group, shiftFields);
   const volunteer = await addVolunteer(group);
@@ -53,14 +54,14 @@ test('acceptance 9: a full shift accepts no second volunteer and is no longer hi
 });
 
 test('a volunteer cancels before the cut-off', async ({ openPhone }) => {
-  const page = await openPhone((await createScenario()).volunteer);
+  const page = await openPhone((await createSignupScenario()).volunteer);
   await tapButton(page, 'Cancel my sign-up');
   await tapButton(page, 'Cancel sign-up');
   await expect(findText(page, '0 of 2 filled')).toBeVisible();
 });
 
 test('after the cut-off, the reason replaces Cancel', async ({ openPhone }) => {
-  const page = await openPhone((await createScenario({ hourOffset: 1 })).volunteer);
+  const page = await openPhone((await createSignupScenario({ hourOffset: 1 })).volunteer);
   await expect(findText(page, /Cancelling closed 2 hours before the start/)).toBeVisible();
   await expect(findControl(page, 'button', 'Cancel')).toBeHidden();
 });
@@ -78,7 +79,7 @@ test('signing up offline says that it needs a connection', async ({ openPhone })
 test('checklist progress survives an offline restart, and its submission syncs later', async ({
   openPhone,
 }) => {
-  const { group, volunteer } = await createScenario({ hourOffset: 0 });
+  const { group, volunteer } = await createSignupScenario({ hourOffset: 0 });
   const page = await openPhone(volunteer);
   await tapButton(page, 'Open checklist');
   await setAirplaneMode(page, true);
@@ -114,7 +115,7 @@ test('a coordinator creates a weekly shift across midnight', async ({ openPhone 
 });
 
 test('a duplicate carries the checklist to the next week', async ({ openPhone }) => {
-  const { group, shift } = await createScenario();
+  const { group, shift } = await createSignupScenario();
   const page = await openShiftsTab(openPhone, group.owner);
   await openShiftMenuItem(page, 'Duplicate');
   await tapButton(page, 'Save shift');
@@ -123,7 +124,7 @@ test('a duplicate carries the checklist to the next week', async ({ openPhone })
 });
 
 test('a moved shift shows its new time to the volunteer', async ({ openPhone }) => {
-  const { group, volunteer } = await createScenario();
+  const { group, volunteer } = await createSignupScenario();
   const page = await openShiftsTab(openPhone, group.owner);
   const volunteerPhone = await openPhone(volunteer);
   await openShiftMenuItem(page, 'Edit shift');
@@ -132,19 +133,42 @@ test('a moved shift shows its new time to the volunteer', async ({ openPhone }) 
   await expect(findText(volunteerPhone, 'Today, 19:00–21:00')).toBeVisible();
 });
 
+test("correcting an ended shift's time promises no e-mail", async ({ openPhone }) => {
+  const { group, shift } = await createSignupScenario();
+  await endShift(group, shift);
+  const page = await openShiftsTab(openPhone, group.owner);
+  await openShiftMenuItem(page, 'Edit shift');
+  await pickDateTime(page, 'Starts', '05:00');
+  await expect(findControl(page, 'button', 'Ends')).toContainText('07:00');
+  await expect(findText(page, 'e-mail')).toBeHidden();
+});
+
+test('going back while a shift is being saved leaves the previous screen open', async ({ openPhone }) => {
+  const page = await openShiftsTab(openPhone, (await createSignupScenario()).group.owner);
+  await openShiftMenuItem(page, 'Edit shift');
+  await fillField(page, 'Title', 'Kitten feed');
+  const heldRoute = new Promise<Route>((resolve) => void page.route('**/shifts/*', resolve, { times: 1 }));
+  await tapButton(page, 'Save shift');
+  const route = await heldRoute;
+  await tapButton(page, 'Back');
+  await route.continue();
+  await expect(findText(page, 'Shift updated')).toBeVisible();
+  await expect(findControl(page, 'heading', 'Kitten feed')).toBeVisible();
+});
+
 test('a cancelled shift stays visible to its volunteer', async ({ openPhone }) => {
-  const { group, volunteer } = await createScenario();
+  const { group, volunteer } = await createSignupScenario();
   const page = await openShiftsTab(openPhone, group.owner);
   const volunteerPhone = await openPhone(volunteer);
   await tapTab(volunteerPhone, 'My shifts');
   await openShiftMenuItem(page, 'Cancel shift');
-  await expect(findText(page, /1 person will be told by e-mail/)).toBeVisible();
+  await expect(findText(page, '1 person will be sent a notification and an e-mail')).toBeVisible();
   await tapButton(page, 'Cancel shift');
   await expect(findText(volunteerPhone, /^Cancelled$/)).toBeVisible();
 });
 
 test('a coordinator takes a volunteer off a shift', async ({ openPhone }) => {
-  const page = await openShiftsTab(openPhone, (await createScenario()).group.owner);
+  const page = await openShiftsTab(openPhone, (await createSignupScenario()).group.owner);
   await tapButton(page, 'Kitten room');
   await tapButton(page, 'Tom');
   await tapButton(page, 'Take off this shift');
@@ -153,7 +177,7 @@ test('a coordinator takes a volunteer off a shift', async ({ openPhone }) => {
 });
 
 test('marking the rest attended keeps a no-show', async ({ openPhone }) => {
-  const { group, shift } = await createScenario();
+  const { group, shift } = await createSignupScenario();
   await createSignup(await addVolunteer(group, 'Mei'), shift);
   await endShift(group, shift);
   const page = await openShiftsTab(openPhone, group.owner);
@@ -166,7 +190,7 @@ test('marking the rest attended keeps a no-show', async ({ openPhone }) => {
 });
 
 test('a coordinator reads a submitted checklist', async ({ openPhone }) => {
-  const { group, volunteer, signupId } = await createScenario({ hourOffset: 0 });
+  const { group, volunteer, signupId } = await createSignupScenario({ hourOffset: 0 });
   await callApi(volunteer, 'PUT', `/signups/${signupId}/checklist`, {
     checklistDone: [true, false],
     note: 'No scales',

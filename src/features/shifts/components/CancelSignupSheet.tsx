@@ -28,7 +28,7 @@ export function CancelSignupSheet({ shift, signup, onClose }: CancelSignupSheetP
   });
   const upcomingEffect = isOwnSignup
     ? 'Your place opens up for someone else.'
-    : "Their place opens up, and they're told by e-mail.";
+    : "Their place opens up, and they'll be sent a notification and an e-mail.";
   const effect = hasShiftEnded(shift, now)
     ? 'The attendance and checklist will no longer be shown.'
     : upcomingEffect;

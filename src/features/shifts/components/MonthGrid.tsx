@@ -99,7 +99,7 @@ export function MonthGrid({ selectedDate, today, onSelect, getMarker }: MonthGri
         {Object.values(DAY_MARKERS).map((marker) => (
           <View key={marker.description} style={styles.legendItem}>
             <MarkerDot marker={marker} />
-            <StyledText variant="caption" color="textSecondary">
+            <StyledText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
               {marker.description}
             </StyledText>
           </View>

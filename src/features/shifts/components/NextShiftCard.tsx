@@ -20,10 +20,12 @@ export function NextShiftCard({ shift, now }: { shift: Shift; now: Date }): Reac
         <Icon name="alarm-outline" color="action" />
       </View>
       <View style={styles.text}>
-        <StyledText variant="detail" color="textSecondary">
+        <StyledText variant="detail" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {hasShiftStarted(shift, now) ? 'Your shift is on now' : 'Your next shift'}
         </StyledText>
-        <StyledText variant="bodyStrong">{formatDayAndTimes(shift, useLocalDay())}</StyledText>
+        <StyledText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+          {formatDayAndTimes(shift, useLocalDay())}
+        </StyledText>
       </View>
       <Icon name="chevron-forward" color="action" />
     </Touchable>

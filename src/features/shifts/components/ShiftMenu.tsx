@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useState } from 'react';
 
 import { getShiftTitle } from '@domain/shifts';
-import { formatCount } from '@domain/text';
 import { IconButton } from '@/components/common/IconButton';
+import { Notice } from '@/components/common/Notice';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { MenuSheet } from '@/components/modal/MenuSheet';
 import { useLocalDay } from '@/services/device/ClockContext';
@@ -12,7 +12,7 @@ import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 
 import type { Roster } from '../services/rosters';
 import { SHIFT_ERROR_MESSAGES } from '../services/shiftErrors';
-import { formatDayAndTimes } from '../services/shiftLabels';
+import { describeChangeNotice, formatDayAndTimes } from '../services/shiftLabels';
 import { isUpcoming } from '../services/shiftState';
 
 type ShiftMenuProps = { roster: Roster; now: Date };
@@ -25,14 +25,10 @@ function CancelShiftSheet({ roster, now, onClose }: ShiftMenuProps & { onClose: 
     errorMessages: { ...SHIFT_ERROR_MESSAGES, offline: 'Connect to cancel a shift.' },
     onSuccess: onClose,
   });
-  const mailNotice =
-    signups.length > 0 && isUpcoming(roster, now)
-      ? `${formatCount(signups.length, 'person', 'people')} will be told by e-mail. `
-      : '';
   return (
     <ConfirmSheet
       title={`Cancel ${getShiftTitle(shift)}?`}
-      message={`${formatDayAndTimes(shift, useLocalDay())}\n${mailNotice}This can't be undone.`}
+      message={`${formatDayAndTimes(shift, useLocalDay())}\nThis can't be undone.`}
       confirmLabel="Cancel shift"
       cancelLabel="Keep shift"
       isDestructive
@@ -40,7 +36,11 @@ function CancelShiftSheet({ roster, now, onClose }: ShiftMenuProps & { onClose: 
       errorMessage={errorMessage}
       onConfirm={() => send()}
       onClose={onClose}
-    />
+    >
+      {signups.length > 0 && isUpcoming(roster, now) && (
+        <Notice icon="mail-outline" message={describeChangeNotice(signups.length)} />
+      )}
+    </ConfirmSheet>
   );
 }
 

@@ -23,7 +23,7 @@ export function ShiftSummary({ roster, context }: { roster: Roster; context: Shi
   return (
     <Card style={styles.card}>
       <View style={[styles.row, styles.titleRow]}>
-        <StyledText role="heading" variant="sheetTitle" style={styles.title}>
+        <StyledText role="heading" variant="sheetTitle" maxFontSizeMultiplier={1.4} style={styles.title}>
           {getShiftTitle(shift)}
         </StyledText>
         <Badge {...getShiftBadge(roster, context)} />

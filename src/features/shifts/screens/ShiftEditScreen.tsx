@@ -7,7 +7,6 @@ import { Controller, useForm } from 'react-hook-form';
 
 import type { DateString } from '@domain/dates';
 import { SHIFT_LIMITS } from '@domain/shifts';
-import { formatCount } from '@domain/text';
 import { Notice } from '@/components/common/Notice';
 import { ChecklistEditor } from '@/components/form/ChecklistEditor';
 import { Stepper } from '@/components/form/Stepper';
@@ -22,6 +21,7 @@ import { pickChangedFields } from '@/utils/pickChangedFields';
 
 import { RepeatFields } from '../components/RepeatFields';
 import { ShiftTimeFields } from '../components/ShiftTimeFields';
+import { useShiftContext } from '../hooks/useShiftContext';
 import { findRoster } from '../services/rosters';
 import { SHIFT_ERROR_MESSAGES } from '../services/shiftErrors';
 import type { ShiftFormValues } from '../services/shiftForm';
@@ -32,6 +32,8 @@ import {
   toFormValues,
   toShiftFields,
 } from '../services/shiftForm';
+import { describeChangeNotice } from '../services/shiftLabels';
+import { isUpcoming } from '../services/shiftState';
 
 /** Edits `shiftId`, copies `copiedShiftId`, or starts a new shift on `date`. */
 type ShiftEditParams = { shiftId?: string; copiedShiftId?: string; isRepeated?: boolean; date?: DateString };
@@ -43,6 +45,7 @@ export function ShiftEditScreen({ route }: StaticScreenProps<ShiftEditParams>): 
   const { groupId } = useGroup();
   const localDay = useLocalDay();
   const { timezone } = localDay;
+  const { now } = useShiftContext();
   const roster = findRoster(records, shiftId);
   const filledCount = roster?.filledCount ?? 0;
   // One ID for all attempts, so that a retry after a lost response creates no second shift.
@@ -77,6 +80,7 @@ export function ShiftEditScreen({ route }: StaticScreenProps<ShiftEditParams>): 
 
   async function saveAndClose(values: ShiftFormValues): Promise<void> {
     await sendAsync(values);
+    if (!navigation.isFocused()) return;
     // The previous screen shows an edited shift, or a new one on the calendar's selected date.
     if (shiftId || values.date === date) navigation.goBack();
     else navigation.dispatch(StackActions.replace('ShiftDetail', { shiftId: newShiftId }));
@@ -97,10 +101,10 @@ export function ShiftEditScreen({ route }: StaticScreenProps<ShiftEditParams>): 
         returnKeyType="done"
       />
       <ShiftTimeFields control={control} />
-      {isMoved && filledCount > 0 && (
+      {isMoved && roster && filledCount > 0 && isUpcoming(roster, now) && (
         <Notice
           icon="mail-outline"
-          message={`${formatCount(filledCount, 'person', 'people')} will stay signed up and be told the new time by e-mail.`}
+          message={`Sign-ups move with the shift. ${describeChangeNotice(filledCount)}`}
         />
       )}
       <Controller

@@ -2,7 +2,7 @@ import type { DateString, LocalTime } from '@domain/dates';
 import { countDaysBetween } from '@domain/dates';
 import { memoize } from '@domain/memoize';
 import type { Shift } from '@domain/records';
-import { capitalizeText } from '@domain/text';
+import { capitalizeText, formatCount } from '@domain/text';
 import { formatLongWeekday, formatRelativeDay, formatShortWeekday, formatTime } from '@/utils/dateFormat';
 import { toDeviceLocalTime } from '@/utils/deviceTime';
 
@@ -36,9 +36,14 @@ export function formatDayAndTimes(shift: Shift, localDay: LocalDay): string {
 export function formatDuration({ start, end }: Shift): string {
   const totalMinutes = Math.ceil((Date.parse(end) - Date.parse(start)) / 60_000);
   const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
-  return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
+  return [hours && `${hours}\u00a0h`, minutes && `${minutes}\u00a0min`].filter(Boolean).join(' ');
 }
 
 export function formatStepProgress(checklistDone: readonly boolean[]): string {
   return `${checklistDone.filter(Boolean).length} of ${checklistDone.length} done`;
+}
+
+/** Neither a notification nor an e-mail is certain to arrive in time. */
+export function describeChangeNotice(recipientCount: number): string {
+  return `${formatCount(recipientCount, 'person', 'people')} will be sent a notification and an e-mail. These can be delayed, so at short notice, call them too.`;
 }

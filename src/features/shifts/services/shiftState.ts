@@ -1,5 +1,5 @@
 import type { SignupStatus } from '@domain/shifts';
-import { getSignupStatus, hasShiftEnded, isPastCutoff } from '@domain/shifts';
+import { getSignupStatus, hasShiftEnded, hasShiftStarted, isPastCutoff } from '@domain/shifts';
 import type { Tone } from '@/constants';
 
 import type { Roster } from './rosters';
@@ -87,6 +87,8 @@ export function findOverlappingRoster(
 /** True while a volunteer would look for the Cancel button that the cut-off has removed. */
 export function isCancellationClosed(roster: Roster, context: ShiftContext): boolean {
   return (
-    !context.canCoordinate && isUpcoming(roster, context.now) && getShiftAction(roster, context) === 'run'
+    !context.canCoordinate &&
+    !hasShiftStarted(roster.shift, context.now) &&
+    getShiftAction(roster, context) === 'run'
   );
 }

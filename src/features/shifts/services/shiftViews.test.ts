@@ -1,7 +1,7 @@
 import { createGroupRecords } from '@domain/groupRecords';
 
 import { listRosters } from './rosters';
-import { getShiftAction } from './shiftState';
+import { getShiftAction, isCancellationClosed } from './shiftState';
 import { filterRosters, listRostersOn } from './shiftViews';
 
 const SHIFT = {
@@ -35,6 +35,13 @@ test.each([
   ['2027-01-15T20:00:00.001Z', 'run'],
 ])('at %s, the action on an own shift at 22:00 is %s', (now, expectedAction) => {
   expect(getShiftAction(rosters[0], buildContext(now))).toBe(expectedAction);
+});
+
+test.each([
+  ['2027-01-15T21:59:59.999Z', true],
+  ['2027-01-15T22:00:00.000Z', false],
+])('at %s, a shift at 22:00 explains that cancelling has closed: %s', (now, isExplained) => {
+  expect(isCancellationClosed(rosters[0], buildContext(now))).toBe(isExplained);
 });
 
 test('a viewer has no action on an open shift', () => {
