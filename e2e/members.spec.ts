@@ -44,11 +44,28 @@ test('the shared message holds the group and the code', async ({ openPhone }) =>
   await expect.poll(() => readClipboard(page)).toMatch(new RegExp(`Join Home .* an editor.* ${code}`));
 });
 
+test('pasting the whole invite joins the group and names the role', async ({ openPhone }) => {
+  const ownerPhone = await openMembers(openPhone, (await createGroup()).owner);
+  await tapButton(ownerPhone, 'Invite someone');
+  await createCode(ownerPhone);
+  await tapButton(ownerPhone, 'Share invite');
+  await expect.poll(() => readClipboard(ownerPhone)).toContain('Join Home');
+  const message = await readClipboard(ownerPhone);
+
+  const page = await openPhone(await createUser('Jo'));
+  await tapButton(page, 'Join with a code');
+  await fillField(page, 'Invite code', message);
+  await tapButton(page, 'Join group');
+
+  await expect(findText(page, "You're an editor at Home")).toBeVisible();
+});
+
 test('a revoked code stops working', async ({ openPhone }) => {
   const page = await openMembers(openPhone, (await createGroup()).owner);
   await tapButton(page, 'Invite someone');
   const code = await createCode(page);
   await tapButton(page, 'Revoke invite');
+  await tapButton(page, /^Revoke$/);
   await expect(findText(page, 'Invite revoked')).toBeVisible();
   expect((await sendRequest(await createUser('Jo'), 'POST', '/invites/redeem', { code })).status).toBe(404);
 });

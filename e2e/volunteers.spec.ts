@@ -35,6 +35,36 @@ test('acceptance 8: a volunteer who joins with a code can sign up only after app
   await expect(findText(applicantPhone, "You're in")).toBeVisible();
 });
 
+test('approving an applicant does not move the next one under the finger', async ({ openPhone }) => {
+  const group = await createRescue();
+  await addMember(group, 'volunteer', 'Mei');
+  await addMember(group, 'volunteer', 'Rex');
+  const page = await openVolunteers(openPhone, group);
+  const nextButton = findControl(page, 'button', 'Approve Rex');
+  await nextButton.click({ trial: true });
+  const expectedBox = await nextButton.boundingBox();
+  await tapButton(page, 'Approve Mei');
+  await expect(findText(page, 'Approved · 1')).toBeVisible();
+  await expect.poll(() => nextButton.boundingBox()).toEqual(expectedBox);
+});
+
+test('a volunteer code is created without leaving Volunteers', async ({ openPhone }) => {
+  const page = await openVolunteers(openPhone, await createRescue());
+  await tapButton(page, 'Invite volunteers');
+  await tapButton(page, 'Create code');
+  await expect(findText(page, 'Invite for a volunteer')).toBeVisible();
+});
+
+test('a volunteer is removed from their own screen', async ({ openPhone }) => {
+  const group = await createRescue();
+  await addVolunteer(group);
+  const page = await openVolunteers(openPhone, group);
+  await tapButton(page, 'Tom');
+  await tapButton(page, 'Remove from group');
+  await tapButton(page, 'Remove member');
+  await expect(findText(page, 'No volunteers yet')).toBeVisible();
+});
+
 test('a rejected applicant can still be approved', async ({ openPhone }) => {
   const group = await createRescue();
   await addMember(group, 'volunteer', 'Mei');

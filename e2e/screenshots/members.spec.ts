@@ -43,6 +43,9 @@ test('invites', async ({ openPhone }) => {
   await tapButton(page, 'Create code');
   await expect(findText(page, 'Share invite')).toBeVisible();
   await captureScreen(page, 'invite-code');
+  await tapButton(page, 'Revoke invite');
+  await captureScreen(page, 'invite-revoke');
+  await tapButton(page, 'Keep invite');
   await tapButton(page, 'Close');
   await captureScreen(page, 'invites');
   await tapButton(page, 'Back');

@@ -40,6 +40,10 @@ test('coordinator', async ({ openPhone }) => {
   await tapButton(page, 'Deep clean');
   await tapButton(page, 'Shift options');
   await captureScreen(page, 'shift-menu');
+  await tapButton(page, 'Cancel shift');
+  await captureScreen(page, 'shift-cancel');
+  await tapButton(page, 'Keep shift');
+  await tapButton(page, 'Shift options');
   await tapButton(page, 'Edit shift');
   await pickDateTime(page, 'Starts', '22:00');
   await captureScreen(page, 'shift-edit');
@@ -54,6 +58,22 @@ test('volunteers', async ({ openPhone }) => {
   await captureScreen(page, 'volunteer-detail');
   await tapButton(page, 'Induction done');
   await captureScreen(page, 'volunteer-note');
+});
+
+test('applicants', async ({ openPhone }) => {
+  const group = await createRescue();
+  for (const name of ['Ben', 'Mei', LONG_NAME]) {
+    await callApi(await addMember(group, 'volunteer', 'Applicant'), 'PATCH', '/me', { displayName: name });
+  }
+  const page = await openPhone(group.owner);
+  await tapTab(page, 'Shifts');
+  await tapButton(page, 'Volunteers');
+  await tapButton(page, 'Approve Ben');
+  await tapButton(page, 'Reject Mei');
+  await captureScreen(page, 'volunteer-reject');
+  await tapButton(page, 'Reject application');
+  await expect(findText(page, 'Rejected · 1')).toBeVisible();
+  await captureScreen(page, 'volunteers-decided');
 });
 
 test('empty and invalid', async ({ openPhone }) => {

@@ -35,3 +35,11 @@ export const ROLE_LABELS: Record<Role, string> = {
   viewer: 'Viewer',
   volunteer: 'Volunteer',
 };
+
+export const ROLE_PHRASES: Record<Role, string> = {
+  owner: 'the owner',
+  coordinator: 'a coordinator',
+  editor: 'an editor',
+  viewer: 'a viewer',
+  volunteer: 'a volunteer',
+};

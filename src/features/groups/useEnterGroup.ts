@@ -9,7 +9,7 @@ export function useEnterGroup(): (membership: OwnMembership) => Promise<void> {
   const { engine } = useSession();
   return async ({ groupId, status }) => {
     await engine.accountStore.refresh();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     await engine.selectGroup(status === 'active' ? groupId : null);
   };
 }

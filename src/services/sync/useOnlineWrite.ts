@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useToast } from '@/components/common/ToastContext';
 import type { ApiClient } from '@/services/api/client';
-import { readData } from '@/services/api/client';
+import { createApiClient, readData } from '@/services/api/client';
 import type { ErrorMessages } from '@/services/api/errorMessages';
 import { describeError } from '@/services/api/errorMessages';
 import { useOptionalGroup } from '@/services/session/GroupContext';
@@ -14,6 +14,7 @@ type OnlineWriteOptions<Input> = {
   callApi: (api: ApiClient, input: Input) => Parameters<typeof readData>[0];
   successMessage: string;
   errorMessages?: ErrorMessages;
+  timeoutMs?: number;
   /** Both callbacks also run when the write's result has unmounted the caller. */
   onSuccess?: () => void;
   onError?: (errorMessage: string) => void;
@@ -38,11 +39,11 @@ export function useOnlineWrite<Input = void>(options: OnlineWriteOptions<Input>)
     onSuccess,
     onError,
   } = options;
-  const { api, engine } = useSession();
+  const { connection, engine } = useSession();
   const showToast = useToast();
   const { mutate, mutateAsync, isPending, error } = useMutation({
     async mutationFn(input: Input) {
-      await readData(callApi(api, input));
+      await readData(callApi(createApiClient(connection, options.timeoutMs), input));
       // The write is committed, so a failed refresh is not its failure. The sync loop retries.
       await Promise.allSettled([engine.accountStore.refresh(), groupId && engine.pullGroup(groupId)]);
     },

@@ -18,7 +18,7 @@ import { GroupTypeAvatar } from './GroupTypeAvatar';
 
 const APPROVAL_STEPS: Consequence[] = [
   { icon: 'checkmark-circle', text: 'Your application has been sent' },
-  { icon: 'hourglass-outline', text: 'A coordinator will look at it' },
+  { icon: 'hourglass-outline', text: "You'll get an e-mail when a coordinator decides" },
   { icon: 'calendar-outline', text: 'Once approved, you can see the animals and sign up for shifts' },
 ];
 

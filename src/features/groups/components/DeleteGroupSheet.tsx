@@ -13,6 +13,9 @@ import { useRecordsOfGroup } from '../useRecordsOfGroup';
 import { ConsequenceList } from './ConsequenceList';
 import { TypedConfirmation } from './TypedConfirmation';
 
+/** The server deletes every record of the group before it responds. */
+const DELETION_TIMEOUT_MS = 120_000;
+
 type DeleteGroupSheetProps = { group: OwnMembership; onClose: () => void };
 
 export function DeleteGroupSheet({ group, onClose }: DeleteGroupSheetProps): ReactNode {
@@ -24,6 +27,7 @@ export function DeleteGroupSheet({ group, onClose }: DeleteGroupSheetProps): Rea
     groupId,
     callApi: (api) => api.DELETE('/groups/{groupId}', { params: { path: { groupId } } }),
     successMessage: `${groupName} was deleted`,
+    timeoutMs: DELETION_TIMEOUT_MS,
     onSuccess: onClose,
   });
 
@@ -36,7 +40,12 @@ export function DeleteGroupSheet({ group, onClose }: DeleteGroupSheetProps): Rea
     />
   );
   return (
-    <Sheet title={`Delete ${groupName}?`} subtitle="This can't be undone." onClose={onClose} footer={footer}>
+    <Sheet
+      title={`Delete ${groupName}?`}
+      subtitle={requestState.isBusy ? 'A large group can take a minute.' : "This can't be undone."}
+      onClose={onClose}
+      footer={footer}
+    >
       <ConsequenceList
         items={[
           animalCount > 0 && {

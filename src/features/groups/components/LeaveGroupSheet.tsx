@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { hasPermission } from '@domain/permissions';
 import { Notice } from '@/components/common/Notice';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import type { OwnMembership } from '@/services/sync/AccountStore';
@@ -30,11 +31,12 @@ export function LeaveGroupSheet({ group, onClose }: LeaveGroupSheetProps): React
             text: 'Its records and reminders leave this phone',
             isLoss: true,
           },
-          group.groupType === 'rescue' && {
-            icon: 'calendar-outline',
-            text: 'Your upcoming shifts are cancelled',
-            isLoss: true,
-          },
+          group.groupType === 'rescue' &&
+            hasPermission(group.role, 'joinShifts') && {
+              icon: 'calendar-outline',
+              text: 'Your upcoming shifts are cancelled',
+              isLoss: true,
+            },
           { icon: 'time-outline', text: 'The care you gave stays in its history, with your name' },
         ]}
       />

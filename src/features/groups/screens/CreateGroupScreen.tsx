@@ -57,7 +57,7 @@ export function CreateGroupScreen(): ReactNode {
         control={control}
         name="name"
         label="Group name"
-        placeholder={GROUP_TYPE_DETAILS[selectedType].exampleName}
+        placeholder={`e.g. ${GROUP_TYPE_DETAILS[selectedType].exampleName}`}
         autoCapitalize="words"
         returnKeyType="done"
       />
@@ -66,7 +66,6 @@ export function CreateGroupScreen(): ReactNode {
           {GROUP_TYPES.map((type) => (
             <ChoiceRow
               key={type}
-
               isSelected={type === selectedType}
               title={GROUP_TYPE_DETAILS[type].label}
               subtitle={GROUP_TYPE_DETAILS[type].description}

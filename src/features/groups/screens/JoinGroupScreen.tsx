@@ -1,20 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { normalizeInviteCode } from '@domain/inviteCodes';
 import { LIMITS } from '@domain/limits';
 import { BlankState } from '@/components/common/BlankState';
-import { FormTextField } from '@/components/form/TextField';
+import { useToast } from '@/components/common/ToastContext';
+import { TextField } from '@/components/form/TextField';
 import { FormFrame } from '@/components/layout/FormFrame';
 import { FONTS } from '@/constants';
 import { readData } from '@/services/api/client';
 import { describeError } from '@/services/api/errorMessages';
 import { useSession } from '@/services/session/SessionContext';
 
+import { extractInviteCode } from '../extractInviteCode';
+import { ROLE_PHRASES } from '../groupLabels';
 import { useEnterGroup } from '../useEnterGroup';
 
 const joinFormSchema = z.object({
@@ -33,14 +36,20 @@ const ERROR_MESSAGES = {
 
 export function JoinGroupScreen(): ReactNode {
   const { api } = useSession();
+  const showToast = useToast();
   const enterGroup = useEnterGroup();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(joinFormSchema),
     defaultValues: { code: '' },
   });
+  const { field, fieldState } = useController({ control, name: 'code' });
   const redemption = useMutation({
-    mutationFn: async (body: { code: string }) =>
-      enterGroup(await readData(api.POST('/invites/redeem', { body }))),
+    async mutationFn(body: { code: string }) {
+      const membership = await readData(api.POST('/invites/redeem', { body }));
+      await enterGroup(membership);
+      const { status, role, groupName } = membership;
+      if (status === 'active') showToast({ message: `You're ${ROLE_PHRASES[role]} at ${groupName}` });
+    },
     onError: (error) => setError('code', { message: describeError(error, ERROR_MESSAGES) }),
   });
 
@@ -57,12 +66,13 @@ export function JoinGroupScreen(): ReactNode {
         <BlankState
           icon="key-outline"
           title="Enter your invite code"
-          message="The group's owner or coordinator can send you one."
+          message="Type the code, or paste the whole invite that you were sent."
         />
       </View>
-      <FormTextField
-        control={control}
-        name="code"
+      <TextField
+        value={field.value}
+        onChangeText={(text) => field.onChange(extractInviteCode(text))}
+        error={fieldState.error?.message}
         label="Invite code"
         isLabelHidden
         placeholder="ABCD-2345"

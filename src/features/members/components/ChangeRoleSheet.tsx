@@ -5,10 +5,11 @@ import { hasPermission } from '@domain/permissions';
 import type { Membership } from '@domain/records';
 import { Notice } from '@/components/common/Notice';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
+import { ROLE_PHRASES } from '@/features/groups/groupLabels';
 import { useGroup } from '@/services/session/GroupContext';
 import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 
-import { MEMBER_ERROR_MESSAGES, ROLE_PHRASES } from '../services/memberLabels';
+import { MEMBER_ERROR_MESSAGES } from '../services/memberLabels';
 import { RoleField } from './RoleField';
 
 export function ChangeRoleSheet({ member, onClose }: { member: Membership; onClose: () => void }): ReactNode {

@@ -8,8 +8,10 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { StyledText } from '@/components/common/StyledText';
 import { useToast } from '@/components/common/ToastContext';
+import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { Sheet } from '@/components/modal/Sheet';
 import { ConsequenceList } from '@/features/groups/components/ConsequenceList';
+import { ROLE_PHRASES } from '@/features/groups/groupLabels';
 import { describeError } from '@/services/api/errorMessages';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useDevice } from '@/services/device/DeviceContext';
@@ -17,7 +19,7 @@ import { useGroup } from '@/services/session/GroupContext';
 
 import { useCreateInvite, useRevokeInvite } from '../hooks/useInvites';
 import type { Invite } from '../services/memberLabels';
-import { buildInviteMessage, ROLE_PHRASES } from '../services/memberLabels';
+import { buildInviteMessage } from '../services/memberLabels';
 import { InviteCodeCard } from './InviteCodeCard';
 import { RoleField } from './RoleField';
 
@@ -65,6 +67,7 @@ function InviteDetails({ invite, onRevoke }: { invite: Invite; onRevoke: () => v
   const { groupName } = useGroup();
   const { timezone } = useLocalDay();
   const { sharing } = useDevice();
+  const [isRevoking, setIsRevoking] = useState(false);
   const revocation = useRevokeInvite();
   const share = useMutation({
     mutationFn: () => sharing.shareText(buildInviteMessage(invite, groupName, timezone)),
@@ -79,26 +82,37 @@ function InviteDetails({ invite, onRevoke }: { invite: Invite; onRevoke: () => v
         ]}
       />
       {share.isError && <Notice tone="danger" message="Couldn't open sharing. Copy the code instead." />}
-      {revocation.error && (
-        <Notice tone="danger" message={describeError(revocation.error, REVOCATION_MESSAGES)} />
-      )}
       <Button label="Share invite" icon="share-outline" onPress={() => share.mutate()} />
-      <Button
-        label="Revoke invite"
-        variant="dangerSoft"
-        isBusy={revocation.isPending}
-        onPress={() => revocation.mutate(invite.id, { onSuccess: onRevoke })}
-      />
+      <Button label="Revoke invite" variant="dangerSoft" onPress={() => setIsRevoking(true)} />
+      {isRevoking && (
+        <ConfirmSheet
+          title="Revoke this invite?"
+          message="The code stops working, also for anyone you've already sent it to."
+          confirmLabel="Revoke"
+          cancelLabel="Keep invite"
+          isDestructive
+          isBusy={revocation.isPending}
+          errorMessage={revocation.error && describeError(revocation.error, REVOCATION_MESSAGES)}
+          onConfirm={() => revocation.mutate(invite.id, { onSuccess: onRevoke })}
+          onClose={() => setIsRevoking(false)}
+        />
+      )}
     </>
   );
 }
 
-type InviteSheetProps = { invite: Invite | null; onCreate: (invite: Invite) => void; onClose: () => void };
+type InviteSheetProps = { initialInvite?: Invite; onCreate?: () => void; onClose: () => void };
 
-/** Shows `invite`, or the form that creates one. Both share a sheet, because iOS cannot swap two modals. */
-export function InviteSheet({ invite, onCreate, onClose }: InviteSheetProps): ReactNode {
+/** Shows `initialInvite`, or the form that creates one and then its code. They share a sheet, because iOS cannot swap two modals. */
+export function InviteSheet({ initialInvite, onCreate, onClose }: InviteSheetProps): ReactNode {
+  const [invite, setInvite] = useState(initialInvite);
   const { groupName } = useGroup();
   const showToast = useToast();
+
+  function showCreatedInvite(createdInvite: Invite): void {
+    setInvite(createdInvite);
+    onCreate?.();
+  }
 
   function finishRevocation(): void {
     onClose();
@@ -114,7 +128,7 @@ export function InviteSheet({ invite, onCreate, onClose }: InviteSheetProps): Re
       {invite ? (
         <InviteDetails invite={invite} onRevoke={finishRevocation} />
       ) : (
-        <InviteForm onCreate={onCreate} />
+        <InviteForm onCreate={showCreatedInvite} />
       )}
     </Sheet>
   );

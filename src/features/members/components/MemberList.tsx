@@ -40,7 +40,7 @@ export function MemberList({
   return (
     <View style={styles.container}>
       {(members.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
-        <SearchField placeholder="Search name, e-mail or role" value={query} onChange={setQuery} />
+        <SearchField placeholder="Search people" value={query} onChange={setQuery} />
       )}
       <FlashList
         data={matchingMembers}
@@ -50,7 +50,12 @@ export function MemberList({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          <BlankState icon="search" tone="neutral" title="No matches" message="Try another name or role." />
+          <BlankState
+            icon="search"
+            tone="neutral"
+            title="No matches"
+            message="Try another name, e-mail address or role."
+          />
         }
         ListFooterComponent={footer}
         renderItem={({ item: member, index }) => (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { hasPermission } from '@domain/permissions';
 import type { Membership } from '@domain/records';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { ConsequenceList } from '@/features/groups/components/ConsequenceList';
@@ -8,19 +9,19 @@ import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 
 import { MEMBER_ERROR_MESSAGES } from '../services/memberLabels';
 
+type RemoveMemberSheetProps = { member: Membership; onClose: () => void; onRemove?: () => void };
+
 export function RemoveMemberSheet({
   member,
   onClose,
-}: {
-  member: Membership;
-  onClose: () => void;
-}): ReactNode {
+  onRemove = onClose,
+}: RemoveMemberSheetProps): ReactNode {
   const { groupName, groupType } = useGroup();
   const { send, ...requestState } = useOnlineWrite({
     callApi: (api) => api.DELETE('/memberships/{id}', { params: { path: { id: member.id } } }),
     successMessage: `${member.displayName} was removed`,
     errorMessages: MEMBER_ERROR_MESSAGES,
-    onSuccess: onClose,
+    onSuccess: onRemove,
   });
   return (
     <ConfirmSheet
@@ -39,11 +40,12 @@ export function RemoveMemberSheet({
             text: 'Their access and calendar link end',
             isLoss: true,
           },
-          groupType === 'rescue' && {
-            icon: 'calendar-outline',
-            text: 'Their upcoming shifts are cancelled',
-            isLoss: true,
-          },
+          groupType === 'rescue' &&
+            hasPermission(member.role, 'joinShifts') && {
+              icon: 'calendar-outline',
+              text: 'Their upcoming shifts are cancelled',
+              isLoss: true,
+            },
           { icon: 'time-outline', text: 'The care they gave stays in the history, with their name' },
         ]}
       />

@@ -10,13 +10,14 @@ import { Notice } from '@/components/common/Notice';
 import { LoadingState } from '@/components/layout/LoadingScreen';
 import { Sheet } from '@/components/modal/Sheet';
 import { ConsequenceList } from '@/features/groups/components/ConsequenceList';
+import { ROLE_PHRASES } from '@/features/groups/groupLabels';
 import { useRecordsOfGroup } from '@/features/groups/useRecordsOfGroup';
 import { useSession } from '@/services/session/SessionContext';
 import type { OwnMembership } from '@/services/sync/AccountStore';
 import { useIsOffline } from '@/services/sync/hooks';
 import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 
-import { MEMBER_ERROR_MESSAGES, ROLE_PHRASES } from '../services/memberLabels';
+import { MEMBER_ERROR_MESSAGES } from '../services/memberLabels';
 import { listActiveMembers } from '../services/memberList';
 import { MemberList } from './MemberList';
 

@@ -29,21 +29,12 @@ export function MembersScreen(): ReactNode {
   const isOffline = useIsOffline();
   const invitesQuery = useInvites();
   const [tab, setTab] = useState<'members' | 'invites'>('members');
-  const [inviteSheet, setInviteSheet] = useState<{ invite: Invite | null } | null>(null);
+  const [inviteSheet, setInviteSheet] = useState<{ invite?: Invite } | null>(null);
   const members = listActiveMembers(memberships);
   const applicantCount = countApplicants(memberships);
 
-  function showInvite(invite: Invite): void {
-    setTab('invites');
-    setInviteSheet({ invite });
-  }
-
   const footer = (
-    <Button
-      label="Invite someone"
-      icon="person-add-outline"
-      onPress={() => setInviteSheet({ invite: null })}
-    />
+    <Button label="Invite someone" icon="person-add-outline" onPress={() => setInviteSheet({})} />
   );
   return (
     <ScreenFrame header={<StackHeader title="Members" />} footer={footer}>
@@ -67,10 +58,16 @@ export function MembersScreen(): ReactNode {
           />
         )}
         {tab === 'members' && (areRecordsLoaded ? <MembersTab members={members} /> : <ListSkeleton />)}
-        {tab === 'invites' && <InviteList query={invitesQuery} onSelect={showInvite} />}
+        {tab === 'invites' && (
+          <InviteList query={invitesQuery} onSelect={(invite) => setInviteSheet({ invite })} />
+        )}
       </View>
       {inviteSheet && (
-        <InviteSheet invite={inviteSheet.invite} onCreate={showInvite} onClose={() => setInviteSheet(null)} />
+        <InviteSheet
+          initialInvite={inviteSheet.invite}
+          onCreate={() => setTab('invites')}
+          onClose={() => setInviteSheet(null)}
+        />
       )}
     </ScreenFrame>
   );

@@ -1,6 +1,7 @@
 import type { DateString } from '@domain/dates';
 import { formatInviteCode } from '@domain/inviteCodes';
 import type { Role } from '@domain/records';
+import { ROLE_PHRASES } from '@/features/groups/groupLabels';
 import type { ApiSchemas } from '@/services/api/client';
 import { formatFullDate, formatRelativeDay, formatTime } from '@/utils/dateFormat';
 import { toDeviceLocalTime } from '@/utils/deviceTime';
@@ -9,19 +10,10 @@ export type Invite = ApiSchemas['Invite'];
 
 export const ROLE_DESCRIPTIONS: Record<Role, string> = {
   owner: 'Can do everything, including managing members and deleting the group.',
-  coordinator:
-    'Can do what an editor does, and also runs shifts and invites, approves and removes volunteers.',
+  coordinator: 'Can do what an editor does, run shifts, and invite, approve and remove volunteers.',
   editor: 'Can check off care, and add and change animals, routines and health records.',
   viewer: "Can see every record and the schedule, but can't change or check off anything.",
   volunteer: "Once approved, can sign up for shifts and see the animals, but can't change their records.",
-};
-
-export const ROLE_PHRASES: Record<Role, string> = {
-  owner: 'the owner',
-  coordinator: 'a coordinator',
-  editor: 'an editor',
-  viewer: 'a viewer',
-  volunteer: 'a volunteer',
 };
 
 export const MEMBER_ERROR_MESSAGES = {
@@ -38,10 +30,10 @@ export function getInitials(displayName: string): string {
     .toUpperCase();
 }
 
-/** "Expires Sun 17 Jan at 09:30" */
+/** "Expires Sun 17 Jan", or "Expires today at 09:30". */
 export function describeExpiry({ expiresAt }: Invite, today: DateString, timezone: string): string {
   const { date, timeOfDay } = toDeviceLocalTime(expiresAt, timezone);
-  return `Expires ${formatRelativeDay(date, today)} at ${formatTime(timeOfDay)}`;
+  return `Expires ${date === today ? `today at ${formatTime(timeOfDay)}` : formatRelativeDay(date, today)}`;
 }
 
 export function buildInviteMessage(invite: Invite, groupName: string, timezone: string): string {

@@ -19,8 +19,10 @@ const ERROR_MESSAGES = {
   not_an_applicant: 'This application has already been answered or withdrawn.',
 };
 
-/** A pending applicant, or a rejected one who can still be approved. */
-export function ApplicantRow({ applicant }: { applicant: Membership }): ReactNode {
+type ApplicantRowProps = { applicant: Membership; onApprove: () => void };
+
+/** A pending applicant, a rejected one who can still be approved, or one who has just been approved. */
+export function ApplicantRow({ applicant, onApprove }: ApplicantRowProps): ReactNode {
   const { id, userId, displayName, email, status, joinedAt } = applicant;
   const { today, timezone } = useLocalDay();
   const [isRejecting, setIsRejecting] = useState(false);
@@ -38,6 +40,11 @@ export function ApplicantRow({ applicant }: { applicant: Membership }): ReactNod
   });
   const applicationDay = formatRelativeDay(toDeviceLocalTime(joinedAt, timezone).date, today);
 
+  function approveApplicant(): void {
+    if (status === 'pending') onApprove();
+    approval.send();
+  }
+
   return (
     <>
       <ListRow
@@ -47,33 +54,37 @@ export function ApplicantRow({ applicant }: { applicant: Membership }): ReactNod
       />
       <View style={styles.footer}>
         {approval.errorMessage && <Notice tone="danger" message={approval.errorMessage} />}
-        <View style={styles.buttons}>
-          {status === 'pending' && (
+        {status === 'active' ? (
+          <Notice tone="success" icon="checkmark-circle-outline" message="Approved" />
+        ) : (
+          <View style={styles.buttons}>
+            {status === 'pending' && (
+              <Button
+                label="Reject"
+                accessibilityLabel={`Reject ${displayName}`}
+                variant="outline"
+                size="pill"
+                isDisabled={approval.isBusy}
+                onPress={() => setIsRejecting(true)}
+                style={styles.button}
+              />
+            )}
             <Button
-              label="Reject"
-              accessibilityLabel={`Reject ${displayName}`}
-              variant="outline"
+              label="Approve"
+              accessibilityLabel={`Approve ${displayName}`}
+              variant={status === 'pending' ? 'primary' : 'secondary'}
               size="pill"
-              isDisabled={approval.isBusy}
-              onPress={() => setIsRejecting(true)}
+              isBusy={approval.isBusy}
+              onPress={approveApplicant}
               style={styles.button}
             />
-          )}
-          <Button
-            label="Approve"
-            accessibilityLabel={`Approve ${displayName}`}
-            variant={status === 'pending' ? 'primary' : 'secondary'}
-            size="pill"
-            isBusy={approval.isBusy}
-            onPress={() => approval.send()}
-            style={styles.button}
-          />
-        </View>
+          </View>
+        )}
       </View>
       {isRejecting && (
         <ConfirmSheet
           title={`Reject ${displayName}?`}
-          message="They're told by e-mail and can't see the group. You can still approve them later."
+          message="They'll be sent an e-mail and can't see the group. You can still approve them later."
           confirmLabel="Reject application"
           isDestructive
           isBusy={rejection.isBusy}

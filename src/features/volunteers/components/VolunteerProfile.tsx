@@ -32,7 +32,7 @@ export function VolunteerProfile({
           <StyledText role="heading" variant="sheetTitle">
             {displayName}
           </StyledText>
-          <StyledText variant="detail" color="warning" selectable>
+          <StyledText variant="detail" color="warning" selectable maxFontSizeMultiplier={1.5}>
             {email}
           </StyledText>
         </View>
@@ -41,7 +41,7 @@ export function VolunteerProfile({
         {tiles.map(({ label, count }) => (
           <View key={label} accessible style={styles.tile}>
             <StyledText variant="cardTitle">{count}</StyledText>
-            <StyledText variant="caption" color="textSecondary">
+            <StyledText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
               {label}
             </StyledText>
           </View>

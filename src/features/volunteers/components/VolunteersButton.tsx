@@ -6,14 +6,13 @@ import { Icon } from '@/components/common/Icon';
 import { StyledText } from '@/components/common/StyledText';
 import { Touchable } from '@/components/common/Touchable';
 import { METRICS, PALETTE, RADII, SPACE } from '@/constants';
+import { countApplicants } from '@/features/members/services/memberList';
 import { useGroupRecords } from '@/services/sync/hooks';
-
-import { listVolunteers } from '../services/volunteers';
 
 /** Opens Volunteers, and shows how many applicants are waiting. */
 export function VolunteersButton(): ReactNode {
   const navigation = useNavigation();
-  const applicantCount = listVolunteers(useGroupRecords(), 'pending').length;
+  const applicantCount = countApplicants(useGroupRecords().memberships);
   return (
     <Touchable
       aria-label={applicantCount > 0 ? `Volunteers, ${applicantCount} waiting for approval` : 'Volunteers'}

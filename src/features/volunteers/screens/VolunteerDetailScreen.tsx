@@ -2,11 +2,13 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getShiftTitle, getSignupStatus } from '@domain/shifts';
 import { Badge } from '@/components/common/Badge';
 import { CardSegment } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { SectionTitle } from '@/components/common/SectionTitle';
@@ -14,8 +16,9 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { ScreenFrame, screenStyles } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { SPACE } from '@/constants';
+import { RemoveMemberSheet } from '@/features/members/components/RemoveMemberSheet';
 import { useShiftContext } from '@/features/shifts/hooks/useShiftContext';
-import { findUserSignup, listRosters } from '@/features/shifts/services/rosters';
+import { listRosters } from '@/features/shifts/services/rosters';
 import { formatDayAndTimes } from '@/features/shifts/services/shiftLabels';
 import { SIGNUP_BADGES } from '@/features/shifts/services/shiftState';
 import { useLocalDay } from '@/services/device/ClockContext';
@@ -23,7 +26,12 @@ import { useGroupRecords } from '@/services/sync/hooks';
 
 import { VolunteerNotes } from '../components/VolunteerNotes';
 import { VolunteerProfile } from '../components/VolunteerProfile';
-import { countAttendanceByUser, EMPTY_COUNTS, listVolunteers } from '../services/volunteers';
+import {
+  countAttendanceByUser,
+  EMPTY_COUNTS,
+  listVolunteers,
+  listVolunteerSignups,
+} from '../services/volunteers';
 
 export function VolunteerDetailScreen({ route }: StaticScreenProps<{ userId: string }>): ReactNode {
   const { userId } = route.params;
@@ -31,19 +39,25 @@ export function VolunteerDetailScreen({ route }: StaticScreenProps<{ userId: str
   const records = useGroupRecords();
   const localDay = useLocalDay();
   const { now } = useShiftContext();
-  const volunteer = listVolunteers(records, 'active').find((membership) => membership.userId === userId);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const volunteer = listVolunteers(records).find(
+    (membership) => membership.userId === userId && membership.status === 'active',
+  );
   if (!volunteer) return <MissingRecordScreen recordName="volunteer" />;
 
   const rosters = listRosters(records);
-  const rows = rosters
-    .flatMap((roster) => {
-      const signup = findUserSignup(roster, userId);
-      return signup && !roster.shift.cancelledAt ? { shift: roster.shift, signup } : [];
-    })
-    .reverse();
+  const rows = listVolunteerSignups(rosters, userId, now);
+  const removeButton = (
+    <IconButton
+      icon="person-remove-outline"
+      label="Remove from group"
+      size={22}
+      onPress={() => setIsRemoving(true)}
+    />
+  );
 
   return (
-    <ScreenFrame header={<StackHeader title="Volunteer" />}>
+    <ScreenFrame header={<StackHeader title="Volunteer" action={removeButton} />}>
       <FlashList
         data={rows}
         keyExtractor={({ signup }) => signup.id}
@@ -74,6 +88,13 @@ export function VolunteerDetailScreen({ route }: StaticScreenProps<{ userId: str
           </CardSegment>
         )}
       />
+      {isRemoving && (
+        <RemoveMemberSheet
+          member={volunteer}
+          onClose={() => setIsRemoving(false)}
+          onRemove={() => navigation.isFocused() && navigation.goBack()}
+        />
+      )}
     </ScreenFrame>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,16 +13,20 @@ import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { SearchField } from '@/components/form/SearchField';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { ScreenFrame, screenStyles } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { SPACE } from '@/constants';
+import { InviteSheet } from '@/features/members/components/InviteSheet';
 import { MemberAvatar } from '@/features/members/components/MemberAvatar';
 import { useShiftContext } from '@/features/shifts/hooks/useShiftContext';
 import { listRosters } from '@/features/shifts/services/rosters';
-import { useGroupRecords } from '@/services/sync/hooks';
+import { useAreRecordsLoaded, useGroupRecords } from '@/services/sync/hooks';
 import { usePullToRefresh } from '@/services/sync/usePullToRefresh';
 
-import { ApplicantList } from '../components/ApplicantList';
+import { ApplicantRow } from '../components/ApplicantRow';
+import type { VolunteerRow } from '../services/volunteerRows';
+import { buildVolunteerRows } from '../services/volunteerRows';
 import {
   countAttendanceByUser,
   describeAttendance,
@@ -39,12 +43,42 @@ export function VolunteersScreen(): ReactNode {
   const notesByUserId = groupBy(records.volunteerNotes.values(), ({ volunteerId }) => volunteerId);
   const pullToRefresh = usePullToRefresh();
   const [query, setQuery] = useState('');
-  const volunteers = listVolunteers(records, 'active');
-  const applicants = listVolunteers(records, 'pending');
+  const [isInviting, setIsInviting] = useState(false);
+  const [justApprovedIds, setJustApprovedIds] = useState<string[]>([]);
+  if (!useAreRecordsLoaded()) return <LoadingScreen />;
+
+  const volunteers = listVolunteers(records);
   const matchingVolunteers = volunteers.filter(({ displayName, email }) =>
     normalizeText(`${displayName} ${email}`).includes(normalizeText(query)),
   );
-  const openInvites = (): void => navigation.navigate('Members');
+  const openInviteSheet = (): void => setIsInviting(true);
+
+  function renderRow({ item: row }: { item: VolunteerRow }): ReactElement {
+    if (row.type === 'heading') return <SectionTitle title={row.title} />;
+    const { id, userId, displayName } = row.membership;
+    const noteCount = notesByUserId.get(userId)?.length;
+    return (
+      <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
+        {row.type === 'applicant' ? (
+          // The key resets the row's state when the list recycles it.
+          <ApplicantRow
+            key={row.key}
+            applicant={row.membership}
+            onApprove={() => setJustApprovedIds([...justApprovedIds, id])}
+          />
+        ) : (
+          <ListRow
+            title={displayName}
+            subtitle={describeAttendance(countsByUserId.get(userId) ?? EMPTY_COUNTS)}
+            leading={<MemberAvatar userId={userId} displayName={displayName} />}
+            badge={noteCount ? <Badge label={formatCount(noteCount, 'note')} tone="neutral" /> : null}
+            hasChevron
+            onPress={() => navigation.navigate('VolunteerDetail', { userId })}
+          />
+        )}
+      </CardSegment>
+    );
+  }
 
   const blankState = query ? (
     <BlankState
@@ -55,9 +89,9 @@ export function VolunteersScreen(): ReactNode {
     />
   ) : (
     <BlankState
-      title={applicants.length > 0 ? 'Nobody approved yet' : 'No volunteers yet'}
+      title="No volunteers yet"
       message="Share a volunteer code. Everyone who uses it waits here for your approval."
-      action={{ label: 'Invite volunteers', onPress: openInvites }}
+      action={{ label: 'Invite volunteers', onPress: openInviteSheet }}
     />
   );
 
@@ -67,55 +101,41 @@ export function VolunteersScreen(): ReactNode {
         <StackHeader
           title="Volunteers"
           action={
-            <IconButton icon="person-add-outline" label="Invite volunteers" size={22} onPress={openInvites} />
+            <IconButton
+              icon="person-add-outline"
+              label="Invite volunteers"
+              size={22}
+              onPress={openInviteSheet}
+            />
           }
         />
       }
     >
       <FlashList
         {...pullToRefresh}
-        data={matchingVolunteers}
-        keyExtractor={({ id }) => id}
+        data={buildVolunteerRows(matchingVolunteers, justApprovedIds)}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={screenStyles.listContent}
         ListHeaderComponent={
-          <>
-            <ApplicantList title="Waiting for approval" applicants={applicants} />
-            {volunteers.length > 0 && <SectionTitle title={`Approved · ${volunteers.length}`} />}
-            {(volunteers.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
-              <View style={styles.search}>
-                <SearchField placeholder="Search volunteers" value={query} onChange={setQuery} />
-              </View>
-            )}
-          </>
+          volunteers.length >= MIN_SEARCHABLE_COUNT || query !== '' ? (
+            <View style={styles.search}>
+              <SearchField placeholder="Search volunteers" value={query} onChange={setQuery} />
+            </View>
+          ) : null
         }
         ListEmptyComponent={<View style={styles.blankState}>{blankState}</View>}
-        ListFooterComponent={
-          <ApplicantList title="Rejected" applicants={listVolunteers(records, 'rejected')} />
-        }
-        renderItem={({ item: { userId, displayName }, index }) => {
-          const noteCount = notesByUserId.get(userId)?.length;
-          return (
-            <CardSegment isFirst={index === 0} isLast={index === matchingVolunteers.length - 1}>
-              <ListRow
-                title={displayName}
-                subtitle={describeAttendance(countsByUserId.get(userId) ?? EMPTY_COUNTS)}
-                leading={<MemberAvatar userId={userId} displayName={displayName} />}
-                badge={noteCount ? <Badge label={formatCount(noteCount, 'note')} tone="neutral" /> : null}
-                hasChevron
-                onPress={() => navigation.navigate('VolunteerDetail', { userId })}
-              />
-            </CardSegment>
-          );
-        }}
+        renderItem={renderRow}
       />
+      {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   blankState: { paddingVertical: SPACE.xxl },
-  search: { paddingBottom: SPACE.md },
+  search: { paddingVertical: SPACE.xs },
 });

@@ -1,4 +1,4 @@
-import { countAttendanceByUser } from './volunteers';
+import { countAttendanceByUser, listVolunteerSignups } from './volunteers';
 
 const NOW = new Date('2027-01-13T12:00:00Z');
 const PAST = '2027-01-12T10:00:00.000Z';
@@ -19,4 +19,17 @@ test.each([
 test('a cancelled shift is not counted', () => {
   const rosters = [{ shift: { end: FUTURE, cancelledAt: PAST }, signups: [{ userId: 'tom' }] }];
   expect(countAttendanceByUser(rosters, NOW).size).toBe(0);
+});
+
+test("a volunteer's next shift is listed first, and past shifts follow from the latest", () => {
+  const rosters = ['11', '12', '14', '15'].map((day) => ({
+    shift: { id: day, end: `2027-01-${day}T10:00:00.000Z` },
+    signups: [{ userId: 'tom' }],
+  }));
+  expect(listVolunteerSignups(rosters, 'tom', NOW).map(({ shift }) => shift.id)).toEqual([
+    '14',
+    '15',
+    '12',
+    '11',
+  ]);
 });

@@ -1,17 +1,19 @@
 import type { GroupRecords } from '@domain/groupRecords';
-import type { Membership, MembershipStatus } from '@domain/records';
-import { getSignupStatus } from '@domain/shifts';
+import type { Membership, Shift, ShiftSignup } from '@domain/records';
+import { getSignupStatus, hasShiftEnded } from '@domain/shifts';
 import { compareNames, formatCount, joinDetails } from '@domain/text';
 import type { Roster } from '@/features/shifts/services/rosters';
+import { findUserSignup } from '@/features/shifts/services/rosters';
 import { isUpcoming } from '@/features/shifts/services/shiftState';
 
 export type AttendanceCounts = { attendedCount: number; noShowCount: number; upcomingCount: number };
 
 export const EMPTY_COUNTS: AttendanceCounts = { attendedCount: 0, noShowCount: 0, upcomingCount: 0 };
 
-export function listVolunteers(records: GroupRecords, status: MembershipStatus): Membership[] {
+/** Includes pending and rejected applicants. Ordered by name. */
+export function listVolunteers(records: GroupRecords): Membership[] {
   return [...records.memberships.values()]
-    .filter((membership) => membership.role === 'volunteer' && membership.status === status)
+    .filter(({ role, status }) => role === 'volunteer' && status !== 'removed')
     .sort((first, second) => compareNames(first.displayName, second.displayName));
 }
 
@@ -32,6 +34,20 @@ export function countAttendanceByUser(
     }
   }
   return countsByUserId;
+}
+
+/** Upcoming shifts from the soonest, then past ones from the latest. Omits cancelled shifts. */
+export function listVolunteerSignups(
+  rosters: readonly Roster[],
+  userId: string,
+  now: Date,
+): { shift: Shift; signup: ShiftSignup }[] {
+  const upcomingRosters = rosters.filter((roster) => isUpcoming(roster, now));
+  const pastRosters = rosters.filter(({ shift }) => !shift.cancelledAt && hasShiftEnded(shift, now));
+  return [...upcomingRosters, ...pastRosters.reverse()].flatMap((roster) => {
+    const signup = findUserSignup(roster, userId);
+    return signup ? { shift: roster.shift, signup } : [];
+  });
 }
 
 export function describeAttendance({ attendedCount, noShowCount }: AttendanceCounts): string {
