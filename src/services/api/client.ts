@@ -43,5 +43,7 @@ export async function readData<Data>(
     throw new NetworkError(cause);
   });
   if (!response.ok) throw toRequestError(error);
+  // On Android, a body that is cut off before its first byte reads as an empty one.
+  if (data === undefined && response.status !== 204) throw new NetworkError();
   return data as Data;
 }

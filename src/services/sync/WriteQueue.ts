@@ -4,8 +4,6 @@ import type { NewWrite, QueuedWrite, UnreadableWrite, WriteState } from './queue
 import { isReadableWrite, QUEUE_FORMAT_VERSION } from './queuedWrite';
 import type { UserStorage } from './UserStorage';
 
-export type { QueuedWrite } from './queuedWrite';
-
 const KEY_PREFIX = 'queue/';
 /** Keeps an entry under 2 MB even at 3 bytes a character. On Android, a larger one would make the whole queue unreadable. */
 const MAX_WRITE_LENGTH = 600_000;

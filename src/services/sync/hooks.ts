@@ -6,7 +6,7 @@ import { createGroupRecords } from '@domain/groupRecords';
 import { useGroup } from '@/services/session/GroupContext';
 
 import { QUERY_KEYS } from './queryKeys';
-import type { QueuedWrite } from './WriteQueue';
+import type { QueuedWrite } from './queuedWrite';
 
 const EMPTY_RECORDS = createGroupRecords();
 const EMPTY_WRITES: readonly QueuedWrite[] = [];
