@@ -9,6 +9,7 @@ import { healthSql } from './migrations/0004-health.ts';
 import { routinesSql } from './migrations/0005-routines.ts';
 import { shiftsSql } from './migrations/0006-shifts.ts';
 import { assistantSql } from './migrations/0007-assistant.ts';
+import { authorIndexesSql } from './migrations/0008-author-indexes.ts';
 
 const SQL_BY_MIGRATION_NAME = {
   '0001-accounts': accountsSql,
@@ -18,6 +19,7 @@ const SQL_BY_MIGRATION_NAME = {
   '0005-routines': routinesSql,
   '0006-shifts': shiftsSql,
   '0007-assistant': assistantSql,
+  '0008-author-indexes': authorIndexesSql,
 };
 
 function createMigrator(sequelize: Sequelize): Umzug {
