@@ -11,6 +11,7 @@ import { summarizeNames } from '../../domain/nameSummary.ts';
 import type { Animal, Shift } from '../../domain/records/index.ts';
 import type { ScheduledTask } from '../../domain/schedule.ts';
 import { listScheduledTasks } from '../../domain/schedule.ts';
+import { getShiftTitle } from '../../domain/shifts.ts';
 import { compareNames } from '../../domain/text.ts';
 import { toInstant } from '../../domain/timezones.ts';
 
@@ -84,7 +85,7 @@ function listHealthEvents(items: HealthDueItem[], date: DateString, groupId: str
 function buildShiftEvent(shift: Shift, groupName: string): FeedEvent {
   return {
     id: shift.id,
-    summary: `${shift.title ?? 'Shift'} at ${groupName}`,
+    summary: `${getShiftTitle(shift)} at ${groupName}`,
     description: "You're signed up for this shift.",
     start: new Date(shift.start),
     end: new Date(shift.end),

@@ -147,6 +147,11 @@ describe('shifts in the feed', () => {
     ]);
   });
 
+  test('name a shift whose title is empty', async () => {
+    const { group, volunteer } = await createSignup({ title: '' });
+    expect(await fetchEvents(group, volunteer)).toMatchObject([{ summary: 'Shift at Harbour' }]);
+  });
+
   test("exclude another member's", async () => {
     const { group } = await createSignup();
     expect(await fetchEvents(group)).toEqual([]);
