@@ -1,12 +1,11 @@
-import { literal } from 'sequelize';
-
 import type { RecordsByType, RecordType } from '../../domain/groupRecords.ts';
 import type { GroupAccess } from '../groups/access.ts';
-import { readSourceRows } from '../sync/recordSource.ts';
+import type { RowPosition } from '../sync/recordSource.ts';
+import { buildKeysetFilter, POSITION_ORDER, readSourceRows } from '../sync/recordSource.ts';
 import { RECORD_SOURCES } from '../sync/recordSources.ts';
 
-/** With larger pages, rows survive into the old heap, and a large export peaks near 300 MB. */
-const PAGE_SIZE = 100;
+/** With pages of 1,000, rows survive into the old heap, and a large export exceeds 300 MB. */
+const PAGE_SIZE = 400;
 
 /**
  * Reads all records of one type by keyset pages on the sync index. No connection is held between
@@ -17,11 +16,11 @@ export async function* readRecordPages<Type extends RecordType>(
   access: GroupAccess,
   type: Type,
 ): AsyncGenerator<RecordsByType[Type][]> {
-  let lastRow: { id: string; syncVersion: number } | undefined;
+  let lastRow: RowPosition | undefined;
   do {
     const rows = await readSourceRows<RecordsByType[Type]>(RECORD_SOURCES[type], access, {
-      where: lastRow && literal(`(sync_version, id) > (${lastRow.syncVersion}, '${lastRow.id}')`),
-      order: ['syncVersion', 'id'],
+      where: lastRow && buildKeysetFilter(lastRow),
+      order: POSITION_ORDER,
       limit: PAGE_SIZE,
     });
     yield rows.flatMap(({ record }) => (record ? [record] : []));

@@ -1,11 +1,12 @@
 import type { FindOptions, Sequelize, WhereOptions } from 'sequelize';
-import { literal, Op, QueryTypes } from 'sequelize';
+import { Op, QueryTypes } from 'sequelize';
 
 import type { RecordDeletion, RecordLists, RecordsByType, RecordType } from '../../domain/groupRecords.ts';
 import type { GroupAccess } from '../groups/access.ts';
 import type { SyncCursor } from './cursor.ts';
 import { TombstoneModel } from './model.ts';
-import { readSourceRows } from './recordSource.ts';
+import type { RowPosition } from './recordSource.ts';
+import { buildKeysetFilter, POSITION_ORDER, readSourceRows } from './recordSource.ts';
 import { canReadRecordType, RECORD_SOURCES, RECORD_TYPES } from './recordSources.ts';
 
 const PAGE_SIZE = 5_000;
@@ -13,7 +14,6 @@ const PAGE_SIZE = 5_000;
 /** Changes are read stream by stream, each in (version, id) order. Deletions come first. */
 type StreamName = RecordType | 'tombstones';
 type PageOptions = Required<Pick<FindOptions, 'where' | 'order' | 'limit'>>;
-type RowPosition = { id: string; syncVersion: number };
 type Changes = { records: RecordLists; deletions: RecordDeletion[] };
 
 async function listChangedStreams(
@@ -39,9 +39,8 @@ async function listChangedStreams(
 }
 
 function buildPositionFilter(streamName: StreamName, { version, page }: SyncCursor): WhereOptions {
-  // The cursor schema guarantees an integer and a UUID.
   return page?.streamName === streamName
-    ? literal(`(sync_version, id) > (${page.lastVersion}, '${page.lastId}')`)
+    ? buildKeysetFilter({ syncVersion: page.lastVersion, id: page.lastId })
     : { syncVersion: { [Op.gt]: version } };
 }
 
@@ -92,7 +91,7 @@ export async function readChanges(
   for (const streamName of streamNames) {
     const options = {
       where: buildPositionFilter(streamName, cursor),
-      order: ['syncVersion', 'id'],
+      order: POSITION_ORDER,
       limit: remainingRowCount,
     };
     const rows =

@@ -20,7 +20,16 @@ export type RecordSource<Item> = {
   redact?: (record: Item, access: GroupAccess) => Item | null;
 };
 
-type SourceRow<Item> = { id: string; syncVersion: number; record: Item | null };
+export type RowPosition = { id: string; syncVersion: number };
+type SourceRow<Item> = RowPosition & { record: Item | null };
+
+/** The order of the sync index, by which pages are read. */
+export const POSITION_ORDER = ['syncVersion', 'id'];
+
+/** Selects the rows that follow a position. The caller guarantees an integer and a UUID. */
+export function buildKeysetFilter({ syncVersion, id }: RowPosition): WhereOptions {
+  return literal(`(sync_version, id) > (${syncVersion}, '${id}')`);
+}
 
 /** PostgreSQL formats timestamps, which is cheaper than parsing a `Date` and formatting it again. */
 function selectField<Item>(
@@ -49,7 +58,7 @@ export async function readSourceRows<Item>(
     where: { [Op.and]: [{ groupId: access.groupId }, options.where ?? {}] },
     attributes: [...attributes, 'syncVersion'],
     raw: true,
-  })) as unknown as (Record<string, unknown> & { id: string; syncVersion: number })[];
+  })) as unknown as (Record<string, unknown> & RowPosition)[];
 
   return rows.map(({ syncVersion, ...fields }) => {
     const record = fields as Item;
