@@ -14,6 +14,10 @@ export const dateSchema = z.iso.date().refine(isWithinDateRange, DATE_RANGE_MESS
 export const timestampSchema = z.iso.datetime({ offset: true }).refine(isWithinDateRange, DATE_RANGE_MESSAGE);
 export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:mm');
 
+export function hasNoDuplicates(values: unknown[]): boolean {
+  return new Set(values).size === values.length;
+}
+
 /** Trimmed text without control characters. Add `.min(1)` for a required value. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z

@@ -1,3 +1,5 @@
+import type { Model, ModelStatic } from 'sequelize';
+
 import { LIMITS } from '../../domain/limits.ts';
 import { createNotFoundError, HttpError } from '../../http/HttpError.ts';
 import { requireNonFutureDate } from '../../http/requireNonFutureDate.ts';
@@ -16,22 +18,24 @@ export async function requireAnimalCapacity(groupId: string, addedCount: number)
   }
 }
 
+async function findIds(
+  model: ModelStatic<Model & { id: string }>,
+  groupId: string,
+  ids: string[],
+): Promise<Set<string>> {
+  if (ids.length === 0) return new Set();
+  const rows = await model.findAll({ where: { groupId, id: ids }, attributes: ['id'], raw: true });
+  return new Set(rows.map(({ id }) => id));
+}
+
 /**
  * Omits deleted animals, so that one deletion does not fail a queued write for many animals.
  * Throws 404 for an ID that never belonged to the group.
  */
 export async function filterExistingAnimalIds(groupId: string, animalIds: string[]): Promise<string[]> {
-  const listIds = async (
-    model: typeof AnimalModel | typeof TombstoneModel,
-    ids: string[],
-  ): Promise<Set<string>> => {
-    const options = { where: { groupId, id: ids }, attributes: ['id'], raw: true };
-    const rows = ids.length > 0 ? await (model as typeof AnimalModel).findAll(options) : [];
-    return new Set(rows.map(({ id }) => id));
-  };
-  const existingIds = await listIds(AnimalModel, animalIds);
+  const existingIds = await findIds(AnimalModel, groupId, animalIds);
   const missingIds = animalIds.filter((id) => !existingIds.has(id));
-  const deletedIds = await listIds(TombstoneModel, missingIds);
+  const deletedIds = await findIds(TombstoneModel, groupId, missingIds);
   const unknownId = missingIds.find((id) => !deletedIds.has(id));
   if (unknownId) throw createNotFoundError('Animal', unknownId);
   return animalIds.filter((id) => existingIds.has(id));

@@ -2,9 +2,14 @@ import { z } from 'zod';
 
 import { LIMITS } from '../../domain/limits.ts';
 import { ARCHIVE_REASONS } from '../../domain/records/index.ts';
-import { dateSchema, idListSchema, idSchema, noteSchema, writeResultSchema } from '../../http/schemas.ts';
-
-const hasNoDuplicates = (ids: string[]): boolean => new Set(ids).size === ids.length;
+import {
+  dateSchema,
+  hasNoDuplicates,
+  idListSchema,
+  idSchema,
+  noteSchema,
+  writeResultSchema,
+} from '../../http/schemas.ts';
 
 const distinctIdsSchema = idListSchema.refine(hasNoDuplicates, 'must not repeat an id');
 const periodIdsSchema = distinctIdsSchema.min(1);

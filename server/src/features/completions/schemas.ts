@@ -5,6 +5,7 @@ import { COMPLETION_STATUSES } from '../../domain/records/index.ts';
 import {
   checklistDoneSchema,
   dateSchema,
+  hasNoDuplicates,
   idSchema,
   noteSchema,
   timestampSchema,
@@ -45,10 +46,7 @@ export const completionBatchSchema = z.strictObject({
     .array(completionCreationSchema)
     .min(1)
     .max(LIMITS.batchSize)
-    .refine(
-      (completions) => new Set(completions.map(({ id }) => id)).size === completions.length,
-      'must have distinct ids',
-    ),
+    .refine((completions) => hasNoDuplicates(completions.map(({ id }) => id)), 'must have distinct ids'),
 });
 
 export const completionUpdateSchema = detailsSchema.partial().meta({ id: 'CompletionUpdate' });

@@ -5,14 +5,13 @@ import { RECURRENCES } from '../../domain/records/index.ts';
 import {
   checklistSchema,
   dateSchema,
+  hasNoDuplicates,
   idListSchema,
   idSchema,
   noteSchema,
   timeOfDaySchema,
   titleSchema,
 } from '../../http/schemas.ts';
-
-const hasNoDuplicates = (values: unknown[]): boolean => new Set(values).size === values.length;
 
 const settingsSchema = z.strictObject({
   title: titleSchema,

@@ -1,6 +1,7 @@
 import { Op, Transaction } from 'sequelize';
 
 import { LIMITS } from '../../domain/limits.ts';
+import { capitalizeText } from '../../domain/text.ts';
 import { HttpError } from '../../http/HttpError.ts';
 import type { UserContext } from '../../http/route.ts';
 import { GroupModel, MembershipModel } from '../groups/model.ts';
@@ -12,11 +13,7 @@ import type { Account, OwnMembership, User, UserUpdate } from './schemas.ts';
 /** `sam.lee+pets@example.com` gives "Sam Lee". */
 function suggestDisplayName(email: string): string {
   const words = email.replace(/[+@].*/, '').match(/[a-z]+/g) ?? ['member'];
-  return words
-    .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
-    .join(' ')
-    .slice(0, LIMITS.nameLength)
-    .trim();
+  return words.map(capitalizeText).join(' ').slice(0, LIMITS.nameLength).trim();
 }
 
 export async function findOrCreateUser(email: string): Promise<UserModel> {

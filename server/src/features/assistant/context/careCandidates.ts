@@ -5,6 +5,7 @@ import { listRoutineTasks } from '../../../domain/dueItems.ts';
 import type { GroupRecords } from '../../../domain/groupRecords.ts';
 import { getCompletionTitle, getMemberName } from '../../../domain/groupRecords.ts';
 import { OVERDUE_WINDOW_DAYS } from '../../../domain/limits.ts';
+import { getMonth } from '../../../domain/months.ts';
 import type { Animal, Completion } from '../../../domain/records/index.ts';
 import { toLocalTime } from '../../../domain/timezones.ts';
 import { formatAnimalLabel } from './animalCandidates.ts';
@@ -45,7 +46,7 @@ function buildCareCandidates(
   const subject = { routineId, animalId: animal.id, animal: formatAnimalLabel(records, animal) };
   const title = openTasks.at(-1)?.revision.title ?? getCompletionTitle(records, completions.at(-1) ?? {});
   const doneCompletions = completions.filter(({ status }) => status === 'done');
-  const doneByMonth = groupBy(doneCompletions, ({ dueDate }) => dueDate.slice(0, 7));
+  const doneByMonth = groupBy(doneCompletions, ({ dueDate }) => getMonth(dueDate));
   const versions = describeVersions(records, completions);
   const recentStartDate = addDays(now.date, -RECENT_DAY_COUNT);
 

@@ -1,20 +1,14 @@
 import { indexBy } from '../../../domain/collections.ts';
 import type { DateString } from '../../../domain/dates.ts';
-import { compareAscending, countDaysBetween } from '../../../domain/dates.ts';
+import { countDaysBetween } from '../../../domain/dates.ts';
 import { listHealthDueItems, listLatestHealthEntries } from '../../../domain/dueItems.ts';
 import { getMemberName, listByAnimal } from '../../../domain/groupRecords.ts';
 import type { HealthEntry } from '../../../domain/records/index.ts';
+import { listWeightEntries } from '../../../domain/weightChart.ts';
 import { formatWeight } from '../../../domain/weights.ts';
 import { formatAnimalLabel } from './animalCandidates.ts';
 import type { Candidate, HealthRecord } from './contextRecords.ts';
 import type { ContextSource } from './contextSource.ts';
-
-function findLatestWeight(entries: readonly HealthEntry[]): HealthEntry | undefined {
-  return entries
-    .filter(({ type }) => type === 'weight')
-    .sort((first, second) => compareAscending(first.date + first.createdAt, second.date + second.createdAt))
-    .at(-1);
-}
 
 function pickNearerDate(today: DateString, pastDate: DateString, futureDate: DateString): DateString {
   return countDaysBetween(pastDate, today) < countDaysBetween(today, futureDate) ? pastDate : futureDate;
@@ -76,7 +70,7 @@ export function listHealthCandidates({
 
   return [...records.animals.values()].flatMap((animal) => {
     const entries = listByAnimal(records.healthEntries, animal.id);
-    const latestWeight = findLatestWeight(entries);
+    const latestWeight = listWeightEntries(entries).at(-1);
     const animalLabel = formatAnimalLabel(records, animal);
     return entries
       .filter((entry) => entry.date >= historyStartDate || latestEntries.has(entry) || entry === latestWeight)
