@@ -5,7 +5,6 @@ import type { ReactNode, Ref } from 'react';
 
 import { PALETTE } from '@/constants';
 import { animalScreens } from '@/features/animals/screens';
-import { archiveScreens } from '@/features/archive/screens';
 import { DisplayNameScreen } from '@/features/auth/screens/DisplayNameScreen';
 import { calendarScreens } from '@/features/calendar/screens';
 import { documentScreens } from '@/features/documents/screens';
@@ -45,7 +44,6 @@ const RootStack = createNativeStackNavigator({
       screens: {
         MainTabs,
         ...animalScreens,
-        ...archiveScreens,
         ...calendarScreens,
         ...documentScreens,
         ...healthScreens,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/components/common/Icon';
 import { Icon } from '@/components/common/Icon';
 import { StyledText } from '@/components/common/StyledText';
+import { ToastClearance } from '@/components/common/ToastClearance';
 import { Touchable } from '@/components/common/Touchable';
 import { PALETTE, RADII, SPACE } from '@/constants';
 
@@ -17,8 +18,15 @@ const TAB_ICONS: Record<string, [inactive: IconName, active: IconName]> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  function pressTab(key: string, name: string): void {
+    // `useScrollToTop` listens to this event.
+    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACE.sm) }]}>
+      <ToastClearance />
       {state.routes.map(({ key, name }, index) => {
         const isActive = index === state.index;
         const color = isActive ? 'action' : 'textSecondary';
@@ -29,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-label={name}
             aria-selected={isActive}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => pressTab(key, name)}
             style={styles.tab}
           >
             <View style={[styles.iconPill, isActive && styles.activeIconPill]}>

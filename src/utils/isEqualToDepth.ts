@@ -1,13 +1,14 @@
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
 /** Compares plain objects and arrays by content down to `depth` levels, and by identity below that. */
 export function isEqualToDepth(first: unknown, second: unknown, depth: number): boolean {
   if (first === second) return true;
-  if (depth === 0 || typeof first !== 'object' || typeof second !== 'object' || !first || !second)
-    return false;
-  const firstEntries = Object.entries(first);
+  if (depth === 0 || !isObject(first) || !isObject(second)) return false;
+  const keys = Object.keys(first);
   return (
-    firstEntries.length === Object.keys(second).length &&
-    firstEntries.every(([key, value]) =>
-      isEqualToDepth(value, (second as Record<string, unknown>)[key], depth - 1),
-    )
+    keys.length === Object.keys(second).length &&
+    keys.every((key) => isEqualToDepth(first[key], second[key], depth - 1))
   );
 }

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Animal } from '@domain/records';
-import { AVATAR_COLORS, METRICS, RADII } from '@/constants';
+import { METRICS, RADII } from '@/constants';
 import { getPhotoPath } from '@/services/api/filePaths';
+import { getAvatarColor } from '@/utils/getAvatarColor';
 
 import { ApiImage } from './ApiImage';
 import { SpeciesBubble } from './SpeciesBubble';
@@ -16,10 +17,14 @@ type AnimalAvatarProps = {
 
 /** The species illustration stays visible until the cover photo has loaded over it. */
 export function AnimalAvatar({ animal, size = METRICS.avatar, ringWidth }: AnimalAvatarProps): ReactNode {
-  const color = AVATAR_COLORS[parseInt(animal.id.slice(-2), 16) % AVATAR_COLORS.length] ?? 'creamStrong';
   const [coverId] = animal.photoIds;
   return (
-    <SpeciesBubble species={animal.species} size={size} color={color} ringWidth={ringWidth}>
+    <SpeciesBubble
+      species={animal.species}
+      size={size}
+      color={getAvatarColor(animal.id)}
+      ringWidth={ringWidth}
+    >
       {coverId && <ApiImage path={getPhotoPath(animal.id, coverId, 'thumbnail')} style={styles.photo} />}
     </SpeciesBubble>
   );

@@ -10,7 +10,7 @@ import { IconCircle } from './IconCircle';
 /** Stands for several animals with two avatars, of different species where possible. */
 export function AvatarStack({ animals }: { animals: readonly Animal[] }): ReactNode {
   const [firstAnimal, nextAnimal] = animals;
-  if (!firstAnimal) return <IconCircle icon="paw-outline" tone="neutral" size={44} />;
+  if (!firstAnimal) return <IconCircle icon="paw-outline" tone="neutral" size={METRICS.avatar} />;
   if (!nextAnimal) return <AnimalAvatar animal={firstAnimal} />;
   const secondAnimal = animals.find(({ species }) => species !== firstAnimal.species) ?? nextAnimal;
   return (
@@ -23,7 +23,7 @@ export function AvatarStack({ animals }: { animals: readonly Animal[] }): ReactN
   );
 }
 
-// The pair takes the room of one avatar, so that row titles line up.
+// The pair has the width of one avatar, so that row titles line up.
 const styles = StyleSheet.create({
   stack: { width: METRICS.avatar, height: METRICS.avatar, marginLeft: -2, marginRight: 2 },
   overlap: { position: 'absolute', right: -5, bottom: -2 },

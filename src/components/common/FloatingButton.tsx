@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ELEVATION, METRICS, PALETTE, RADII, SPACE } from '@/constants';
 
 import { Icon } from './Icon';
+import { ToastClearance } from './ToastClearance';
 import { Touchable } from './Touchable';
 
 /** The bottom padding that keeps a list's last row clear of the button. */
@@ -14,6 +15,7 @@ type FloatingButtonProps = { label: string; onPress: () => void };
 export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactNode {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+      <ToastClearance extraHeight={SPACE.lg} />
       <Icon name="add" size={30} color="textOnAction" />
     </Touchable>
   );

@@ -10,6 +10,9 @@ import { Icon } from './Icon';
 import { StyledText } from './StyledText';
 import { Touchable } from './Touchable';
 
+/** Longer text needs the full width of the row. */
+const MAX_LENGTH_BESIDE_BADGE = 80;
+
 type ListRowProps = Pick<
   PressableProps,
   'onPress' | 'onLongPress' | 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'testID'
@@ -18,7 +21,7 @@ type ListRowProps = Pick<
   subtitle?: string;
   titleColor?: ColorName;
   leading?: ReactNode;
-  /** Shown after the text, or below it when the row is narrow. */
+  /** Shown after the text, or below it when the row is narrow or the text is long. */
   badge?: ReactNode;
   /** Keeps a long badge below the text at any width. */
   isBadgeBelow?: boolean;
@@ -42,7 +45,8 @@ export function ListRow({
   testID,
   ...pressableProps
 }: ListRowProps): ReactNode {
-  const isCompact = useIsCompact() || isBadgeBelow;
+  const isTextLong = title.length + (subtitle?.length ?? 0) > MAX_LENGTH_BESIDE_BADGE;
+  const showsBadgeBelow = useIsCompact() || isBadgeBelow || isTextLong;
   const Content = pressableProps.onPress ? Touchable : View;
   return (
     <View testID={testID} style={[styles.row, Boolean(control) && styles.withControl]}>
@@ -57,9 +61,9 @@ export function ListRow({
               {subtitle}
             </StyledText>
           ) : null}
-          {isCompact && badge ? <View style={styles.badgeBelow}>{badge}</View> : null}
+          {showsBadgeBelow && badge ? <View style={styles.badgeBelow}>{badge}</View> : null}
         </View>
-        {!isCompact && badge}
+        {!showsBadgeBelow && badge}
         {trailing}
         {hasChevron && <Icon name="chevron-forward" size={18} color="checkboxBorder" />}
       </Content>

@@ -21,8 +21,9 @@ import turtle from '@iconify-icons/fluent-emoji-flat/turtle';
 import type { ReactNode } from 'react';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { parse, SvgAst } from 'react-native-svg';
 
+import { memoize } from '@domain/memoize';
 import type { KnownSpecies } from '@domain/species';
 import { findKnownSpecies } from '@domain/species';
 
@@ -49,6 +50,10 @@ const ILLUSTRATIONS: Record<KnownSpecies, { body: string }> = {
   Snake: snake,
 };
 
+const parseIllustration = memoize(({ body }: { body: string }) =>
+  parse(`<svg viewBox="0 0 32 32">${body}</svg>`),
+);
+
 type SpeciesIllustrationProps = { species: string; size: number };
 
 export const SpeciesIllustration = memo(function SpeciesIllustration({
@@ -56,10 +61,10 @@ export const SpeciesIllustration = memo(function SpeciesIllustration({
   size,
 }: SpeciesIllustrationProps): ReactNode {
   const knownSpecies = findKnownSpecies(species);
-  const { body } = knownSpecies ? ILLUSTRATIONS[knownSpecies] : pawPrints;
+  const ast = parseIllustration(knownSpecies ? ILLUSTRATIONS[knownSpecies] : pawPrints);
   return (
     <View aria-hidden>
-      <SvgXml xml={`<svg viewBox="0 0 32 32">${body}</svg>`} width={size} height={size} />
+      <SvgAst ast={ast} override={{ width: size, height: size }} />
     </View>
   );
 });

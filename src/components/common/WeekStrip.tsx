@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { DateString } from '@domain/dates';
-import { addDays, getDayOfMonth } from '@domain/dates';
-import type { ColorName } from '@/constants';
-import { PALETTE, RADII, SPACE } from '@/constants';
-import { formatLongDay, formatShortWeekday, listWeekDates } from '@/utils/dateFormat';
+import { addDays } from '@domain/dates';
+import { LIMITS } from '@domain/limits';
+import { SPACE } from '@/constants';
+import { listWeekDates } from '@/utils/dateFormat';
+import { useIsCompact } from '@/utils/useIsCompact';
 
-import { StyledText } from './StyledText';
-import { Touchable } from './Touchable';
+import type { DayMarker } from './DayCell';
+import { DayCell } from './DayCell';
 
-/** `description` says in words what the colour shows. A ring differs from a dot in shape as well as colour. */
-export type DayMarker = { color: ColorName; description: string; isRing?: boolean };
+export type { DayMarker };
 
 type WeekStripProps = {
   selectedDate: DateString;
@@ -23,70 +24,46 @@ type WeekStripProps = {
   maximumDate?: DateString;
 };
 
+function clampDate(date: DateString, minimumDate: DateString, maximumDate: DateString): DateString {
+  if (date < minimumDate) return minimumDate;
+  return date > maximumDate ? maximumDate : date;
+}
+
 /** The week of `selectedDate`. A horizontal swipe moves the selection by a week; screens also offer buttons for that. */
 export function WeekStrip({
   selectedDate,
   today,
   onSelect,
   getMarker,
-  minimumDate = '',
-  maximumDate = '9999',
+  minimumDate = LIMITS.earliestDate,
+  maximumDate = LIMITS.latestDate,
 }: WeekStripProps): ReactNode {
-  const clampDate = (date: DateString): DateString => [minimumDate, date, maximumDate].sort()[1] ?? date;
-  const createSwipe = (direction: Directions, dayCount: number): ReturnType<typeof Gesture.Fling> =>
-    Gesture.Fling()
-      .direction(direction)
-      .runOnJS(true)
-      .onEnd(() => onSelect(clampDate(addDays(selectedDate, dayCount))));
+  const isCompact = useIsCompact();
+  const swipeGesture = useMemo(() => {
+    const createSwipe = (direction: Directions, dayCount: number): ReturnType<typeof Gesture.Fling> =>
+      Gesture.Fling()
+        .direction(direction)
+        .runOnJS(true)
+        .onEnd(() => onSelect(clampDate(addDays(selectedDate, dayCount), minimumDate, maximumDate)));
+    return Gesture.Race(createSwipe(Directions.LEFT, 7), createSwipe(Directions.RIGHT, -7));
+  }, [selectedDate, minimumDate, maximumDate, onSelect]);
 
   return (
-    <GestureDetector
-      gesture={Gesture.Race(createSwipe(Directions.LEFT, 7), createSwipe(Directions.RIGHT, -7))}
-    >
-      <View role="tablist" collapsable={false} style={styles.strip}>
+    <GestureDetector gesture={swipeGesture}>
+      <View role="tablist" collapsable={false} style={[styles.strip, isCompact && styles.compactStrip]}>
         {listWeekDates(selectedDate).map((date) => {
-          const isSelected = date === selectedDate;
-          const isDisabled = clampDate(date) !== date;
-          const marker = isDisabled ? null : getMarker(date);
-          const markerColor = marker ? PALETTE[isSelected ? 'card' : marker.color] : PALETTE.transparent;
-          const label = [formatLongDay(date), date === today && 'today', marker?.description]
-            .filter(Boolean)
-            .join(', ');
+          const isDisabled = date < minimumDate || date > maximumDate;
           return (
-            <Touchable
+            <DayCell
               key={date}
-              role="tab"
-              aria-label={label}
-              aria-selected={isSelected}
-              disabled={isDisabled}
-              onPress={() => onSelect(date)}
-              style={styles.target}
-            >
-              <View style={[styles.day, date === today && styles.today, isSelected && styles.selectedDay]}>
-                <StyledText
-                  variant="caption"
-                  color={isSelected ? 'textOnAction' : 'textSecondary'}
-                  maxFontSizeMultiplier={1.2}
-                >
-                  {formatShortWeekday(date)}
-                </StyledText>
-                <StyledText
-                  variant="button"
-                  color={isSelected ? 'textOnAction' : 'text'}
-                  maxFontSizeMultiplier={1.4}
-                >
-                  {getDayOfMonth(date)}
-                </StyledText>
-                <View
-                  style={[
-                    styles.marker,
-                    marker?.isRing
-                      ? { borderColor: markerColor, borderWidth: 2 }
-                      : { backgroundColor: markerColor, transform: [{ scale: 0.75 }] },
-                  ]}
-                />
-              </View>
-            </Touchable>
+              date={date}
+              marker={isDisabled ? null : getMarker(date)}
+              isToday={date === today}
+              isSelected={date === selectedDate}
+              isDisabled={isDisabled}
+              showsWeekday
+              onSelect={onSelect}
+            />
           );
         })}
       </View>
@@ -95,17 +72,7 @@ export function WeekStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', marginHorizontal: -SPACE.md },
-  target: { flex: 1, alignItems: 'center' },
-  day: {
-    width: '100%',
-    maxWidth: 46,
-    alignItems: 'center',
-    paddingTop: SPACE.xs,
-    paddingBottom: 7,
-    borderRadius: RADII.card,
-  },
-  today: { backgroundColor: PALETTE.periwinkleSoft },
-  selectedDay: { backgroundColor: PALETTE.action },
-  marker: { width: 8, height: 8, marginTop: 1, borderRadius: RADII.full },
+  strip: { flexDirection: 'row', marginHorizontal: -SPACE.xxs },
+  // Seven 44 pt targets fit a 320 pt screen only by extending into its padding.
+  compactStrip: { marginHorizontal: -SPACE.md },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
@@ -32,11 +33,18 @@ type ChecklistEditorProps = { steps: string[]; onChange: (steps: string[]) => vo
 export function ChecklistEditor({ steps, onChange, error }: ChecklistEditorProps): ReactNode {
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
   const [menuIndex, setMenuIndex] = useState<number | null>(null);
+  const inputs = useRef<(TextInput | null)[]>([]);
   const canAddStep = steps.length < LIMITS.checklistStepCount;
 
   function addStep(): void {
     setAddedIndex(steps.length);
     onChange([...steps, '']);
+  }
+
+  function focusNextStep(index: number): void {
+    if (index < steps.length - 1) inputs.current[index + 1]?.focus();
+    else if (steps[index] && canAddStep) addStep();
+    else inputs.current[index]?.blur();
   }
 
   function moveStep(fromIndex: number, toIndex: number): void {
@@ -73,19 +81,22 @@ export function ChecklistEditor({ steps, onChange, error }: ChecklistEditorProps
         {steps.map((step, index) => (
           <TextField
             key={index}
+            ref={(input) => void (inputs.current[index] = input)}
             label={`Step ${index + 1}`}
             isLabelHidden
             placeholder={`Step ${index + 1}`}
             value={step}
             autoFocus={index === addedIndex}
             returnKeyType="next"
+            submitBehavior="submit"
             onChangeText={(text) =>
               onChange(steps.map((otherStep, otherIndex) => (otherIndex === index ? text : otherStep)))
             }
-            onSubmitEditing={() => index === steps.length - 1 && step && canAddStep && addStep()}
+            onSubmitEditing={() => focusNextStep(index)}
             trailing={
               <IconButton
-                icon="reorder-three"
+                icon="ellipsis-vertical"
+                size={18}
                 label={`Move or remove step ${index + 1}`}
                 color="textSecondary"
                 onPress={() => setMenuIndex(index)}

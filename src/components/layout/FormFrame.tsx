@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
-import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
+import { DiscardSheet } from '@/components/modal/DiscardSheet';
 import { PALETTE, SPACE } from '@/constants';
 
 import { ScreenFooter, screenStyles } from './ScreenFrame';
@@ -100,13 +100,8 @@ export function FormFrame({
         </ScreenFooter>
       </KeyboardStickyView>
       {blockedAction && (
-        <ConfirmSheet
-          title="Discard changes?"
-          message="What you entered here hasn't been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={() => discardChanges(blockedAction)}
+        <DiscardSheet
+          onDiscard={() => discardChanges(blockedAction)}
           onClose={() => setBlockedAction(null)}
         />
       )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ToastClearance } from '@/components/common/ToastClearance';
 import { PALETTE, SPACE } from '@/constants';
 
 type ScreenFrameProps = {
@@ -49,6 +50,7 @@ export function ScreenFooter({
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.footer, { paddingBottom: SPACE.md + (isTabScreen ? 0 : insets.bottom) }]}>
+      <ToastClearance />
       {children}
     </View>
   );

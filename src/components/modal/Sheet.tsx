@@ -13,7 +13,7 @@ import { PALETTE, RADII, SPACE } from '@/constants';
 const ENTRY_OFFSET = 240;
 const DISMISS_DISTANCE = 90;
 
-type SheetProps = {
+export type SheetProps = {
   title: string;
   subtitle?: string;
   onClose: () => void;
