@@ -151,10 +151,11 @@ test.describe('a flock', () => {
   test('some animals can be left out', async ({ openPhone }) => {
     const group = await createFlock();
     const page = await openPhone(group.owner);
-    await tapButton(page, 'Feed');
+    await tapButton(page, 'More options');
     await tapButton(page, 'Leave some out');
     await findControl(page, 'radio', 'Coop').click();
-    await tapButton(page, /^Check off 7$/);
+    await tapButton(page, /^Done$/);
+    await tapButton(page, 'Mark 7 done');
     await expect.poll(() => listRecords(group, 'completions')).toHaveLength(7);
   });
 

@@ -29,8 +29,11 @@ test('farm', async ({ openPhone }) => {
   await tapButton(page, 'Show care');
   await tapButton(page, /^Morning milking 14 of/);
   await captureScreen(page, 'today-farm-expanded');
+  await tapButton(page, 'More options: Morning milking');
+  await captureScreen(page, 'today-group-sheet');
   await tapButton(page, 'Leave some out');
   await captureScreen(page, 'today-leave-out');
+  await tapButton(page, 'Close');
   await tapButton(page, 'Close');
   await setAirplaneMode(page, true);
   await tapButton(page, 'Check off 16');

@@ -5,74 +5,64 @@ import { joinDetails } from '@domain/text';
 import { AvatarStack } from '@/components/common/AvatarStack';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { METRICS, SPACE } from '@/constants';
 import { describeAnimals } from '@/features/animals/services/animalLabels';
+import { PendingMark } from '@/features/sync/components/PendingMark';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
-import { useIsCompact } from '@/utils/useIsCompact';
 
 import type { AgendaActions } from '../hooks/useAgendaActions';
+import { useLateness } from '../hooks/useLateness';
 import type { GroupRow } from '../services/agenda';
-import { formatDueTime } from '../services/agendaLabels';
+import { describeCompletions, formatDueTime } from '../services/agendaLabels';
 import { DueStatus } from './DueStatus';
 
-type AgendaGroupRowProps = { row: GroupRow; actions: AgendaActions };
+type GroupRowProps = { row: GroupRow; actions: AgendaActions };
 
-export function AgendaGroupRow({ row, actions }: AgendaGroupRowProps): ReactNode {
-  const { occurrence, animals, openAnimals, totalCount, skippedCount, section, isExpanded } = row;
+export function OpenGroupRow({ row, actions }: GroupRowProps): ReactNode {
+  const { occurrence, animals, openAnimals, totalCount, section, isExpanded } = row;
   const { today } = useLocalDay();
+  const isLate = useLateness(occurrence) !== null;
   const isFuture = occurrence.dueDate > today;
   const canCheckOff = usePermission('editRecords') && openAnimals.length > 0;
-  const canLeaveOut = canCheckOff && isExpanded && occurrence.kind === 'routine';
-  const isCompact = useIsCompact();
   const doneCount = totalCount - openAnimals.length;
   const progressText = `${doneCount} of ${totalCount} done`;
-  const showsProgress = section !== 'done' && !isFuture;
   const subtitle = joinDetails([
     section === 'due' && !isFuture ? progressText : describeAnimals(animals),
-    section !== 'due' && formatDueTime(occurrence, today),
-    skippedCount > 0 && `${skippedCount} skipped`,
-    section !== 'done' && occurrence.kind === 'routine' && occurrence.revision.instructions,
+    isLate && formatDueTime(occurrence, today),
+    occurrence.kind === 'routine' && occurrence.revision.instructions,
   ]);
 
   return (
     <View testID="agenda-group">
       <ListRow
         title={occurrence.title}
-        titleColor={section === 'done' ? 'textSecondary' : 'text'}
         subtitle={subtitle}
         leading={<AvatarStack animals={animals} />}
-        badge={
-          section !== 'done' && <DueStatus occurrence={occurrence} isHidden={openAnimals.length === 0} />
-        }
-        trailing={
-          <>
-            {section === 'done' && <Icon name="checkmark-done" color="success" />}
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
-          </>
-        }
+        badge={<DueStatus occurrence={occurrence} isHidden={openAnimals.length === 0} />}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
         aria-expanded={isExpanded}
         onPress={() => actions.toggleExpanded(row.key)}
       />
-      {showsProgress && (
-        <View style={styles.progressRow}>
-          {!(isCompact && canLeaveOut) && (
-            <View style={styles.progress}>
-              <ProgressBar
-                value={doneCount}
-                total={totalCount}
-                label={`${occurrence.title}, ${progressText}`}
-              />
-            </View>
-          )}
-          {canLeaveOut && (
-            <Button
-              label="Leave some out"
-              variant="plain"
-              size="pill"
-              onPress={() => actions.openSheet({ type: 'leaveOut', row })}
+      {!isFuture && (
+        <View style={styles.actionRow}>
+          <View style={styles.progress}>
+            <ProgressBar
+              value={doneCount}
+              total={totalCount}
+              label={`${occurrence.title}, ${progressText}`}
+            />
+          </View>
+          {canCheckOff && occurrence.kind === 'routine' && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={`More options: ${occurrence.title}`}
+              size={METRICS.icon}
+              color="action"
+              onPress={() => actions.openSheet({ type: 'group', row })}
             />
           )}
           {canCheckOff && (
@@ -90,17 +80,56 @@ export function AgendaGroupRow({ row, actions }: AgendaGroupRowProps): ReactNode
   );
 }
 
+export function DoneGroupRow({ row, actions }: GroupRowProps): ReactNode {
+  const { occurrence, animals, completions, authorNames, isExpanded } = row;
+  const localDay = useLocalDay();
+  const canUncheck = usePermission('editRecords') && isExpanded;
+
+  return (
+    <View testID="agenda-group">
+      <ListRow
+        title={occurrence.title}
+        titleColor="textSecondary"
+        subtitle={joinDetails([
+          describeAnimals(animals),
+          describeCompletions(occurrence, completions, authorNames, localDay),
+        ])}
+        leading={<AvatarStack animals={animals} />}
+        trailing={
+          <>
+            <PendingMark recordId={completions.at(-1)?.id ?? ''} />
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
+          </>
+        }
+        aria-expanded={isExpanded}
+        onPress={() => actions.toggleExpanded(row.key)}
+      />
+      {canUncheck && (
+        <View style={styles.actionRow}>
+          <Button
+            label={`Uncheck all ${completions.length}`}
+            variant="dangerSoft"
+            size="pill"
+            onPress={() => actions.openSheet({ type: 'uncheckGroup', row })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  // The fixed minimum height keeps the list still when the button disappears.
-  progressRow: {
+  // The minimum height keeps the list still when the buttons disappear.
+  actionRow: {
     minHeight: METRICS.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    columnGap: SPACE.xs,
     marginTop: -SPACE.sm,
     marginBottom: SPACE.sm,
     paddingHorizontal: 14,
   },
-  progress: { flex: 1, minWidth: SPACE.xxl, paddingRight: SPACE.md },
+  progress: { flex: 1, minWidth: SPACE.xxl },
 });

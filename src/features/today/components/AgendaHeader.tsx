@@ -59,7 +59,11 @@ export function AgendaHeader({
         />
       )}
       {date === today ? (
-        <DayProgress dayTasks={agenda.dayTasks} overdueTasks={agenda.overdueTasks} />
+        <DayProgress
+          dayTasks={agenda.dayTasks}
+          overdueTasks={agenda.overdueTasks}
+          isFiltered={isFilterActive(filter)}
+        />
       ) : (
         <Card tone="cream" style={styles.otherDay}>
           <View style={styles.otherDayText}>

@@ -11,44 +11,45 @@ import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
 
 import type { AgendaActions, ItemDraft } from '../hooks/useAgendaActions';
+import { useLateness } from '../hooks/useLateness';
 import type { ItemRow } from '../services/agenda';
-import { formatAuthorAndTime, formatDueTime } from '../services/agendaLabels';
+import { describeCompletions, formatDueTime } from '../services/agendaLabels';
 import { DueStatus } from './DueStatus';
 import { ItemCheckbox } from './ItemCheckbox';
 
-type AgendaItemRowProps = { row: ItemRow; authorName?: string; draft?: ItemDraft; actions: AgendaActions };
+type AgendaItemRowProps = { row: ItemRow; draft?: ItemDraft; actions: AgendaActions };
 
 function listOpenDetails(
-  { occurrence, animal, section, isInGroup }: ItemRow,
-  today: string,
+  { occurrence, animal, isInGroup }: ItemRow,
+  lateTime: string | null,
   draft?: ItemDraft,
 ): (string | null | false)[] {
   if (isInGroup) return [formatTag(animal), animal.location];
   if (occurrence.kind === 'health') return [HEALTH_TYPE_DETAILS[occurrence.healthType].label];
   const { instructions, checklist } = occurrence.revision;
   const tickedCount = draft?.checklistDone.filter(Boolean).length ?? 0;
-  // The status column shows the time, unless the item is late.
-  const isTimeNeeded = section === 'overdue' || occurrence.dueDate < today;
   return [
-    isTimeNeeded && formatDueTime(occurrence, today),
+    lateTime,
     instructions,
     checklist.length > 0 && `${tickedCount} of ${formatCount(checklist.length, 'step')}`,
   ];
 }
 
-export function AgendaItemRow({ row, authorName = '', draft, actions }: AgendaItemRowProps): ReactNode {
-  const { occurrence, animal, completion, isInGroup } = row;
+export function AgendaItemRow({ row, draft, actions }: AgendaItemRowProps): ReactNode {
+  const { occurrence, animal, completion, authorName = '', isInGroup } = row;
   const localDay = useLocalDay();
   const { today } = localDay;
-  const shownDate = occurrence.kind === 'routine' ? occurrence.dueDate : today;
+  // The status column shows the time, unless the item is late.
+  const lateTime = useLateness(occurrence) && formatDueTime(occurrence, today);
   const canCheckOff = usePermission('editRecords') && occurrence.dueDate <= today;
   // A row keeps its text, and so its height, until it moves to the Done section.
   const settledCompletion = row.section === 'done' ? completion : undefined;
   const details = settledCompletion
     ? [
-        `${settledCompletion.status === 'done' ? 'Done' : 'Skipped'} ${formatAuthorAndTime(authorName, settledCompletion, localDay, shownDate)}`,
+        describeCompletions(occurrence, [settledCompletion], authorName, localDay),
+        settledCompletion.note && `“${settledCompletion.note}”`,
       ]
-    : listOpenDetails(row, today, draft);
+    : listOpenDetails(row, lateTime, draft);
   const label = [`${occurrence.title} for ${animal.name}`, formatDueTime(occurrence, today)]
     .filter(Boolean)
     .join(', ');
@@ -80,7 +81,7 @@ export function AgendaItemRow({ row, authorName = '', draft, actions }: AgendaIt
           <ItemCheckbox
             label={label}
             status={completion?.status}
-            onPress={() => actions.pressCheckbox(row, draft)}
+            onPress={() => actions.pressCheckbox(row)}
           />
         )
       }

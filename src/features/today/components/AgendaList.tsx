@@ -1,15 +1,17 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
-import { getMemberName } from '@domain/groupRecords';
 import { screenStyles } from '@/components/layout/ScreenFrame';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
 import { useGroupRecords } from '@/services/sync/hooks';
 import { usePullToRefresh } from '@/services/sync/usePullToRefresh';
+import { toggleValue } from '@/utils/toggleValue';
 
-import type { AgendaSheet, ItemDraft } from '../hooks/useAgendaActions';
+import type { AgendaSheet, ItemDrafts } from '../hooks/useAgendaActions';
 import { useAgendaActions } from '../hooks/useAgendaActions';
 import { useSettledValue } from '../hooks/useSettledValue';
 import type { AgendaRow } from '../services/agenda';
@@ -36,17 +38,16 @@ export function AgendaList(controls: AgendaControls): ReactNode {
   const refreshProps = usePullToRefresh();
   const settledCompletions = useSettledValue(records.routineCompletionsByDate);
   const [expandedKeys, setExpandedKeys] = useState<ReadonlySet<string>>(new Set());
-  const [drafts, setDrafts] = useState<Record<string, ItemDraft>>({});
+  const [drafts, setDrafts] = useState<ItemDrafts>({});
   const [sheet, setSheet] = useState<AgendaSheet | null>(null);
+  const listRef = useRef<FlashListRef<AgendaRow>>(null);
+  useScrollToTop(listRef);
 
   const toggleExpanded = useCallback(
-    (key: string) =>
-      setExpandedKeys(
-        (keys) => new Set(keys.has(key) ? [...keys].filter((other) => other !== key) : [...keys, key]),
-      ),
+    (key: string) => setExpandedKeys((keys) => new Set(toggleValue([...keys], key))),
     [],
   );
-  const actions = useAgendaActions({ toggleExpanded, openSheet: setSheet, isFillingInPastDay: date < today });
+  const actions = useAgendaActions({ toggleExpanded, openSheet: setSheet, drafts, isPastDay: date < today });
   const agenda = useMemo(
     () => buildAgenda(records, { date, today, timezone, filter, expandedKeys, settledCompletions }),
     [records, date, today, timezone, filter, expandedKeys, settledCompletions],
@@ -65,11 +66,6 @@ export function AgendaList(controls: AgendaControls): ReactNode {
         hasGap={isLast && nextCardKey !== null}
         dueTitle={date === today ? 'Due today' : otherDayTitle}
         canCatchUp={row.type === 'section' && canCatchUp}
-        authorName={
-          row.type === 'item' && row.completion
-            ? getMemberName(records, row.completion.completedBy)
-            : undefined
-        }
         draft={drafts[row.key]}
         actions={actions}
       />
@@ -79,6 +75,7 @@ export function AgendaList(controls: AgendaControls): ReactNode {
   return (
     <>
       <FlashList
+        ref={listRef}
         {...refreshProps}
         data={agenda.rows}
         keyExtractor={({ key }) => key}

@@ -14,7 +14,7 @@ import { isEqualToDepth } from '@/utils/isEqualToDepth';
 
 import type { AgendaActions, ItemDraft } from '../hooks/useAgendaActions';
 import type { AgendaRow } from '../services/agenda';
-import { AgendaGroupRow } from './AgendaGroupRow';
+import { DoneGroupRow, OpenGroupRow } from './AgendaGroupRow';
 import { AgendaItemRow } from './AgendaItemRow';
 import { DueStatus } from './DueStatus';
 
@@ -26,7 +26,6 @@ type AgendaRowViewProps = {
   hasGap: boolean;
   dueTitle: string;
   canCatchUp: boolean;
-  authorName?: string;
   draft?: ItemDraft;
   actions: AgendaActions;
 };
@@ -38,7 +37,6 @@ function AgendaRowContent({
   hasGap,
   dueTitle,
   canCatchUp,
-  authorName,
   draft,
   actions,
 }: AgendaRowViewProps): ReactNode {
@@ -55,13 +53,12 @@ function AgendaRowContent({
     );
   }
 
+  const GroupRowView = row.section === 'done' ? DoneGroupRow : OpenGroupRow;
   return (
     <View style={hasGap && styles.gap}>
       <CardSegment isFirst={isFirst} isLast={isLast} isDanger={isOverdue}>
-        {row.type === 'item' && (
-          <AgendaItemRow row={row} authorName={authorName} draft={draft} actions={actions} />
-        )}
-        {row.type === 'group' && <AgendaGroupRow row={row} actions={actions} />}
+        {row.type === 'item' && <AgendaItemRow row={row} draft={draft} actions={actions} />}
+        {row.type === 'group' && <GroupRowView row={row} actions={actions} />}
         {row.type === 'backlog' && (
           <ListRow
             testID="agenda-backlog"

@@ -1,20 +1,45 @@
 import type { ReactNode } from 'react';
 
-import { AnimalPickerSheet } from '@/features/animals/components/AnimalPickerSheet';
+import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
+import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { useGroupRecords } from '@/services/sync/hooks';
+import { useEnqueueWrite } from '@/services/sync/useEnqueueWrite';
 
-import type { AgendaActions, AgendaSheet, ItemDraft } from '../hooks/useAgendaActions';
+import type { AgendaActions, AgendaSheet, ItemDraft, ItemDrafts } from '../hooks/useAgendaActions';
+import type { GroupRow } from '../services/agenda';
 import type { AgendaTask } from '../services/agendaTasks';
-import { findItemCompletion } from '../services/checkOffWrites';
+import { buildUncheckWrites, findItemCompletion } from '../services/checkOffWrites';
 import { CatchUpSheet } from './CatchUpSheet';
+import { CheckOffSheet } from './CheckOffSheet';
 import { CompletedItemSheet } from './CompletedItemSheet';
-import { OpenItemSheet } from './OpenItemSheet';
+import { GroupCheckOffSheet } from './GroupCheckOffSheet';
+import { LastDoneNotice } from './LastDoneNotice';
+
+function UncheckGroupSheet({ row, onClose }: { row: GroupRow; onClose: () => void }): ReactNode {
+  const enqueueWrite = useEnqueueWrite();
+
+  function uncheckGroup(): void {
+    onClose();
+    void enqueueWrite(...buildUncheckWrites(row.completions.map(({ id }) => id)));
+  }
+
+  return (
+    <ConfirmSheet
+      title={`Uncheck ${row.occurrence.title} for ${describeAnimals(row.animals)}?`}
+      message={`This removes what ${row.authorNames} checked off, with any notes. It will show as not done on everyone's phone, so someone may do it again.`}
+      confirmLabel="Yes, uncheck them"
+      isDestructive
+      onConfirm={uncheckGroup}
+      onClose={onClose}
+    />
+  );
+}
 
 type AgendaSheetsProps = {
   sheet: AgendaSheet;
   overdueTasks: readonly AgendaTask[];
-  drafts: Record<string, ItemDraft>;
-  onChangeDraft: (rowKey: string, draft: ItemDraft) => void;
+  drafts: ItemDrafts;
+  onChangeDraft: (rowKey: string, draft?: ItemDraft) => void;
   actions: AgendaActions;
   onClose: () => void;
 };
@@ -29,43 +54,45 @@ export function AgendaSheets({
 }: AgendaSheetsProps): ReactNode {
   const records = useGroupRecords();
   if (sheet.type === 'catchUp') return <CatchUpSheet overdueTasks={overdueTasks} onClose={onClose} />;
-  if (sheet.type === 'leaveOut') {
-    const { occurrence, openAnimals } = sheet.row;
-    return (
-      <AnimalPickerSheet
-        title={occurrence.title}
-        animals={openAnimals}
-        initialIds={openAnimals.map(({ id }) => id)}
-        getConfirmLabel={(selectedCount) => `Check off ${selectedCount}`}
-        onConfirm={(animalIds) =>
-          actions.checkOffGroup(
-            sheet.row,
-            animalIds.flatMap((id) => records.animals.get(id) ?? []),
-          )
-        }
-        onClose={onClose}
-      />
-    );
-  }
+  if (sheet.type === 'uncheckGroup') return <UncheckGroupSheet row={sheet.row} onClose={onClose} />;
 
-  // The completion is looked up on each render, so that an open sheet shows another member's check-off at once.
-  const { key, occurrence, animal } = sheet.row;
-  const completion =
-    occurrence.kind === 'routine'
-      ? findItemCompletion(records, occurrence, animal.id)
-      : records.healthCompletions.get(sheet.row.completion?.id ?? '');
-  if (completion)
-    return (
-      <CompletedItemSheet key={completion.id} completion={completion} animal={animal} onClose={onClose} />
-    );
+  const { key, occurrence } = sheet.row;
+  if (sheet.type === 'item') {
+    const { animal } = sheet.row;
+    // The completion is looked up on each render, so that an open sheet shows another member's check-off at once.
+    const completion =
+      occurrence.kind === 'routine'
+        ? findItemCompletion(records, occurrence, animal.id)
+        : records.healthCompletions.get(sheet.row.completion?.id ?? '');
+    if (completion)
+      return (
+        <CompletedItemSheet key={completion.id} completion={completion} animal={animal} onClose={onClose} />
+      );
+  }
   if (occurrence.kind === 'health') return null;
-  return (
-    <OpenItemSheet
-      occurrence={occurrence}
-      animal={animal}
-      draft={drafts[key]}
-      onChangeDraft={(draft) => onChangeDraft(key, draft)}
-      onClose={onClose}
+
+  const checkOffProps = {
+    occurrence,
+    initialDraft: drafts[key],
+    getDefaultTime: actions.getDefaultTime,
+    onClose(draft?: ItemDraft): void {
+      onChangeDraft(key, draft);
+      onClose();
+    },
+  };
+  return sheet.type === 'group' ? (
+    <GroupCheckOffSheet
+      {...checkOffProps}
+      animals={sheet.row.openAnimals}
+      onResolve={(animals, details) => actions.checkOffGroup(sheet.row, animals, details)}
     />
+  ) : (
+    <CheckOffSheet
+      {...checkOffProps}
+      animals={[sheet.row.animal]}
+      onResolve={(details) => actions.checkOffItem(sheet.row, details)}
+    >
+      <LastDoneNotice routineId={occurrence.revision.routineId} animalId={sheet.row.animal.id} />
+    </CheckOffSheet>
   );
 }

@@ -1,21 +1,37 @@
 import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { groupBy, sumBy } from '@domain/collections';
+import { groupBy } from '@domain/collections';
+import { countOpenItems } from '@domain/dueItems';
 import type { CompletionStatus } from '@domain/records';
-import { formatCount } from '@domain/text';
+import { formatCount, joinDetails } from '@domain/text';
+import { AvatarStack } from '@/components/common/AvatarStack';
 import { Button } from '@/components/common/Button';
-import { CardList } from '@/components/common/Card';
-import { ListRow } from '@/components/common/ListRow';
 import { StyledText } from '@/components/common/StyledText';
-import { CheckMark } from '@/components/form/Checkbox';
-import { Sheet } from '@/components/modal/Sheet';
+import { CheckboxRow } from '@/components/form/CheckboxRow';
+import { ListSheet } from '@/components/modal/ListSheet';
+import { SPACE } from '@/constants';
+import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { formatDate } from '@/utils/dateFormat';
-import { toDeviceInstant } from '@/utils/deviceTime';
+import { toggleValue } from '@/utils/toggleValue';
 
 import { useCheckOff } from '../hooks/useCheckOff';
-import type { AgendaTask } from '../services/agendaTasks';
+import type { AgendaTask, RoutineOccurrence } from '../services/agendaTasks';
+import { getScheduledTime } from '../services/checkOffWrites';
+
+const EXPLANATION =
+  "Skip what was missed, or mark what was done but not recorded. Today's care and health items stay open.";
+
+type RoutineTask = AgendaTask & { occurrence: RoutineOccurrence };
+/** The tasks are oldest first. */
+type RoutineBacklog = [routineId: string, tasks: RoutineTask[]];
+
+function listBacklogs(tasks: readonly AgendaTask[]): RoutineBacklog[] {
+  const routineTasks = tasks.filter((task): task is RoutineTask => task.occurrence.kind === 'routine');
+  return [...groupBy(routineTasks, ({ occurrence }) => occurrence.revision.routineId)];
+}
 
 type CatchUpSheetProps = { overdueTasks: readonly AgendaTask[]; onClose: () => void };
 
@@ -23,44 +39,66 @@ type CatchUpSheetProps = { overdueTasks: readonly AgendaTask[]; onClose: () => v
 export function CatchUpSheet({ overdueTasks, onClose }: CatchUpSheetProps): ReactNode {
   const { today, timezone } = useLocalDay();
   const checkOffItems = useCheckOff();
-  const [excludedRoutineIds, setExcludedRoutineIds] = useState<string[]>([]);
-  const tasks = overdueTasks.flatMap(({ occurrence, openAnimals }) =>
-    occurrence.kind === 'routine' ? [{ occurrence, animalIds: openAnimals.map(({ id }) => id) }] : [],
+  const backlogs = useMemo(() => listBacklogs(overdueTasks), [overdueTasks]);
+  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const selectedTasks = backlogs.flatMap(([routineId, tasks]) =>
+    excludedIds.includes(routineId) ? [] : tasks,
   );
-  const selectedTasks = tasks.filter(
-    ({ occurrence }) => !excludedRoutineIds.includes(occurrence.revision.routineId),
-  );
-  const formatItemCount = (countedTasks: typeof tasks): string =>
-    formatCount(
-      sumBy(countedTasks, ({ animalIds }) => animalIds.length),
-      'item',
-    );
+  const selectedText = formatCount(countOpenItems(selectedTasks), 'item');
 
   function resolveTasks(status: CompletionStatus): void {
-    const checkOffs = selectedTasks.map((task) => {
-      const completedAt = toDeviceInstant(
-        task.occurrence.dueDate,
-        task.occurrence.timeSlot.timeOfDay,
-        timezone,
-      ).toISOString();
-      return { ...task, details: { status, completedAt } };
+    const checkOffs = selectedTasks.flatMap(({ occurrence, openAnimals }) => {
+      const details = { status, completedAt: getScheduledTime(occurrence, timezone) };
+      return openAnimals.map(({ id }) => ({ occurrence, animalId: id, details }));
     });
     onClose();
-    void checkOffItems(
-      checkOffs,
-      `${status === 'done' ? 'Checked off' : 'Skipped'} ${formatItemCount(selectedTasks)}`,
+    void checkOffItems(checkOffs, `${status === 'done' ? 'Checked off' : 'Skipped'} ${selectedText}`);
+  }
+
+  function renderBacklog([routineId, tasks]: RoutineBacklog): ReactNode {
+    const animals = [...new Set(tasks.flatMap(({ openAnimals }) => openAnimals))];
+    const firstDate = formatDate(tasks[0]?.occurrence.dueDate ?? today, today);
+    return (
+      <CheckboxRow
+        title={tasks.at(-1)?.occurrence.title ?? ''}
+        subtitle={joinDetails([
+          describeAnimals(animals),
+          `${formatCount(countOpenItems(tasks), 'item')} since ${firstDate}`,
+        ])}
+        leading={<AvatarStack animals={animals} />}
+        isChecked={!excludedIds.includes(routineId)}
+        onPress={() => setExcludedIds(toggleValue(excludedIds, routineId))}
+      />
     );
   }
 
+  const header = (
+    <>
+      <StyledText color="textSecondary" maxFontSizeMultiplier={1.5}>
+        {EXPLANATION}
+      </StyledText>
+      {backlogs.length > 2 && (
+        <Button
+          label={excludedIds.length > 0 ? 'Select all' : 'Select none'}
+          variant="plain"
+          size="pill"
+          style={styles.selectButton}
+          onPress={() =>
+            setExcludedIds(excludedIds.length > 0 ? [] : backlogs.map(([routineId]) => routineId))
+          }
+        />
+      )}
+    </>
+  );
   const footer = (
     <>
       <Button
-        label={`Skip ${formatItemCount(selectedTasks)}`}
+        label={`Skip ${selectedText}`}
         isDisabled={selectedTasks.length === 0}
         onPress={() => resolveTasks('skipped')}
       />
       <Button
-        label={`Mark ${formatItemCount(selectedTasks)} done`}
+        label={`Mark ${selectedText} done`}
         variant="secondary"
         isDisabled={selectedTasks.length === 0}
         onPress={() => resolveTasks('done')}
@@ -69,36 +107,16 @@ export function CatchUpSheet({ overdueTasks, onClose }: CatchUpSheetProps): Reac
   );
 
   return (
-    <Sheet title="Catch up" footer={footer} onClose={onClose}>
-      <StyledText color="textSecondary">
-        {
-          "Skip what was missed, or mark what was done but not recorded. Today's care and health items stay open."
-        }
-      </StyledText>
-      <CardList>
-        {[...groupBy(tasks, ({ occurrence }) => occurrence.revision.routineId)].map(
-          ([routineId, routineTasks]) => {
-            const isSelected = !excludedRoutineIds.includes(routineId);
-            return (
-              <ListRow
-                key={routineId}
-                role="checkbox"
-                aria-checked={isSelected}
-                title={routineTasks.at(-1)?.occurrence.title ?? ''}
-                subtitle={`${formatItemCount(routineTasks)} since ${formatDate(routineTasks[0]?.occurrence.dueDate ?? today, today)}`}
-                trailing={<CheckMark isChecked={isSelected} />}
-                onPress={() =>
-                  setExcludedRoutineIds(
-                    isSelected
-                      ? [...excludedRoutineIds, routineId]
-                      : excludedRoutineIds.filter((id) => id !== routineId),
-                  )
-                }
-              />
-            );
-          },
-        )}
-      </CardList>
-    </Sheet>
+    <ListSheet
+      title="Catch up"
+      items={backlogs}
+      getKey={([routineId]) => routineId}
+      renderRow={renderBacklog}
+      header={header}
+      footer={footer}
+      onClose={onClose}
+    />
   );
 }
+
+const styles = StyleSheet.create({ selectButton: { alignSelf: 'flex-end', marginVertical: -SPACE.sm } });

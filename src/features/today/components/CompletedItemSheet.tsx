@@ -8,6 +8,7 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { StyledText } from '@/components/common/StyledText';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
+import { DiscardSheet } from '@/components/modal/DiscardSheet';
 import { Sheet } from '@/components/modal/Sheet';
 import { RoutineSteps } from '@/features/routines/components/RoutineSteps';
 import { useLocalDay } from '@/services/device/ClockContext';
@@ -17,10 +18,9 @@ import { useSession } from '@/services/session/SessionContext';
 import { useGroupRecords } from '@/services/sync/hooks';
 import { useEnqueueWrite } from '@/services/sync/useEnqueueWrite';
 import type { Write } from '@/services/sync/writes';
-import { formatRelativeDay, formatTime } from '@/utils/dateFormat';
 import { pickChangedFields } from '@/utils/pickChangedFields';
 
-import { formatAuthorAndTime } from '../services/agendaLabels';
+import { formatAuthorAndTime, formatDueDayAndTime } from '../services/agendaLabels';
 import { CompletionFields, validateCompletionFields } from './CompletionFields';
 
 type CompletedItemSheetProps = { completion: Completion; animal: Animal; onClose: () => void };
@@ -34,10 +34,11 @@ export function CompletedItemSheet({ completion, animal, onClose }: CompletedIte
   const { today, timezone } = useLocalDay();
   const canEdit = usePermission('editRecords');
   const [edits, setEdits] = useState<Partial<Pick<Completion, 'note' | 'completedAt' | 'checklistDone'>>>({});
-  const [isConfirmingUncheck, setIsConfirmingUncheck] = useState(false);
+  const [confirmation, setConfirmation] = useState<'uncheck' | 'discard' | null>(null);
 
   const values = { ...completion, ...edits };
   const changes = pickChangedFields(completion, edits);
+  const hasChanges = canEdit && Object.keys(changes).length > 0;
   const errors = validateCompletionFields(values, clock.getNow());
   const revision = records.routineRevisions.get(completion.revisionId ?? '');
   const timeSlot = revision?.timeSlots.find(({ id }) => id === completion.timeSlotId);
@@ -50,30 +51,26 @@ export function CompletedItemSheet({ completion, animal, onClose }: CompletedIte
   }
 
   const uncheckItem = (): void => saveWrite({ kind: 'deleteCompletions', payload: { ids: [completion.id] } });
-  const footer =
-    Object.keys(changes).length > 0 ? (
-      <Button
-        label="Save changes"
-        isDisabled={Boolean(errors.note ?? errors.completedAt)}
-        onPress={() => saveWrite({ kind: 'updateCompletion', payload: { id: completion.id, changes } })}
-      />
-    ) : (
-      <Button
-        label="Uncheck"
-        variant="dangerSoft"
-        onPress={completion.completedBy === userId ? uncheckItem : () => setIsConfirmingUncheck(true)}
-      />
-    );
+  const footer = hasChanges ? (
+    <Button
+      label="Save changes"
+      isDisabled={Boolean(errors.note ?? errors.completedAt)}
+      onPress={() => saveWrite({ kind: 'updateCompletion', payload: { id: completion.id, changes } })}
+    />
+  ) : (
+    <Button
+      label="Uncheck"
+      variant="dangerSoft"
+      onPress={completion.completedBy === userId ? uncheckItem : () => setConfirmation('uncheck')}
+    />
+  );
 
   return (
     <Sheet
       title={getCompletionTitle(records, completion)}
-      subtitle={joinDetails([
-        animal.name,
-        `Due ${formatRelativeDay(completion.dueDate, today)}${timeSlot ? ` at ${formatTime(timeSlot.timeOfDay)}` : ''}`,
-      ])}
+      subtitle={joinDetails([animal.name, formatDueDayAndTime(completion.dueDate, timeSlot, today)])}
       footer={canEdit && footer}
-      onClose={onClose}
+      onClose={hasChanges ? () => setConfirmation('discard') : onClose}
     >
       <Notice
         tone={isDone ? 'success' : 'warning'}
@@ -89,6 +86,7 @@ export function CompletedItemSheet({ completion, animal, onClose }: CompletedIte
       )}
       {canEdit && (
         <CompletionFields
+          isSkipped={!isDone}
           note={values.note}
           completedAt={values.completedAt}
           errors={errors}
@@ -97,15 +95,18 @@ export function CompletedItemSheet({ completion, animal, onClose }: CompletedIte
         />
       )}
       {!canEdit && completion.note ? <StyledText>{completion.note}</StyledText> : null}
-      {isConfirmingUncheck && (
+      {confirmation === 'uncheck' && (
         <ConfirmSheet
           title={`Remove ${authorName}'s check-off?`}
           message={`It will show as not done on everyone's phone, so someone may do it again for ${animal.name}.`}
           confirmLabel="Yes, uncheck it"
           isDestructive
           onConfirm={uncheckItem}
-          onClose={() => setIsConfirmingUncheck(false)}
+          onClose={() => setConfirmation(null)}
         />
+      )}
+      {confirmation === 'discard' && (
+        <DiscardSheet onDiscard={onClose} onClose={() => setConfirmation(null)} />
       )}
     </Sheet>
   );

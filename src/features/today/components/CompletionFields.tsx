@@ -29,6 +29,7 @@ export function validateCompletionFields(
 }
 
 type CompletionFieldsProps = CompletionValues & {
+  isSkipped?: boolean;
   errors: CompletionErrors;
   onChangeNote: (note: string) => void;
   onChangeTime: (completedAt: Timestamp) => void;
@@ -37,6 +38,7 @@ type CompletionFieldsProps = CompletionValues & {
 export function CompletionFields({
   note,
   completedAt,
+  isSkipped,
   errors,
   onChangeNote,
   onChangeTime,
@@ -49,13 +51,13 @@ export function CompletionFields({
     <>
       <FieldRow>
         <DateField
-          label="Done on"
+          label={isSkipped ? 'Skipped on' : 'Done on'}
           value={date}
           maximumDate={today}
           onChange={(nextDate) => changeTime(nextDate, timeOfDay)}
         />
         <TimeField
-          label="Done at"
+          label={isSkipped ? 'Skipped at' : 'Done at'}
           value={timeOfDay}
           onChange={(nextTime) => changeTime(date, nextTime)}
           error={errors.completedAt}
@@ -64,7 +66,7 @@ export function CompletionFields({
       <TextField
         label="Note"
         isLabelHidden
-        placeholder="Add a note (optional)"
+        placeholder="Add a note"
         value={note}
         onChangeText={onChangeNote}
         error={errors.note}

@@ -26,20 +26,28 @@ function describeNextTask({ occurrence, openAnimals }: AgendaTask): string {
   return `Next: ${occurrence.title} for ${describeAnimals(openAnimals)}${time}`;
 }
 
-export function DayProgress({
-  dayTasks,
-  overdueTasks,
-}: Pick<Agenda, 'dayTasks' | 'overdueTasks'>): ReactNode {
+type DayProgressProps = Pick<Agenda, 'dayTasks' | 'overdueTasks'> & { isFiltered: boolean };
+
+function describeFinishedDay({ dayTasks, overdueTasks, isFiltered }: DayProgressProps): string {
+  const overdueCount = countOpenItems(overdueTasks);
+  const skippedCount = sumBy(
+    dayTasks,
+    ({ animals, completionsByAnimalId }) =>
+      animals.filter(({ id }) => completionsByAnimalId.get(id)?.status === 'skipped').length,
+  );
+  if (overdueCount > 0)
+    return `${formatCount(overdueCount, 'earlier item is', 'earlier items are')} still open.`;
+  if (skippedCount > 0) return `${formatCount(skippedCount, 'item was', 'items were')} skipped.`;
+  return isFiltered ? 'For the animals in this filter.' : 'Everyone is looked after.';
+}
+
+export function DayProgress(props: DayProgressProps): ReactNode {
+  const { dayTasks } = props;
   const totalCount = sumBy(dayTasks, ({ animals }) => animals.length);
   if (totalCount === 0) return null;
   const openCount = countOpenItems(dayTasks);
-  const overdueCount = countOpenItems(overdueTasks);
   const doneCount = totalCount - openCount;
   const nextTask = dayTasks.find(({ openAnimals }) => openAnimals.length > 0);
-  const finishedText =
-    overdueCount > 0
-      ? `${formatCount(overdueCount, 'earlier item is', 'earlier items are')} still open`
-      : 'Everyone has been looked after.';
   const ring = {
     cx: RING_SIZE / 2,
     cy: RING_SIZE / 2,
@@ -73,11 +81,11 @@ export function DayProgress({
         )}
       </View>
       <View style={styles.text}>
-        <StyledText variant="cardTitle">
+        <StyledText variant="cardTitle" maxFontSizeMultiplier={1.4}>
           {nextTask ? `${openCount} left today` : 'All done for today'}
         </StyledText>
-        <StyledText variant="detail" numberOfLines={2}>
-          {nextTask ? describeNextTask(nextTask) : finishedText}
+        <StyledText variant="detail" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          {nextTask ? describeNextTask(nextTask) : describeFinishedDay(props)}
         </StyledText>
       </View>
     </Card>

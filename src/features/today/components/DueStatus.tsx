@@ -3,18 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
 import { StyledText } from '@/components/common/StyledText';
-import { useLocalDay, useTimeOfDay } from '@/services/device/ClockContext';
 import { formatTime } from '@/utils/dateFormat';
 
-import { getLateness } from '../services/agendaLabels';
+import { useLateness } from '../hooks/useLateness';
 import type { Occurrence } from '../services/agendaTasks';
 
-/** `isHidden` keeps the room that the status takes. */
+/** `isHidden` keeps the status in the layout. */
 type DueStatusProps = { occurrence: Occurrence; isHidden?: boolean };
 
 /** How late an open item is, or else its time. */
 export function DueStatus({ occurrence, isHidden }: DueStatusProps): ReactNode {
-  const lateness = getLateness(occurrence, { date: useLocalDay().today, timeOfDay: useTimeOfDay() });
+  const lateness = useLateness(occurrence);
   return (
     <View aria-hidden={isHidden} style={isHidden && styles.hidden}>
       {lateness && <Badge {...lateness} />}

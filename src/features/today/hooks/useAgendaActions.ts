@@ -1,39 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import type { Timestamp } from '@domain/dates';
 import type { Animal } from '@domain/records';
 import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useDevice } from '@/services/device/DeviceContext';
-import { toDeviceInstant } from '@/utils/deviceTime';
 
 import type { GroupRow, ItemRow } from '../services/agenda';
+import { getItemKey } from '../services/agenda';
 import type { RoutineOccurrence } from '../services/agendaTasks';
+import type { CompletionDetails } from '../services/checkOffWrites';
+import { getScheduledTime } from '../services/checkOffWrites';
 import { useCheckOff } from './useCheckOff';
 
 export type AgendaSheet =
-  { type: 'item'; row: ItemRow } | { type: 'leaveOut'; row: GroupRow } | { type: 'catchUp' };
+  | { type: 'item'; row: ItemRow }
+  | { type: 'group'; row: GroupRow }
+  | { type: 'uncheckGroup'; row: GroupRow }
+  | { type: 'catchUp' };
 
-/** What the user entered in an open item's sheet. It is kept when the sheet closes, and stored with the completion. */
+/** What the user entered in an open row's sheet. It is kept when the sheet closes, and stored with the completion. */
 export type ItemDraft = { checklistDone: boolean[]; note: string };
+/** By row key. */
+export type ItemDrafts = Partial<Record<string, ItemDraft>>;
 
 export type AgendaActions = {
-  pressCheckbox: (row: ItemRow, draft?: ItemDraft) => void;
+  pressCheckbox: (row: ItemRow) => void;
   pressItem: (row: ItemRow) => void;
-  checkOffGroup: (row: GroupRow, animals?: readonly Animal[]) => void;
+  checkOffItem: (row: ItemRow, details?: CompletionDetails) => void;
+  checkOffGroup: (row: GroupRow, animals?: readonly Animal[], details?: CompletionDetails) => void;
+  /** The `completedAt` of a check-off for which the user chose no time. */
+  getDefaultTime: (occurrence: RoutineOccurrence) => Timestamp;
   toggleExpanded: (key: string) => void;
   openSheet: (sheet: AgendaSheet) => void;
 };
 
 type AgendaActionOptions = Pick<AgendaActions, 'toggleExpanded' | 'openSheet'> & {
-  isFillingInPastDay: boolean;
+  drafts: ItemDrafts;
+  isPastDay: boolean;
 };
 
 /** The result keeps its identity across check-offs, so that memoized rows do not re-render. */
 export function useAgendaActions({
   toggleExpanded,
   openSheet,
-  isFillingInPastDay,
+  drafts,
+  isPastDay,
 }: AgendaActionOptions): AgendaActions {
   const navigation = useNavigation();
   const { clock } = useDevice();
@@ -41,11 +54,33 @@ export function useAgendaActions({
   const checkOffItems = useCheckOff();
 
   return useMemo(() => {
-    const getCompletedAt = ({ dueDate, timeSlot }: RoutineOccurrence): string =>
-      (isFillingInPastDay
-        ? toDeviceInstant(dueDate, timeSlot.timeOfDay, timezone)
-        : clock.getNow()
-      ).toISOString();
+    function getDefaultTime(occurrence: RoutineOccurrence): Timestamp {
+      return isPastDay ? getScheduledTime(occurrence, timezone) : clock.getNow().toISOString();
+    }
+
+    function checkOffItem(
+      { key, occurrence, animal, healthEntry }: ItemRow,
+      details?: CompletionDetails,
+    ): void {
+      if (healthEntry) navigation.navigate('HealthEntryEdit', { dueEntryIds: [healthEntry.id] });
+      if (occurrence.kind === 'health') return;
+      const itemDetails = details ?? { ...drafts[key], completedAt: getDefaultTime(occurrence) };
+      void checkOffItems([{ occurrence, animalId: animal.id, details: itemDetails }]);
+    }
+
+    function checkOffGroup(row: GroupRow, animals = row.openAnimals, details?: CompletionDetails): void {
+      const { key, occurrence, openHealthEntryIds } = row;
+      if (occurrence.kind === 'health')
+        return navigation.navigate('HealthEntryEdit', { dueEntryIds: [...openHealthEntryIds] });
+      const groupDetails = details ?? { ...drafts[key], completedAt: getDefaultTime(occurrence) };
+      const checkOffs = animals.map(({ id }) => ({
+        occurrence,
+        animalId: id,
+        details: { ...groupDetails, ...drafts[getItemKey(key, id)] },
+      }));
+      const verb = groupDetails.status === 'skipped' ? 'Skipped' : 'Checked off';
+      void checkOffItems(checkOffs, `${verb} ${describeAnimals(animals)}`);
+    }
 
     function pressItem(row: ItemRow): void {
       if (row.healthEntry && !row.completion)
@@ -53,35 +88,19 @@ export function useAgendaActions({
       else openSheet({ type: 'item', row });
     }
 
-    function pressCheckbox(row: ItemRow, draft?: ItemDraft): void {
-      const { occurrence, animal, completion, healthEntry } = row;
-      if (completion) openSheet({ type: 'item', row });
-      else if (healthEntry) navigation.navigate('HealthEntryEdit', { dueEntryIds: [healthEntry.id] });
-      else if (occurrence.kind === 'routine') {
-        void checkOffItems([
-          {
-            occurrence,
-            animalIds: [animal.id],
-            details: { ...draft, completedAt: getCompletedAt(occurrence) },
-          },
-        ]);
-      }
+    function pressCheckbox(row: ItemRow): void {
+      if (row.completion) openSheet({ type: 'item', row });
+      else checkOffItem(row);
     }
 
-    function checkOffGroup(
-      { occurrence, openAnimals, openHealthEntryIds }: GroupRow,
-      animals = openAnimals,
-    ): void {
-      if (occurrence.kind === 'health')
-        return navigation.navigate('HealthEntryEdit', { dueEntryIds: [...openHealthEntryIds] });
-      const checkOff = {
-        occurrence,
-        animalIds: animals.map(({ id }) => id),
-        details: { completedAt: getCompletedAt(occurrence) },
-      };
-      void checkOffItems([checkOff], `Checked off ${describeAnimals(animals)}`);
-    }
-
-    return { pressItem, pressCheckbox, checkOffGroup, toggleExpanded, openSheet };
-  }, [navigation, clock, timezone, checkOffItems, toggleExpanded, openSheet, isFillingInPastDay]);
+    return {
+      pressItem,
+      pressCheckbox,
+      checkOffItem,
+      checkOffGroup,
+      getDefaultTime,
+      toggleExpanded,
+      openSheet,
+    };
+  }, [navigation, clock, timezone, checkOffItems, toggleExpanded, openSheet, drafts, isPastDay]);
 }

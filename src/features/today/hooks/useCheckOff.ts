@@ -11,8 +11,8 @@ import { createTaskQueue } from '@/utils/async';
 import type { CheckOff } from '../services/checkOffWrites';
 import { buildCheckWrites, buildCompletions, buildUncheckWrites } from '../services/checkOffWrites';
 
-/** With `undoMessage`, a toast offers Undo. Resolves with false when nothing was stored. */
-export type CheckOffItems = (checkOffs: CheckOff[], undoMessage?: string) => Promise<boolean>;
+/** With `undoMessage`, a toast offers Undo. */
+type CheckOffItems = (checkOffs: CheckOff[], undoMessage?: string) => Promise<void>;
 
 export function useCheckOff(): CheckOffItems {
   const { engine } = useSession();
@@ -28,13 +28,12 @@ export function useCheckOff(): CheckOffItems {
       runExclusively(async () => {
         const records = engine.getRecords(groupId);
         const completions = records ? buildCompletions(records, checkOffs, createId) : [];
-        if (completions.length === 0 || !(await enqueueWrite(...buildCheckWrites(completions)))) return false;
+        if (completions.length === 0 || !(await enqueueWrite(...buildCheckWrites(completions)))) return;
         impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
         const undoCheckOff = (): void =>
           void enqueueWrite(...buildUncheckWrites(completions.map(({ id }) => id)));
         if (undoMessage)
           showToast({ message: undoMessage, action: { label: 'Undo', onPress: undoCheckOff } });
-        return true;
       }),
     [runExclusively, engine, groupId, createId, enqueueWrite, showToast],
   );

@@ -13,9 +13,18 @@ function createBuilder(routineFields = {}, names = ['Pip']) {
   return builder;
 }
 
-async function pressCheckbox(name) {
-  fireEvent.press(screen.getByRole('checkbox', { name }));
+async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(100);
+}
+
+const pressCheckbox = (name) => pressControl('checkbox', name);
+
+/** Opens a row's sheet, types `note` and taps Close. */
+async function typeNote(rowName, note) {
+  await pressControl('button', rowName);
+  fireEvent.changeText(screen.getByLabelText('Note'), note);
+  await pressControl('button', 'Close');
 }
 
 const listQueuedCompletions = ({ storage }) =>
@@ -82,4 +91,102 @@ test("a 22:00 item checked after midnight completes the earlier day's item", asy
   await pressCheckbox('Feed for Pip, Wed 22:00');
   expect(listQueuedCompletions(services)).toMatchObject([{ dueDate: TODAY }]);
   expect(screen.getByRole('checkbox', { name: 'Feed for Pip, 22:00' })).not.toBeChecked();
+});
+
+test('a late item still shows its time', async () => {
+  await renderApp(createBuilder(), { now: `${TODAY}T11:30:00Z` });
+  expect(screen.getByTestId('agenda-item')).toHaveTextContent(/Pip · 08:00.*3 h late/);
+});
+
+test("a row's sheet on a past day records the scheduled time", async () => {
+  const { services } = await renderApp(createBuilder({ startDate: '2027-01-12' }));
+  await pressControl('tab', /^Tuesday.*12/);
+  await pressControl('button', /Feed/);
+  await pressControl('button', 'Mark done');
+  expect(listQueuedCompletions(services)).toMatchObject([{ completedAt: '2027-01-12T08:00:00.000Z' }]);
+});
+
+test('a note typed in a closed sheet is stored by the checkbox', async () => {
+  const { services } = await renderApp(createBuilder());
+  await typeNote(/Feed/, 'Ate half');
+  await pressCheckbox(/Feed for Pip/);
+  expect(listQueuedCompletions(services)).toMatchObject([{ note: 'Ate half' }]);
+});
+
+test("closing a done item's sheet with an unsaved note asks first", async () => {
+  await renderApp(createBuilder());
+  await pressCheckbox(/Feed for Pip/);
+  await typeNote(/Feed/, 'Ate half');
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('a new routine was "Not done before"', async () => {
+  await renderApp(createBuilder());
+  await pressControl('button', /Feed/);
+  expect(screen.getByText('Not done before')).toBeOnTheScreen();
+});
+
+test('a finished day says that an item was skipped', async () => {
+  await renderApp(createBuilder());
+  await pressControl('button', /Feed/);
+  await pressControl('button', 'Skip this time');
+  expect(screen.getByText('1 item was skipped.')).toBeOnTheScreen();
+});
+
+test('Catch up renders only the visible rows of 100 routines', async () => {
+  const builder = new RecordBuilder();
+  const animal = builder.addAnimal();
+  for (let index = 0; index < 100; index++) builder.addRoutine([animal], { startDate: '2027-01-12' });
+  await renderApp(builder);
+  await pressControl('button', 'Catch up');
+  expect(screen.getAllByText(/1 item since/).length).toBeLessThan(40);
+});
+
+describe('a group of four animals', () => {
+  const NAMES = ['Ash', 'Bo', 'Cy', 'Di'];
+
+  test('can be skipped at once', async () => {
+    const { services } = await renderApp(createBuilder({}, NAMES));
+    await pressControl('button', 'More options: Feed');
+    await pressControl('button', 'Skip this time');
+    expect(listQueuedCompletions(services)).toMatchObject(Array(4).fill({ status: 'skipped' }));
+  });
+
+  test('stores the steps ticked in its sheet with each completion', async () => {
+    const { services } = await renderApp(createBuilder({ checklist: ['Hay', 'Water'] }, NAMES));
+    await pressControl('button', 'More options: Feed');
+    await pressCheckbox('Water');
+    await pressControl('button', 'Mark 4 done');
+    expect(listQueuedCompletions(services)).toMatchObject(Array(4).fill({ checklistDone: [false, true] }));
+  });
+
+  test("keeps one animal's note when all are checked off", async () => {
+    const { services } = await renderApp(createBuilder({}, NAMES));
+    await pressControl('button', /0 of 4 done/);
+    await typeNote(/Bo/, 'Limping');
+    await pressControl('button', /^Check off 4/);
+    expect(listQueuedCompletions(services).map(({ note }) => note)).toEqual([
+      undefined,
+      'Limping',
+      undefined,
+      undefined,
+    ]);
+  });
+
+  test('shows who checked it off and when', async () => {
+    await renderApp(createBuilder({}, NAMES));
+    await pressControl('button', /^Check off 4/);
+    await advanceTime(3_000);
+    expect(screen.getByText('4 rabbits · Done by Alex at 07:30')).toBeOnTheScreen();
+  });
+
+  test('can be unchecked at once after the toast has gone', async () => {
+    await renderApp(createBuilder({}, NAMES));
+    await pressControl('button', /^Check off 4/);
+    await advanceTime(10_000);
+    await pressControl('button', /Done by Alex/);
+    await pressControl('button', 'Uncheck all 4');
+    await pressControl('button', 'Yes, uncheck them');
+    expect(screen.getByRole('button', { name: /^Check off 4/ })).toBeOnTheScreen();
+  });
 });

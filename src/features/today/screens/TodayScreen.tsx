@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { DateString } from '@domain/dates';
 import { IconButton } from '@/components/common/IconButton';
@@ -20,10 +20,12 @@ export function TodayScreen(): ReactNode {
   const [selection, setSelection] = useState({ date: today, selectedOn: today });
   const [filter, setFilter] = useState(NO_FILTER);
   const [sheetName, setSheetName] = useState<'filter' | 'date' | null>(null);
-  // A selection lapses at midnight, so the screen always rolls over to the new day.
+  // A selection expires at midnight, so the screen always rolls over to the new day.
   const date = selection.selectedOn === today ? selection.date : today;
-  const selectDate = (selectedDate: DateString): void =>
-    setSelection({ date: selectedDate, selectedOn: today });
+  const selectDate = useCallback(
+    (selectedDate: DateString) => setSelection({ date: selectedDate, selectedOn: today }),
+    [today],
+  );
   const closeSheet = (): void => setSheetName(null);
 
   const actions = (

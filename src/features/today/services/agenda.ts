@@ -3,7 +3,9 @@ import type { DateString } from '@domain/dates';
 import { addDays, compareAscending, listDates } from '@domain/dates';
 import { countOpenItems } from '@domain/dueItems';
 import type { GroupRecords } from '@domain/groupRecords';
+import { getMemberName } from '@domain/groupRecords';
 import { OVERDUE_WINDOW_DAYS } from '@domain/limits';
+import { summarizeNames } from '@domain/nameSummary';
 import type { Animal, Completion, HealthEntry } from '@domain/records';
 
 import type { AgendaFilter, AgendaTask, Occurrence } from './agendaTasks';
@@ -17,16 +19,18 @@ import {
 
 const MAX_SEPARATE_ANIMALS = 3;
 const MAX_SEPARATE_OVERDUE_DAYS = 2;
+const MAX_NAMED_AUTHORS = 2;
 
-export type SectionName = 'overdue' | 'due' | 'done';
+type SectionName = 'overdue' | 'due' | 'done';
 
 type RowBase = { key: string; section: SectionName };
-export type SectionRow = RowBase & { type: 'section'; itemCount: number };
+type SectionRow = RowBase & { type: 'section'; itemCount: number };
 export type ItemRow = RowBase & {
   type: 'item';
   occurrence: Occurrence;
   animal: Animal;
   completion?: Completion;
+  authorName?: string;
   healthEntry?: HealthEntry;
   isInGroup: boolean;
 };
@@ -37,27 +41,28 @@ export type GroupRow = RowBase & {
   openAnimals: readonly Animal[];
   openHealthEntryIds: readonly string[];
   totalCount: number;
-  skippedCount: number;
+  /** Those of `animals`, in the done section only. */
+  completions: readonly Completion[];
+  authorNames: string;
   isExpanded: boolean;
 };
 /** Stands for the overdue days of one routine. `occurrence` is the oldest. */
-export type BacklogRow = RowBase & {
+type BacklogRow = RowBase & {
   type: 'backlog';
   occurrence: Occurrence;
   animals: readonly Animal[];
   dayCount: number;
-  itemCount: number;
   isExpanded: boolean;
 };
 export type AgendaRow = SectionRow | ItemRow | GroupRow | BacklogRow;
 
-export type AgendaOptions = {
+type AgendaOptions = {
   date: DateString;
   today: DateString;
   timezone: string;
   filter: AgendaFilter;
   expandedKeys: ReadonlySet<string>;
-  /** Routine completions as of a moment ago. A newer one leaves its row where it is, so that the list does not shift under a finger. */
+  /** Routine completions as of a moment ago. A newer one leaves its row where it is, so that the list does not move between consecutive taps. */
   settledCompletions: GroupRecords['routineCompletionsByDate'];
 };
 
@@ -71,6 +76,7 @@ export type Agenda = {
 
 /** A task with the animals that one section lists for it. */
 type ListedTask = { task: AgendaTask; animals: readonly Animal[] };
+type RowContext = { records: GroupRecords; expandedKeys: ReadonlySet<string> };
 
 function listUnsettledAnimals(
   task: AgendaTask,
@@ -86,56 +92,55 @@ function listUnsettledAnimals(
   );
 }
 
+export function getItemKey(taskRowKey: string, animalId: string): string {
+  return `${taskRowKey}/${animalId}`;
+}
+
 function buildTaskRows(
   { task, animals }: ListedTask,
   section: SectionName,
-  expandedKeys: ReadonlySet<string>,
+  { records, expandedKeys }: RowContext,
 ): AgendaRow[] {
   const { occurrence, completionsByAnimalId, entriesByAnimalId } = task;
   const key = `${section}/${occurrence.key}`;
   const isGroup = (section === 'due' ? task.animals : animals).length > MAX_SEPARATE_ANIMALS;
-  const isExpanded = expandedKeys.has(key);
-  const itemRows = (isGroup && !isExpanded ? [] : animals).map((animal): ItemRow => {
-    const state = {
-      completion: completionsByAnimalId.get(animal.id),
-      healthEntry: entriesByAnimalId?.get(animal.id),
-    };
+
+  function buildItemRow(animal: Animal): ItemRow {
+    const completion = completionsByAnimalId.get(animal.id);
     return {
       type: 'item',
-      key: `${key}/${animal.id}`,
+      key: getItemKey(key, animal.id),
       section,
       occurrence,
       animal,
+      completion,
+      authorName: completion && getMemberName(records, completion.completedBy),
+      healthEntry: entriesByAnimalId?.get(animal.id),
       isInGroup: isGroup,
-      ...state,
     };
-  });
-  if (!isGroup) return itemRows;
+  }
+  if (!isGroup) return animals.map(buildItemRow);
 
-  const openAnimals = section === 'done' ? [] : task.openAnimals;
-  const openHealthEntryIds = entriesByAnimalId
-    ? openAnimals.flatMap(({ id }) => entriesByAnimalId.get(id)?.id ?? [])
-    : [];
-  const skippedCount =
-    section === 'done'
-      ? animals.filter(({ id }) => completionsByAnimalId.get(id)?.status === 'skipped').length
-      : 0;
-  const totalCount = task.animals.length;
-  return [
-    {
-      type: 'group',
-      key,
-      section,
-      occurrence,
-      animals,
-      openAnimals,
-      openHealthEntryIds,
-      totalCount,
-      skippedCount,
-      isExpanded,
-    },
-    ...itemRows,
-  ];
+  const isDone = section === 'done';
+  const openAnimals = isDone ? [] : task.openAnimals;
+  const completions = isDone ? animals.flatMap(({ id }) => completionsByAnimalId.get(id) ?? []) : [];
+  const authorIds = [...new Set(completions.map(({ completedBy }) => completedBy))];
+  const groupRow: GroupRow = {
+    type: 'group',
+    key,
+    section,
+    occurrence,
+    animals,
+    openAnimals,
+    openHealthEntryIds: entriesByAnimalId
+      ? openAnimals.flatMap(({ id }) => entriesByAnimalId.get(id)?.id ?? [])
+      : [],
+    totalCount: task.animals.length,
+    completions,
+    authorNames: summarizeNames(authorIds, (userId) => getMemberName(records, userId), MAX_NAMED_AUTHORS),
+    isExpanded: expandedKeys.has(key),
+  };
+  return groupRow.isExpanded ? [groupRow, ...animals.map(buildItemRow)] : [groupRow];
 }
 
 function countListedOpenItems(listedTasks: ListedTask[]): number {
@@ -146,18 +151,17 @@ function getSeriesKey({ task: { occurrence } }: ListedTask): string {
   return occurrence.kind === 'routine' ? occurrence.revision.routineId : occurrence.key;
 }
 
-/** `listedTasks` are oldest first. A routine's backlog takes the position of its oldest task. */
-function buildOverdueRows(listedTasks: ListedTask[], expandedKeys: ReadonlySet<string>): AgendaRow[] {
+/** `listedTasks` are oldest first. A routine's backlog row is at the index of its oldest task. */
+function buildOverdueRows(listedTasks: ListedTask[], context: RowContext): AgendaRow[] {
   const tasksBySeries = groupBy(listedTasks, getSeriesKey);
   return listedTasks.flatMap((listedTask): AgendaRow[] => {
     const series = tasksBySeries.get(getSeriesKey(listedTask)) ?? [];
     const dayCount = new Set(series.map(({ task }) => task.occurrence.dueDate)).size;
-    if (dayCount <= MAX_SEPARATE_OVERDUE_DAYS) return buildTaskRows(listedTask, 'overdue', expandedKeys);
+    if (dayCount <= MAX_SEPARATE_OVERDUE_DAYS) return buildTaskRows(listedTask, 'overdue', context);
     if (listedTask !== series[0]) return [];
 
     const key = `backlog/${getSeriesKey(listedTask)}`;
-    const isExpanded = expandedKeys.has(key);
-    const itemCount = countListedOpenItems(series);
+    const isExpanded = context.expandedKeys.has(key);
     const { animals } = series.reduce((largest, other) =>
       other.animals.length > largest.animals.length ? other : largest,
     );
@@ -169,12 +173,9 @@ function buildOverdueRows(listedTasks: ListedTask[], expandedKeys: ReadonlySet<s
         occurrence: listedTask.task.occurrence,
         animals,
         dayCount,
-        itemCount,
         isExpanded,
       },
-      ...(isExpanded
-        ? series.flatMap((seriesTask) => buildTaskRows(seriesTask, 'overdue', expandedKeys))
-        : []),
+      ...(isExpanded ? series.flatMap((seriesTask) => buildTaskRows(seriesTask, 'overdue', context)) : []),
     ];
   });
 }
@@ -212,23 +213,24 @@ export function buildAgenda(records: GroupRecords, options: AgendaOptions): Agen
   const unsettled = dayTasks.map(listUnsettled);
   const due = unsettled.filter(hasAnimals);
   const done = unsettled
+    .filter(({ task, animals }) => animals.length < task.animals.length)
     .map(({ task, animals }) => {
       const unsettledAnimals = new Set(animals);
       return { task, animals: task.animals.filter((animal) => !unsettledAnimals.has(animal)) };
-    })
-    .filter(hasAnimals);
+    });
 
+  const context = { records, expandedKeys };
   const rows = [
-    ...addSectionRow('overdue', countListedOpenItems(overdue), buildOverdueRows(overdue, expandedKeys)),
+    ...addSectionRow('overdue', countListedOpenItems(overdue), buildOverdueRows(overdue, context)),
     ...addSectionRow(
       'due',
       countListedOpenItems(due),
-      due.flatMap((listedTask) => buildTaskRows(listedTask, 'due', expandedKeys)),
+      due.flatMap((listedTask) => buildTaskRows(listedTask, 'due', context)),
     ),
     ...addSectionRow(
       'done',
       sumBy(done, ({ animals }) => animals.length),
-      done.flatMap((listedTask) => buildTaskRows(listedTask, 'done', expandedKeys)),
+      done.flatMap((listedTask) => buildTaskRows(listedTask, 'done', context)),
     ),
   ];
   return {

@@ -1,7 +1,7 @@
 import type { DateString, LocalTime } from '@domain/dates';
 import { countDaysBetween, toMinuteOfDay } from '@domain/dates';
-import type { Completion } from '@domain/records';
-import { formatCount } from '@domain/text';
+import type { Completion, TimeSlot } from '@domain/records';
+import { formatCount, joinDetails } from '@domain/text';
 import type { Tone } from '@/constants';
 import { formatDate, formatRelativeDay, formatShortWeekday, formatTime } from '@/utils/dateFormat';
 import { toDeviceLocalTime } from '@/utils/deviceTime';
@@ -10,8 +10,11 @@ import type { Occurrence } from './agendaTasks';
 
 const DAYS_PER_WEEK = 7;
 
+export type Lateness = { label: string; tone: Tone };
+type LocalDay = { today: DateString; timezone: string };
+
 /** "1 day late" for an earlier date, "3 h late" from an hour past today's time, and null otherwise. */
-export function getLateness(occurrence: Occurrence, now: LocalTime): { label: string; tone: Tone } | null {
+export function getLateness(occurrence: Occurrence, now: LocalTime): Lateness | null {
   const dayCount = countDaysBetween(occurrence.dueDate, now.date);
   if (dayCount > 0) return { label: `${formatCount(dayCount, 'day')} late`, tone: 'danger' };
   if (dayCount < 0 || occurrence.kind === 'health') return null;
@@ -30,11 +33,20 @@ export function formatDueTime(occurrence: Occurrence, today: DateString): string
   return `${isThisWeek ? formatShortWeekday(occurrence.dueDate) : formatDate(occurrence.dueDate, today)} ${time}`;
 }
 
+/** "Due today at 08:00", or "Due yesterday" without a `timeSlot`. */
+export function formatDueDayAndTime(
+  dueDate: DateString,
+  timeSlot: TimeSlot | undefined,
+  today: DateString,
+): string {
+  return `Due ${formatRelativeDay(dueDate, today)}${timeSlot ? ` at ${formatTime(timeSlot.timeOfDay)}` : ''}`;
+}
+
 /** "by Sam at 07:04" on `impliedDate`, and "by Sam yesterday at 19:10" on any other. */
 export function formatAuthorAndTime(
   authorName: string,
   { completedAt }: Pick<Completion, 'completedAt'>,
-  { today, timezone }: { today: DateString; timezone: string },
+  { today, timezone }: LocalDay,
   impliedDate = today,
 ): string {
   const { date, timeOfDay } = toDeviceLocalTime(completedAt, timezone);
@@ -45,4 +57,21 @@ export function formatAuthorAndTime(
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** "Done by Sam at 07:04 · 2 skipped", with the time of the latest of `completions`. */
+export function describeCompletions(
+  occurrence: Occurrence,
+  completions: readonly Completion[],
+  authorNames: string,
+  localDay: LocalDay,
+): string {
+  const latest = completions.reduce((first, second) =>
+    second.completedAt > first.completedAt ? second : first,
+  );
+  const impliedDate = occurrence.kind === 'routine' ? occurrence.dueDate : localDay.today;
+  const authorAndTime = formatAuthorAndTime(authorNames, latest, localDay, impliedDate);
+  const skippedCount = completions.filter(({ status }) => status === 'skipped').length;
+  if (skippedCount === completions.length) return `Skipped ${authorAndTime}`;
+  return joinDetails([`Done ${authorAndTime}`, skippedCount > 0 && `${skippedCount} skipped`]);
 }

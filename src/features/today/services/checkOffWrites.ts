@@ -1,29 +1,36 @@
-import { splitIntoChunks } from '@domain/collections';
+import { indexBy, splitIntoChunks } from '@domain/collections';
+import type { Timestamp } from '@domain/dates';
+import type { RoutineTask } from '@domain/dueItems';
 import { listRoutineTasks } from '@domain/dueItems';
 import type { GroupRecords } from '@domain/groupRecords';
-import { listRecentCompletions } from '@domain/groupRecords';
 import { LIMITS } from '@domain/limits';
+import { memoize } from '@domain/memoize';
 import type { Completion } from '@domain/records';
 import type { Write } from '@/services/sync/writes';
 import type { CompletionCreation } from '@/services/sync/writes/completionWrites';
+import { toDeviceInstant } from '@/utils/deviceTime';
 
 import type { RoutineOccurrence } from './agendaTasks';
 
 export type CompletionDetails = Pick<CompletionCreation, 'status' | 'note' | 'checklistDone' | 'completedAt'>;
 export type CheckOff = {
   occurrence: RoutineOccurrence;
-  animalIds: readonly string[];
+  animalId: string;
   details: CompletionDetails;
 };
+
+const indexTasksByKey = memoize((tasks: readonly RoutineTask[]) => indexBy(tasks, ({ key }) => key));
+
+export function getScheduledTime({ dueDate, timeSlot }: RoutineOccurrence, timezone: string): Timestamp {
+  return toDeviceInstant(dueDate, timeSlot.timeOfDay, timezone).toISOString();
+}
 
 export function findItemCompletion(
   records: GroupRecords,
   { key, dueDate }: RoutineOccurrence,
   animalId: string,
 ): Completion | undefined {
-  return listRoutineTasks(records, dueDate)
-    .find((task) => task.key === key)
-    ?.completionsByAnimalId.get(animalId);
+  return indexTasksByKey(listRoutineTasks(records, dueDate)).get(key)?.completionsByAnimalId.get(animalId);
 }
 
 /** Leaves out the items that `records` already has a completion for. */
@@ -32,13 +39,17 @@ export function buildCompletions(
   checkOffs: CheckOff[],
   createId: () => string,
 ): CompletionCreation[] {
-  return checkOffs.flatMap(({ occurrence, animalIds, details }) => {
-    const { revision, timeSlot, dueDate } = occurrence;
-    const item = { routineId: revision.routineId, revisionId: revision.id, timeSlotId: timeSlot.id, dueDate };
-    return animalIds
-      .filter((animalId) => !findItemCompletion(records, occurrence, animalId))
-      .map((animalId) => ({ id: createId(), animalId, ...item, ...details }));
-  });
+  return checkOffs
+    .filter(({ occurrence, animalId }) => !findItemCompletion(records, occurrence, animalId))
+    .map(({ occurrence: { revision, timeSlot, dueDate }, animalId, details }) => ({
+      id: createId(),
+      animalId,
+      routineId: revision.routineId,
+      revisionId: revision.id,
+      timeSlotId: timeSlot.id,
+      dueDate,
+      ...details,
+    }));
 }
 
 export function buildCheckWrites(completions: CompletionCreation[]): Write[] {
@@ -53,15 +64,4 @@ export function buildUncheckWrites(completionIds: string[]): Write[] {
     kind: 'deleteCompletions',
     payload: { ids },
   }));
-}
-
-/** Searches the completions that the phone holds. Skipped items do not count. */
-export function findLastDoneCompletion(
-  records: GroupRecords,
-  routineId: string,
-  animalId: string,
-): Completion | undefined {
-  return listRecentCompletions(records, animalId).find(
-    (completion) => completion.routineId === routineId && completion.status === 'done',
-  );
 }
