@@ -3,6 +3,7 @@ import {
   fillField,
   findControl,
   findText,
+  pickDateTime,
   pickOption,
   tapButton,
   tapTab,
@@ -25,9 +26,11 @@ async function openNewRoutine(openPhone) {
   return { group, page };
 }
 
-async function openExistingRoutine(openPhone, fields = {}) {
+async function openExistingRoutine(openPhone, fields = {}, completedDate = undefined) {
   const group = await createGroup();
-  await createRoutine(group, [await createAnimal(group)], fields);
+  const animal = await createAnimal(group);
+  const routine = await createRoutine(group, [animal], fields);
+  if (completedDate) await createCompletion(group.owner, routine, animal, { dueDate: completedDate });
   const page = await openPhone(group.owner);
   await tapButton(page, 'Routines');
   await tapButton(page, /^Feed.*Every day/);
@@ -40,19 +43,34 @@ async function returnToToday(page) {
 }
 
 for (const [optionLabel, expectedSettings] of [
-  ['Every day', { recurrence: 'daily' }],
-  ['On chosen days of the week', { recurrence: 'weekly', weekdays: [expect.any(Number)] }],
-  ['Every few days or weeks', { recurrence: 'everyNDays', intervalDays: 2 }],
-  ['Once a month', { recurrence: 'monthly' }],
+  ['Daily', { recurrence: 'daily' }],
+  ['Weekly', { recurrence: 'weekly', weekdays: [expect.any(Number)] }],
+  ['Every…', { recurrence: 'everyNDays', intervalDays: 2 }],
+  ['Monthly', { recurrence: 'monthly' }],
 ]) {
   test(`a routine that repeats "${optionLabel}" is saved and due today`, async ({ openPhone }) => {
     const { group, page } = await openNewRoutine(openPhone);
-    await pickOption(page, 'Repeats', optionLabel);
+    await findControl(page, 'radio', optionLabel).click();
     await tapButton(page, 'Save routine');
     await expect(findControl(page, 'checkbox', 'Medication for Pip')).toBeVisible();
     await expect.poll(() => listRecords(group, 'routineRevisions')).toMatchObject([expectedSettings]);
   });
 }
+
+test('an interval can be counted in weeks', async ({ openPhone }) => {
+  const { group, page } = await openNewRoutine(openPhone);
+  await findControl(page, 'radio', 'Every…').click();
+  await pickOption(page, 'Counted in', 'Weeks');
+  await tapButton(page, 'Save routine');
+  await expect.poll(() => listRecords(group, 'routineRevisions')).toMatchObject([{ intervalDays: 14 }]);
+});
+
+test('saving a routine that is not due today says when it is', async ({ openPhone }) => {
+  const { page } = await openNewRoutine(openPhone);
+  await pickDateTime(page, 'Starts', getDate(1));
+  await tapButton(page, 'Save routine');
+  await expect(findText(page, 'Routine added. Next due tomorrow.')).toBeVisible();
+});
 
 test('the summary follows an added time', async ({ openPhone }) => {
   const { page } = await openNewRoutine(openPhone);
@@ -90,6 +108,37 @@ test("an edit leaves yesterday's item as it was", async ({ openPhone }) => {
   await expect(page.getByTestId('agenda-item')).toHaveText([/Feed/, /Breakfast/]);
 });
 
+test('a start date 90 days ago can be corrected before the first check-off', async ({ openPhone }) => {
+  const { group, page } = await openExistingRoutine(openPhone, { startDate: getDate(-90) });
+  await tapButton(page, 'Edit routine');
+  await pickDateTime(page, 'Starts', getDate());
+  await tapButton(page, 'Save routine');
+  await expect.poll(() => listRecords(group, 'routines')).toMatchObject([{ startDate: getDate() }]);
+});
+
+test('the start date is fixed after a check-off', async ({ openPhone }) => {
+  const { page } = await openExistingRoutine(openPhone, {}, getDate());
+  await tapButton(page, 'Edit routine');
+  await expect(findControl(page, 'button', 'Starts')).toBeDisabled();
+});
+
+test('a start date refused for an old check-off leaves the rest of the edit saved', async ({ openPhone }) => {
+  const { group, page } = await openExistingRoutine(openPhone, { startDate: getDate(-90) }, getDate(-60));
+  await tapButton(page, 'Edit routine');
+  await fillField(page, 'Title', 'Breakfast');
+  await pickDateTime(page, 'Starts', getDate());
+  await tapButton(page, 'Save routine');
+  await expect.poll(() => listRecords(group, 'routineRevisions')).toMatchObject([{}, { title: 'Breakfast' }]);
+  expect(await listRecords(group, 'routines')).toMatchObject([{ startDate: getDate(-90) }]);
+});
+
+test("a routine's animals lead to their profiles", async ({ openPhone }) => {
+  const { page } = await openExistingRoutine(openPhone);
+  await tapButton(page, /^Pip$/);
+  await tapButton(page, /^Pip Rabbit/);
+  await expect(findControl(page, 'tab', 'Profile')).toBeVisible();
+});
+
 test('a paused routine leaves Today', async ({ openPhone }) => {
   const { page } = await openExistingRoutine(openPhone);
   await tapButton(page, 'Pause');
@@ -114,6 +163,29 @@ test('a duplicate is a separate routine with the same settings', async ({ openPh
   await expect
     .poll(() => listRecords(group, 'routineRevisions'))
     .toMatchObject(Array(2).fill({ sequence: 1, instructions: '1 scoop' }));
+});
+
+test('saving a duplicate opens it', async ({ openPhone }) => {
+  const { page } = await openExistingRoutine(openPhone);
+  await tapButton(page, 'Duplicate');
+  await fillField(page, 'Title', 'Supper');
+  await tapButton(page, 'Save routine');
+  await expect(findControl(page, 'heading', 'Supper')).toBeVisible();
+});
+
+test('a new animal joins a routine found by search', async ({ openPhone }) => {
+  const group = await createGroup();
+  const animal = await createAnimal(group);
+  for (const title of ['Brush', 'Clean', 'Dose', 'Feed', 'Hay', 'Walk', 'Weigh'])
+    await createRoutine(group, [animal], { title });
+  const page = await openPhone(group.owner);
+  await tapTab(page, 'Animals');
+  await tapButton(page, 'Add an animal');
+  await tapButton(page, 'All 7 routines');
+  await fillField(page, 'Search routines', 'weigh');
+  await findControl(page, 'checkbox', 'Weigh').click();
+  await tapButton(page, /^Done$/);
+  await expect(findControl(page, 'checkbox', 'Weigh')).toBeChecked();
 });
 
 test('a deleted routine leaves the list', async ({ openPhone }) => {

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PALETTE, RADII, SPACE } from '@/constants';
 
 import { StyledText } from './StyledText';
 import { Touchable } from './Touchable';
+
+const LARGE_FONT_SCALE = 1.2;
 
 type PillTabsProps<Value> = {
   options: readonly { value: Value; label: string }[];
@@ -12,12 +14,13 @@ type PillTabsProps<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** A segmented control. It wraps when large text makes it wider than the screen, so that every option stays visible. */
+/** A segmented control. With large text it wraps at three options a row, so that every option stays visible. */
 export function PillTabs<Value extends string>({
   options,
   value,
   onChange,
 }: PillTabsProps<Value>): ReactNode {
+  const isTextLarge = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
   return (
     <View role="tablist" style={styles.frame}>
       {options.map((option) => {
@@ -28,7 +31,7 @@ export function PillTabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.tab}
+            style={[styles.tab, isTextLarge && styles.wideTab]}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <StyledText
@@ -57,12 +60,13 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTE.card,
   },
   tab: { flexGrow: 1, paddingVertical: SPACE.xs },
+  wideTab: { minWidth: '30%' },
   pill: {
     minHeight: 36,
-    paddingHorizontal: 3,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADII.full,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  selectedPill: { backgroundColor: PALETTE.action, paddingHorizontal: SPACE.sm },
+  selectedPill: { backgroundColor: PALETTE.action },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BlankState } from '@/components/common/BlankState';
 import { CardList, CardSegment } from '@/components/common/Card';
 import { SPACE } from '@/constants';
 
@@ -48,6 +49,7 @@ export function ListSheet<Item>({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={<BlankState icon="search" tone="neutral" title="No matches" />}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
             {renderRow(item)}

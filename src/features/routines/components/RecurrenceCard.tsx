@@ -1,41 +1,53 @@
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
-import { LIMITS } from '@domain/limits';
 import type { Recurrence } from '@domain/records';
+import { RECURRENCES } from '@domain/records';
 import { listNextDates } from '@domain/recurrence';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { DateField } from '@/components/form/DateField';
+import { FieldFrame } from '@/components/form/FieldFrame';
 import { PickerField } from '@/components/form/PickerField';
 import { Stepper } from '@/components/form/Stepper';
+import { SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 
 import type { RoutineFormValues } from '../services/routineForm';
-import { toRoutineSettings } from '../services/routineForm';
+import { getMaximumIntervalCount, toRoutineSettings } from '../services/routineForm';
 import { TimeSlotsField } from './TimeSlotsField';
 import { WeekdaysField } from './WeekdaysField';
 
-const RECURRENCE_OPTIONS: { value: Recurrence; label: string; shortLabel: string }[] = [
-  { value: 'daily', label: 'Every day', shortLabel: 'Daily' },
-  { value: 'weekly', label: 'On chosen days of the week', shortLabel: 'Weekly' },
-  { value: 'everyNDays', label: 'Every few days or weeks', shortLabel: 'Every…' },
-  { value: 'monthly', label: 'Once a month', shortLabel: 'Monthly' },
-];
+const RECURRENCE_LABELS: Record<Recurrence, string> = {
+  daily: 'Daily',
+  weekly: 'Weekly',
+  everyNDays: 'Every…',
+  monthly: 'Monthly',
+};
+const INTERVAL_UNIT_OPTIONS = [
+  { value: 'days', label: 'Days' },
+  { value: 'weeks', label: 'Weeks' },
+] as const;
 
 type RecurrenceCardProps = { form: UseFormReturn<RoutineFormValues>; canChooseNextDate: boolean };
 
 export function RecurrenceCard({
-  form: { control, setValue, getValues },
+  form: { control, setValues, getValues, trigger },
   canChooseNextDate,
 }: RecurrenceCardProps): ReactNode {
   const { today } = useLocalDay();
   const values = { ...getValues(), ...useWatch({ control }) } as RoutineFormValues;
   const { errors, isSubmitted } = useFormState({ control });
-  const options = { shouldDirty: true, shouldValidate: isSubmitted };
-  const selectRecurrence = (recurrence: Recurrence): void => setValue('recurrence', recurrence, options);
+
+  function changeValues(changes: Partial<RoutineFormValues>): void {
+    setValues(changes, { shouldDirty: true });
+    // One field can resolve another's error, such as the unit and the count.
+    if (isSubmitted) void trigger();
+  }
+
   const usesAnchor = values.recurrence === 'everyNDays' || values.recurrence === 'monthly';
   const [nextDate = null] = listNextDates(
     { ...toRoutineSettings(values), endDate: null, active: true, resumeDate: null },
@@ -46,52 +58,64 @@ export function RecurrenceCard({
 
   return (
     <Card>
-      <PickerField
-        label="Repeats"
-        options={RECURRENCE_OPTIONS}
-        value={values.recurrence}
-        onChange={selectRecurrence}
-      />
-      <ChipGroup layout="fill">
-        {RECURRENCE_OPTIONS.map(({ value, shortLabel }) => (
-          <Chip
-            key={value}
-            label={shortLabel}
-            isSelected={value === values.recurrence}
-            onPress={() => selectRecurrence(value)}
-          />
-        ))}
-      </ChipGroup>
+      <FieldFrame label="Repeats">
+        <ChipGroup layout="fill">
+          {RECURRENCES.map((recurrence) => (
+            <Chip
+              key={recurrence}
+              label={RECURRENCE_LABELS[recurrence]}
+              isSelected={recurrence === values.recurrence}
+              onPress={() => changeValues({ recurrence })}
+            />
+          ))}
+        </ChipGroup>
+      </FieldFrame>
       {values.recurrence === 'weekly' && (
         <WeekdaysField
           weekdays={values.weekdays}
-          onChange={(weekdays) => setValue('weekdays', weekdays, options)}
+          onChange={(weekdays) => changeValues({ weekdays })}
           error={errors.weekdays?.message}
         />
       )}
       {values.recurrence === 'everyNDays' && (
-        <Stepper
-          label="Number of days"
-          minimum={1}
-          maximum={LIMITS.intervalDays}
-          value={values.intervalDays}
-          onChange={(text) => setValue('intervalDays', text, options)}
-          error={errors.intervalDays?.message}
-        />
+        <View style={styles.interval}>
+          <Stepper
+            label={`Number of ${values.intervalUnit}`}
+            minimum={1}
+            maximum={getMaximumIntervalCount(values.intervalUnit)}
+            value={values.intervalCount}
+            onChange={(text) => changeValues({ intervalCount: text })}
+            error={errors.intervalCount?.message}
+            style={styles.count}
+          />
+          <PickerField
+            label="Counted in"
+            options={INTERVAL_UNIT_OPTIONS}
+            value={values.intervalUnit}
+            onChange={(intervalUnit) => changeValues({ intervalUnit })}
+            style={styles.unit}
+          />
+        </View>
       )}
       {usesAnchor && canChooseNextDate && (
         <DateField
           label="Next date"
           value={nextDate}
           minimumDate={today}
-          onChange={(date) => setValue('anchorDate', date, options)}
+          onChange={(date) => changeValues({ anchorDate: date })}
         />
       )}
       <TimeSlotsField
         timeSlots={values.timeSlots}
-        onChange={(timeSlots) => setValue('timeSlots', timeSlots, options)}
+        onChange={(timeSlots) => changeValues({ timeSlots })}
         error={errors.timeSlots?.message}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  interval: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  count: { flexGrow: 3, flexBasis: 180 },
+  unit: { flexGrow: 2, flexBasis: 'auto', minWidth: 116 },
+});

@@ -26,8 +26,9 @@ export function RoutineCareCard({ details, animalId, hasLegend, onPress }: Routi
   const records = useGroupRecords();
   const { today } = useLocalDay();
   const { days, doneCount, dueCount } = getCareRecord(records, details, animalId, today);
-  const status = getOpenArchivePeriod(records, animalId)
-    ? ({ label: 'On hold', tone: 'neutral' } as const)
+  const archivePeriod = getOpenArchivePeriod(records, animalId);
+  const status = archivePeriod
+    ? ({ label: archivePeriod.reason === 'died' ? 'Stopped' : 'On hold', tone: 'neutral' } as const)
     : getInactiveStatus(records, details, today);
   const hasMissedDays = days.some((day) => day.status === 'missed');
 

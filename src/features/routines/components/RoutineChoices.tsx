@@ -1,27 +1,37 @@
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 
+import type { RoutineDetails } from '@domain/schedule';
 import { getRoutinesById } from '@domain/schedule';
-import { compareNames } from '@domain/text';
+import { compareNames, joinDetails, normalizeText } from '@domain/text';
 import { Button } from '@/components/common/Button';
 import { CardList } from '@/components/common/Card';
-import { ListRow } from '@/components/common/ListRow';
-import { CheckMark } from '@/components/form/Checkbox';
+import { CheckboxRow } from '@/components/form/CheckboxRow';
 import { FieldFrame } from '@/components/form/FieldFrame';
+import { SearchField } from '@/components/form/SearchField';
+import { ListSheet } from '@/components/modal/ListSheet';
+import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useGroupRecords } from '@/services/sync/hooks';
+import { toggleValue } from '@/utils/toggleValue';
 
-import { describeRoutineSchedule, hasRoutineEnded } from '../services/routineLabels';
+import {
+  describeRoutineSchedule,
+  hasRoutineEnded,
+  listActiveAssignedAnimals,
+} from '../services/routineLabels';
 
-const PAGE_SIZE = 12;
+const MAX_INLINE_COUNT = 6;
 
 type RoutineChoicesProps = { routineIds: string[]; onChange: (routineIds: string[]) => void };
 
-/** Lets an animal join the group's routines, the most widely shared first. */
+/** Lets an animal join the group's routines. The most widely shared are in the form, and all are in a sheet. */
 export function RoutineChoices({ routineIds, onChange }: RoutineChoicesProps): ReactNode {
+  const records = useGroupRecords();
   const { today } = useLocalDay();
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
-  const routines = [...getRoutinesById(useGroupRecords()).values()]
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [query, setQuery] = useState('');
+  const routines = [...getRoutinesById(records).values()]
     .filter((details) => !hasRoutineEnded(details, today))
     .sort(
       (first, second) =>
@@ -30,35 +40,50 @@ export function RoutineChoices({ routineIds, onChange }: RoutineChoicesProps): R
     );
   if (routines.length === 0) return null;
 
+  function renderRoutine(details: RoutineDetails): ReactNode {
+    const { id } = details.routine;
+    return (
+      <CheckboxRow
+        key={id}
+        title={details.latestRevision.title}
+        subtitle={joinDetails([
+          describeRoutineSchedule(details),
+          describeAnimals(listActiveAssignedAnimals(records, details)),
+        ])}
+        isChecked={routineIds.includes(id)}
+        onPress={() => onChange(toggleValue(routineIds, id))}
+      />
+    );
+  }
+
   return (
     <FieldFrame label="Routines" hint="A routine you tick starts today for this animal.">
       <CardList>
         {routines
-          .filter(({ routine }, index) => index < shownCount || routineIds.includes(routine.id))
-          .map((details) => {
-            const { id } = details.routine;
-            const isChecked = routineIds.includes(id);
-            return (
-              <ListRow
-                key={id}
-                role="checkbox"
-                aria-checked={isChecked}
-                title={details.latestRevision.title}
-                subtitle={describeRoutineSchedule(details)}
-                trailing={<CheckMark isChecked={isChecked} />}
-                onPress={() =>
-                  onChange(isChecked ? routineIds.filter((otherId) => otherId !== id) : [...routineIds, id])
-                }
-              />
-            );
-          })}
+          .filter(({ routine }, index) => index < MAX_INLINE_COUNT || routineIds.includes(routine.id))
+          .map(renderRoutine)}
       </CardList>
-      {routines.length > shownCount && (
+      {routines.length > MAX_INLINE_COUNT && (
         <Button
-          label="Show more routines"
+          label={`All ${routines.length} routines`}
           variant="plain"
           size="pill"
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {isSheetOpen && (
+        <ListSheet
+          title="Routines"
+          subtitle={`${routineIds.length} selected`}
+          isFullHeight
+          items={routines.filter(({ latestRevision }) =>
+            normalizeText(latestRevision.title).includes(normalizeText(query)),
+          )}
+          getKey={({ routine }) => routine.id}
+          renderRow={renderRoutine}
+          header={<SearchField placeholder="Search routines" value={query} onChange={setQuery} />}
+          footer={<Button label="Done" onPress={() => setIsSheetOpen(false)} />}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </FieldFrame>

@@ -6,6 +6,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { PALETTE, RADII, SPACE } from '@/constants';
 import { createDateFormatter, formatLongWeekday, getWeekdayDate, listWeekdays } from '@/utils/dateFormat';
+import { toggleValue } from '@/utils/toggleValue';
 
 const formatWeekdayInitial = createDateFormatter({ weekday: 'narrow' });
 
@@ -17,16 +18,13 @@ export function WeekdaysField({ weekdays, onChange, error }: WeekdaysFieldProps)
       <View style={styles.row}>
         {listWeekdays().map((weekday) => {
           const isSelected = weekdays.includes(weekday);
-          const nextWeekdays = isSelected
-            ? weekdays.filter((other) => other !== weekday)
-            : [...weekdays, weekday].sort();
           return (
             <Touchable
               key={weekday}
               role="checkbox"
               aria-label={formatLongWeekday(getWeekdayDate(weekday))}
               aria-checked={isSelected}
-              onPress={() => onChange(nextWeekdays)}
+              onPress={() => onChange(toggleValue(weekdays, weekday).sort())}
               style={styles.target}
             >
               <View style={[styles.day, isSelected && styles.selectedDay]}>

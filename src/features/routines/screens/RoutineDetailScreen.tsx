@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getRoutinesById } from '@domain/schedule';
@@ -24,6 +25,7 @@ import { useGroupRecords } from '@/services/sync/hooks';
 import { formatDate } from '@/utils/dateFormat';
 
 import { RoutineActions } from '../components/RoutineActions';
+import { RoutineAnimalsSheet } from '../components/RoutineAnimalsSheet';
 import { RoutineSteps } from '../components/RoutineSteps';
 import {
   describeNextDates,
@@ -40,13 +42,15 @@ export function RoutineDetailScreen({
   const records = useGroupRecords();
   const { today } = useLocalDay();
   const canEdit = usePermission('editRecords');
+  const [isListingAnimals, setIsListingAnimals] = useState(false);
   const details = getRoutinesById(records).get(params.routineId);
   if (!details) return <MissingRecordScreen recordName="routine" />;
 
   const { routine, latestRevision } = details;
   const status = getInactiveStatus(records, details, today);
   const animals = listActiveAssignedAnimals(records, details);
-  const archivedCount = listAssignedAnimals(records, details).length - animals.length;
+  const assignedAnimals = listAssignedAnimals(records, details);
+  const archivedCount = assignedAnimals.length - animals.length;
   const period = joinDetails([
     `From ${formatDate(routine.startDate, today)}`,
     latestRevision.endDate && `Until ${formatDate(latestRevision.endDate, today)}`,
@@ -79,11 +83,20 @@ export function RoutineDetailScreen({
             archivedCount > 0 ? `On hold for ${formatCount(archivedCount, 'archived animal')}` : undefined
           }
           leading={<AvatarStack animals={animals} />}
+          hasChevron={assignedAnimals.length > 0}
+          onPress={assignedAnimals.length > 0 ? () => setIsListingAnimals(true) : undefined}
         />
       </CardList>
       <RoutineSteps revision={latestRevision} checklistDone={[]} />
       <RoutineReminderSwitch routineId={routine.id} />
       {canEdit && <RoutineActions details={details} />}
+      {isListingAnimals && (
+        <RoutineAnimalsSheet
+          title={latestRevision.title}
+          animals={assignedAnimals}
+          onClose={() => setIsListingAnimals(false)}
+        />
+      )}
     </ScreenFrame>
   );
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -9,11 +9,12 @@ import type { DateString } from '@domain/dates';
 import { addDays } from '@domain/dates';
 import type { GroupRecords } from '@domain/groupRecords';
 import { OVERDUE_WINDOW_DAYS } from '@domain/limits';
-import type { Routine } from '@domain/records';
+import { listNextDates } from '@domain/recurrence';
 import { getRoutinesById } from '@domain/schedule';
 import { formatCount } from '@domain/text';
 import { Chip } from '@/components/common/Chip';
 import { ChipGroup } from '@/components/common/ChipGroup';
+import { useToast } from '@/components/common/ToastContext';
 import { ChecklistEditor } from '@/components/form/ChecklistEditor';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldFrame';
@@ -26,37 +27,51 @@ import { useDevice } from '@/services/device/DeviceContext';
 import { useGroup } from '@/services/session/GroupContext';
 import { useGroupRecords } from '@/services/sync/hooks';
 import { useEnqueueWrite } from '@/services/sync/useEnqueueWrite';
+import { formatRelativeDay } from '@/utils/dateFormat';
 
 import { RecurrenceCard } from '../components/RecurrenceCard';
 import { RoutineSummary } from '../components/RoutineSummary';
 import type { RoutineEditParams } from '../services/initialFormValues';
 import { getInitialFormValues } from '../services/initialFormValues';
 import type { RoutineFormValues } from '../services/routineForm';
-import { buildCreationWrites, buildUpdateWrites, createRoutineFormSchema } from '../services/routineForm';
+import {
+  buildCreationWrites,
+  buildUpdateWrites,
+  createRoutineFormSchema,
+  toRoutineSettings,
+} from '../services/routineForm';
 import { listActiveAssignedAnimals, listAssignedAnimals } from '../services/routineLabels';
 import { ROUTINE_STARTERS } from '../services/routineStarters';
 
-/** The phone holds recent completions only, so a routine that started before them counts as checked off. */
-function isStartDateLocked(records: GroupRecords, routine: Routine, today: DateString): boolean {
-  if (routine.startDate < addDays(today, -OVERDUE_WINDOW_DAYS)) return true;
+function hasCachedCompletion(records: GroupRecords, routineId: string): boolean {
   return [...records.routineCompletionsByDate.values()].some((completions) =>
-    [...completions.values()].some(({ routineId }) => routineId === routine.id),
+    [...completions.values()].some((completion) => completion.routineId === routineId),
   );
+}
+
+/** Today does not show a routine until its first date, so the message names that date. */
+function describeAddedRoutine(values: RoutineFormValues, today: DateString): string {
+  const rule = { ...toRoutineSettings(values), active: true, resumeDate: null };
+  const [nextDate] = listNextDates(rule, values.startDate, today, 1);
+  return nextDate ? `Routine added. Next due ${formatRelativeDay(nextDate, today)}.` : 'Routine added';
 }
 
 export function RoutineEditScreen({ route: { params } }: StaticScreenProps<RoutineEditParams>): ReactNode {
   const navigation = useNavigation();
   const records = useGroupRecords();
   const enqueueWrite = useEnqueueWrite();
+  const showToast = useToast();
   const { today } = useLocalDay();
   const { groupType } = useGroup();
   const { createId } = useDevice();
   const [routineId] = useState(() => params.routineId ?? createId());
   const [existing] = useState(() => getRoutinesById(records).get(routineId));
   const [initialValues] = useState(() => getInitialFormValues(records, params, today, createId));
-  const [isStartLocked] = useState(
-    () => existing !== undefined && isStartDateLocked(records, existing.routine, today),
-  );
+  const [isStartLocked] = useState(() => existing !== undefined && hasCachedCompletion(records, routineId));
+  // The phone holds recent completions only. The server decides for a routine that is older.
+  const mayHaveOlderCompletions =
+    existing !== undefined && existing.routine.startDate < addDays(today, -OVERDUE_WINDOW_DAYS);
+  const canHaveCompletions = isStartLocked || mayHaveOlderCompletions;
   const archivedCount = existing
     ? listAssignedAnimals(records, existing).length - listActiveAssignedAnimals(records, existing).length
     : 0;
@@ -72,7 +87,10 @@ export function RoutineEditScreen({ route: { params } }: StaticScreenProps<Routi
     const writes = existing
       ? buildUpdateWrites(routineId, initialValues, validValues, createId)
       : buildCreationWrites(routineId, validValues, createId);
-    if (await enqueueWrite(...writes)) navigation.goBack();
+    if (!(await enqueueWrite(...writes))) return;
+    if (params.copyOfRoutineId) navigation.dispatch(StackActions.popTo('RoutineDetail', { routineId }));
+    else navigation.goBack();
+    if (!existing) showToast({ message: describeAddedRoutine(validValues, today) });
   }
 
   return (
@@ -104,8 +122,8 @@ export function RoutineEditScreen({ route: { params } }: StaticScreenProps<Routi
       <FormTextField
         control={control}
         name="instructions"
-        label="Instructions"
-        placeholder="Optional, like 2 units with food"
+        label="Instructions (optional)"
+        placeholder="Like “2 units with food”"
         returnKeyType="done"
       />
       <Controller
@@ -124,7 +142,7 @@ export function RoutineEditScreen({ route: { params } }: StaticScreenProps<Routi
           />
         )}
       />
-      <RecurrenceCard form={form} canChooseNextDate={isStartLocked || values.anchorDate !== null} />
+      <RecurrenceCard form={form} canChooseNextDate={canHaveCompletions || values.anchorDate !== null} />
       <FieldRow>
         <Controller
           control={control}
@@ -135,6 +153,7 @@ export function RoutineEditScreen({ route: { params } }: StaticScreenProps<Routi
               value={field.value}
               onChange={field.onChange}
               isDisabled={isStartLocked}
+              hint={canHaveCompletions ? 'Fixed once checked off' : undefined}
             />
           )}
         />

@@ -45,11 +45,12 @@ export function RoutineListScreen({
   const rows = useMemo(() => {
     const routines = animal ? listAnimalRoutines(records, animal.id) : [...getRoutinesById(records).values()];
     return routines
-      .map((details) => ({
-        details,
-        title: details.latestRevision.title,
-        status: getInactiveStatus(records, details, today),
-      }))
+      .map((details) => {
+        const activeAnimals = listActiveAssignedAnimals(records, details);
+        const animals = activeAnimals.length > 0 ? activeAnimals : listAssignedAnimals(records, details);
+        const status = getInactiveStatus(records, details, today);
+        return { details, title: details.latestRevision.title, animals, status };
+      })
       .sort(
         (first, second) =>
           Number(first.status !== null) - Number(second.status !== null) ||
@@ -57,7 +58,9 @@ export function RoutineListScreen({
       );
   }, [records, animal, today]);
   const matchingRows = query
-    ? rows.filter(({ title }) => normalizeText(title).includes(normalizeText(query)))
+    ? rows.filter(({ title, animals }) =>
+        normalizeText(`${title} ${describeAnimals(animals)}`).includes(normalizeText(query)),
+      )
     : rows;
 
   const footer = canEdit && (
@@ -68,7 +71,7 @@ export function RoutineListScreen({
     />
   );
   const blankState = query ? (
-    <BlankState icon="search" tone="neutral" title="No matches" message="Try another title." />
+    <BlankState icon="search" tone="neutral" title="No matches" message="Try another title or animal." />
   ) : (
     <BlankState
       title="No routines yet"
@@ -95,26 +98,22 @@ export function RoutineListScreen({
           </View>
         }
         ListEmptyComponent={blankState}
-        renderItem={({ item: { details, title, status }, index }) => {
-          const activeAnimals = listActiveAssignedAnimals(records, details);
-          const animals = activeAnimals.length > 0 ? activeAnimals : listAssignedAnimals(records, details);
-          return (
-            <CardSegment isFirst={index === 0} isLast={index === matchingRows.length - 1}>
-              <ListRow
-                title={title}
-                subtitle={[describeAnimals(animals), describeRoutineSchedule(details)]
-                  .filter(Boolean)
-                  .join('\n')}
-                leading={<AvatarStack animals={animals} />}
-                badge={status && <Badge {...status} />}
-                isBadgeBelow
-                trailing={<PendingMark recordId={details.routine.id} />}
-                hasChevron
-                onPress={() => navigation.navigate('RoutineDetail', { routineId: details.routine.id })}
-              />
-            </CardSegment>
-          );
-        }}
+        renderItem={({ item: { details, title, animals, status }, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === matchingRows.length - 1}>
+            <ListRow
+              title={title}
+              subtitle={[describeAnimals(animals), describeRoutineSchedule(details)]
+                .filter(Boolean)
+                .join('\n')}
+              leading={<AvatarStack animals={animals} />}
+              badge={status && <Badge {...status} />}
+              isBadgeBelow
+              trailing={<PendingMark recordId={details.routine.id} />}
+              hasChevron
+              onPress={() => navigation.navigate('RoutineDetail', { routineId: details.routine.id })}
+            />
+          </CardSegment>
+        )}
       />
     </ScreenFrame>
   );

@@ -13,7 +13,25 @@ import { createTextSchema } from '@/utils/formSchemas';
 import { pickChangedFields } from '@/utils/pickChangedFields';
 
 const DEFAULT_INTERVAL_DAYS = 2;
-const intervalDaysSchema = z.coerce.number().int().min(1).max(LIMITS.intervalDays);
+const DAYS_PER_UNIT = { days: 1, weeks: 7 } as const;
+
+type IntervalValues = { intervalCount: string; intervalUnit: keyof typeof DAYS_PER_UNIT };
+
+export function getMaximumIntervalCount(intervalUnit: IntervalValues['intervalUnit']): number {
+  return Math.floor(LIMITS.intervalDays / DAYS_PER_UNIT[intervalUnit]);
+}
+
+/** Null unless `intervalCount` is an integer in the range for `intervalUnit`. */
+function parseIntervalDays({ intervalCount, intervalUnit }: IntervalValues): number | null {
+  const count = Number(intervalCount);
+  const isValid = Number.isInteger(count) && count >= 1 && count <= getMaximumIntervalCount(intervalUnit);
+  return isValid ? count * DAYS_PER_UNIT[intervalUnit] : null;
+}
+
+function toIntervalValues(intervalDays: number): IntervalValues {
+  const intervalUnit = intervalDays % DAYS_PER_UNIT.weeks === 0 ? 'weeks' : 'days';
+  return { intervalCount: String(intervalDays / DAYS_PER_UNIT[intervalUnit]), intervalUnit };
+}
 
 const routineFormSchema = z
   .object({
@@ -22,7 +40,8 @@ const routineFormSchema = z
     animalIds: z.array(z.string()),
     recurrence: z.enum(RECURRENCES),
     weekdays: z.array(z.number()),
-    intervalDays: z.string(),
+    intervalCount: z.string(),
+    intervalUnit: z.enum(['days', 'weeks']),
     anchorDate: z.string().nullable(),
     timeSlots: z
       .array(z.object({ id: z.string(), timeOfDay: z.string() }))
@@ -38,14 +57,14 @@ const routineFormSchema = z
     path: ['weekdays'],
     error: 'Choose at least one day.',
   })
-  .refine(
-    (values) =>
-      values.recurrence !== 'everyNDays' || intervalDaysSchema.safeParse(values.intervalDays).success,
-    {
-      path: ['intervalDays'],
-      error: `Enter a whole number from 1 to ${LIMITS.intervalDays}.`,
-    },
-  )
+  .superRefine((values, context) => {
+    if (values.recurrence !== 'everyNDays' || parseIntervalDays(values) !== null) return;
+    context.addIssue({
+      code: 'custom',
+      path: ['intervalCount'],
+      message: `Enter a whole number from 1 to ${getMaximumIntervalCount(values.intervalUnit)}.`,
+    });
+  })
   .refine((values) => !values.endDate || values.endDate >= values.startDate, {
     path: ['endDate'],
     error: "The end can't be before the start.",
@@ -68,7 +87,7 @@ export function createBlankFormValues(today: DateString, timeSlotId: string): Ro
     animalIds: [],
     recurrence: 'daily',
     weekdays: [getWeekday(today)],
-    intervalDays: String(DEFAULT_INTERVAL_DAYS),
+    ...toIntervalValues(DEFAULT_INTERVAL_DAYS),
     anchorDate: null,
     timeSlots: [{ id: timeSlotId, timeOfDay: '08:00' }],
     startDate: today,
@@ -99,7 +118,7 @@ export function toRoutineFormValues(
     animalIds,
     recurrence,
     weekdays,
-    intervalDays: String(intervalDays ?? DEFAULT_INTERVAL_DAYS),
+    ...toIntervalValues(intervalDays ?? DEFAULT_INTERVAL_DAYS),
     anchorDate,
     timeSlots,
     startDate,
@@ -111,10 +130,11 @@ export function toRoutineFormValues(
 export function toRoutineSettings({
   animalIds,
   startDate,
-  intervalDays,
+  intervalCount,
+  intervalUnit,
   ...settings
 }: RoutineFormValues): Omit<RoutineSettings, 'active' | 'resumeDate'> {
-  const validIntervalDays = intervalDaysSchema.safeParse(intervalDays).data ?? null;
+  const validIntervalDays = parseIntervalDays({ intervalCount, intervalUnit });
   return { ...settings, intervalDays: settings.recurrence === 'everyNDays' ? validIntervalDays : null };
 }
 
@@ -132,17 +152,23 @@ export function buildCreationWrites(id: string, values: RoutineFormValues, creat
   ];
 }
 
-/** Sends only what changed. Animal lists over the batch limit continue in further writes. */
+/**
+ * Sends only what changed. Animal lists over the batch limit continue in further writes. A new start date
+ * has a write of its own, because the server refuses it if it holds a completion too old for the phone's cache.
+ */
 export function buildUpdateWrites(
   id: string,
   initialValues: RoutineFormValues,
   values: RoutineFormValues,
   createId: () => string,
 ): Write[] {
-  const toFields = (formValues: RoutineFormValues): object => ({
-    ...toRoutineSettings(formValues),
-    startDate: formValues.startDate,
-  });
+  const changedSettings = pickChangedFields(toRoutineSettings(initialValues), toRoutineSettings(values));
+  const { endDate, ...otherSettings } = changedSettings;
+  // The server validates the two dates against each other, so they change together.
+  const settingChanges =
+    values.startDate === initialValues.startDate
+      ? [changedSettings]
+      : [{ startDate: values.startDate, ...(endDate !== undefined && { endDate }) }, otherSettings];
   const listChunksMissingFrom = (animalIds: string[], otherIds: string[]): string[][] => {
     const otherIdSet = new Set(otherIds);
     return splitIntoChunks(
@@ -151,7 +177,7 @@ export function buildUpdateWrites(
     );
   };
   return [
-    pickChangedFields(toFields(initialValues), toFields(values)),
+    ...settingChanges,
     ...listChunksMissingFrom(values.animalIds, initialValues.animalIds).map((addAnimalIds) => ({
       addAnimalIds,
     })),
