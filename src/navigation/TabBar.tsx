@@ -17,7 +17,7 @@ const TAB_ICONS: Record<string, [inactive: IconName, active: IconName]> = {
   Settings: ['settings-outline', 'settings'],
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   function pressTab(key: string, name: string): void {
     // `useScrollToTop` listens to this event.
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -31,17 +31,25 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         const isActive = index === state.index;
         const color = isActive ? 'action' : 'textSecondary';
         const icon = TAB_ICONS[name]?.[isActive ? 1 : 0];
+        const { tabBarBadge, tabBarAccessibilityLabel = name } = descriptors[key]?.options ?? {};
         return (
           <Touchable
             key={key}
             role="tab"
-            aria-label={name}
+            aria-label={tabBarAccessibilityLabel}
             aria-selected={isActive}
             onPress={() => pressTab(key, name)}
             style={styles.tab}
           >
             <View style={[styles.iconPill, isActive && styles.activeIconPill]}>
               {icon && <Icon name={icon} size={23} color={color} />}
+              {tabBarBadge !== undefined && (
+                <View style={styles.badge}>
+                  <StyledText variant="badge" color="textOnAction" maxFontSizeMultiplier={1.1}>
+                    {tabBarBadge}
+                  </StyledText>
+                </View>
+              )}
             </View>
             <StyledText
               variant={isActive ? 'badge' : 'caption'}
@@ -74,6 +82,16 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  badge: {
+    position: 'absolute',
+    top: -SPACE.xxs,
+    left: 32,
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADII.full,
+    backgroundColor: PALETTE.danger,
   },
   activeIconPill: { backgroundColor: PALETTE.creamStrong },
 });

@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StyledText } from '@/components/common/StyledText';
 import type { ToastMessage } from '@/components/common/ToastContext';
-import { ToastContext } from '@/components/common/ToastContext';
+import { ToastContext, ToastOffsetContext } from '@/components/common/ToastContext';
 import { Touchable } from '@/components/common/Touchable';
 import { PALETTE, RADII, SPACE } from '@/constants';
 
 const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 8_000;
-/** Clears the tab bar and a screen's footer button. */
-const BOTTOM_OFFSET = 90;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<ToastMessage | null>(null);
+  // The total height of the focused screen's tab bar, footer and floating button.
+  const [offset, setOffset] = useState(0);
+  const addOffset = useCallback((height: number) => setOffset((total) => total + height), []);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -32,30 +34,33 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <ToastOffsetContext value={addOffset}>{children}</ToastOffsetContext>
       {toast && (
-        <View role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-          <StyledText color="textOnAction" style={styles.message}>
-            {toast.message}
-          </StyledText>
-          {toast.action && (
-            <Touchable onPress={runAction}>
-              <StyledText variant="bodyStrong" color="actionOnDark" isCentered>
-                {toast.action.label}
-              </StyledText>
-            </Touchable>
-          )}
-        </View>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.container, { bottom: Math.max(offset, insets.bottom) + SPACE.md }]}
+        >
+          <View role="status" style={styles.toast}>
+            <StyledText color="textOnAction" style={styles.message}>
+              {toast.message}
+            </StyledText>
+            {toast.action && (
+              <Touchable onPress={runAction}>
+                <StyledText variant="bodyStrong" color="actionOnDark" isCentered>
+                  {toast.action.label}
+                </StyledText>
+              </Touchable>
+            )}
+          </View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', left: SPACE.screen, right: SPACE.screen, pointerEvents: 'box-none' },
   toast: {
-    position: 'absolute',
-    left: SPACE.screen,
-    right: SPACE.screen,
     minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',

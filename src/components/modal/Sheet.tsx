@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -12,6 +12,8 @@ import { PALETTE, RADII, SPACE } from '@/constants';
 
 const ENTRY_OFFSET = 240;
 const DISMISS_DISTANCE = 90;
+/** The second tap of a double tap must not press or dismiss the sheet that the first one opened. */
+const TOUCH_BLOCK_MS = 300;
 
 export type SheetProps = {
   title: string;
@@ -40,7 +42,12 @@ export function Sheet({
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const finishClosing = useEffectEvent(onClose);
+  const [isBlockingTouches, setIsBlockingTouches] = useState(true);
 
+  useEffect(() => {
+    const timer = setTimeout(() => setIsBlockingTouches(false), TOUCH_BLOCK_MS);
+    return () => clearTimeout(timer);
+  }, []);
   useEffect(() => offset.set(withTiming(0, { duration: 180 })), [offset]);
   useEffect(() => {
     if (isClosing && Platform.OS !== 'ios') finishClosing();
@@ -117,6 +124,7 @@ export function Sheet({
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </Animated.View>
         </KeyboardAvoidingView>
+        {isBlockingTouches && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </GestureHandlerRootView>
     </Modal>
   );
@@ -149,6 +157,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
   },
   titles: { flex: 1, paddingVertical: SPACE.sm },
-  content: { paddingHorizontal: SPACE.screen, gap: SPACE.md },
+  content: { paddingHorizontal: SPACE.screen, paddingBottom: SPACE.xs, gap: SPACE.md },
   footer: { paddingHorizontal: SPACE.screen, paddingTop: SPACE.md, gap: SPACE.sm },
 });
