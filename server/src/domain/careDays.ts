@@ -2,7 +2,7 @@ import { sumBy } from './collections.ts';
 import type { DateString } from './dates.ts';
 import { addDays, listDates } from './dates.ts';
 import type { GroupRecords } from './groupRecords.ts';
-import { EMPTY_RECORD_MAP, listByAnimal } from './groupRecords.ts';
+import { listByAnimal, listRecentCompletions } from './groupRecords.ts';
 import { OVERDUE_WINDOW_DAYS } from './limits.ts';
 import { isParticipatingOn } from './participants.ts';
 import { isScheduledOn } from './recurrence.ts';
@@ -35,11 +35,11 @@ export function getCareRecord(
     archivePeriods: listByAnimal(records.archivePeriods, animalId),
   };
 
+  const routineCompletions = listRecentCompletions(records, animalId).filter(
+    ({ routineId }) => routineId === routine.id,
+  );
   const countedDays = listDates(addDays(today, 1 - OVERDUE_WINDOW_DAYS), today).map((date) => {
-    const completions = listByAnimal(
-      records.routineCompletionsByDate.get(date) ?? EMPTY_RECORD_MAP,
-      animalId,
-    ).filter(({ routineId }) => routineId === routine.id);
+    const completions = routineCompletions.filter(({ dueDate }) => dueDate === date);
     const revision = getRevisionOn(revisions, date);
     const isDue =
       revision && isScheduledOn(revision, routine.startDate, date) && isParticipatingOn(participant, date);

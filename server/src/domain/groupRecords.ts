@@ -155,9 +155,19 @@ export function getCompletionTitle(
   );
 }
 
+/** Scans one date. An index by animal takes many times longer to build, and a screen reads only one animal. */
+const filterCompletionsByAnimal = memoize((completions: RecordMap<Completion>, animal: Animal) =>
+  [...completions.values()].filter(({ animalId }) => animalId === animal.id),
+);
+
 /** The animal's routine completions that `records` holds, latest `completedAt` first. */
-export function listRecentCompletions(records: GroupRecords, animalId: string): Completion[] {
+export function listRecentCompletions(
+  records: Pick<GroupRecords, 'animals' | 'routineCompletionsByDate'>,
+  animalId: string,
+): Completion[] {
+  const animal = records.animals.get(animalId);
+  if (!animal) return [];
   return [...records.routineCompletionsByDate.values()]
-    .flatMap((completions) => listByAnimal(completions, animalId))
+    .flatMap((completions) => filterCompletionsByAnimal(completions, animal))
     .sort((first, second) => compareAscending(second.completedAt, first.completedAt));
 }

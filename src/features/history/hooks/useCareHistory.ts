@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import type { DateString, Timestamp } from '@domain/dates';
 import { addDays, addMonths } from '@domain/dates';
-import { listByAnimal } from '@domain/groupRecords';
+import { listRecentCompletions } from '@domain/groupRecords';
 import { OVERDUE_WINDOW_DAYS } from '@domain/limits';
 import { getFirstDate, getMonth } from '@domain/months';
 import type { Completion } from '@domain/records';
@@ -71,10 +71,10 @@ export function useCareHistory(animalId: string): CareHistory {
 
   const recentCompletions = useMemo(
     () =>
-      [...routineCompletionsByDate]
-        .filter(([date]) => date >= syncedFromDate)
-        .flatMap(([, completions]) => listByAnimal(completions, animalId)),
-    [routineCompletionsByDate, syncedFromDate, animalId],
+      listRecentCompletions({ animals, routineCompletionsByDate }, animalId).filter(
+        ({ dueDate }) => dueDate >= syncedFromDate,
+      ),
+    [animals, routineCompletionsByDate, syncedFromDate, animalId],
   );
   const completions = useMemo(
     () => [
