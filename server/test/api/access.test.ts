@@ -92,6 +92,7 @@ const EXPECTED_ACCESS = {
   createHealthEntries: allowCallers(EDITORS),
   updateHealthEntry: allowCallers(EDITORS),
   deleteHealthEntry: allowCallers(EDITORS),
+  deleteHealthEntries: allowCallers(EDITORS),
   createRoutine: allowCallers(EDITORS),
   updateRoutine: allowCallers(EDITORS),
   deleteRoutine: allowCallers(EDITORS),

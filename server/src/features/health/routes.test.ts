@@ -108,6 +108,29 @@ describe('POST /health-entries/batch', () => {
   });
 });
 
+describe('POST /health-entries/batch-delete', () => {
+  test('deletes the listed entries only', async () => {
+    const { group, client, animal } = await createGroupWithAnimal();
+    const [keptEntry, { id }] = [await createEntry(client, animal), await createEntry(client, animal)];
+    await client
+      .post('/health-entries/batch-delete')
+      .send({ groupId: group.id, ids: [id, randomUUID()] })
+      .expect(200);
+    expect(await fetchEntries(group)).toMatchObject([keptEntry]);
+  });
+
+  test("leaves another group's entry", async () => {
+    const { group, client, animal } = await createGroupWithAnimal();
+    const { id } = await createEntry(client, animal);
+    const otherGroup = await createGroup();
+    await otherGroup.owner.client
+      .post('/health-entries/batch-delete')
+      .send({ groupId: otherGroup.id, ids: [id] })
+      .expect(200);
+    expect(await fetchEntries(group)).toHaveLength(1);
+  });
+});
+
 describe('PATCH /health-entries/:id', () => {
   test('edits of different fields both survive', async () => {
     const { group, client, animal } = await createGroupWithAnimal();

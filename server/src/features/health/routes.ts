@@ -5,7 +5,7 @@ import { AnimalModel } from '../animals/model.ts';
 import { filterExistingAnimalIds } from '../animals/service.ts';
 import { runGroupWrite, runRecordDeletion, runRecordWrite } from '../sync/groupWrite.ts';
 import { HealthEntryModel } from './model.ts';
-import { entryBatchSchema, entryCreationSchema, entryUpdateSchema } from './schemas.ts';
+import { entryBatchSchema, entryCreationSchema, entryDeletionSchema, entryUpdateSchema } from './schemas.ts';
 import { createEntries, updateEntry } from './service.ts';
 
 export const healthEntryRoutes: Route[] = [
@@ -41,6 +41,19 @@ export const healthEntryRoutes: Route[] = [
         await createEntries(access, targets, fields, context.dependencies.getNow());
       }),
   }),
+  defineRoute({
+    method: 'post',
+    path: '/health-entries/batch-delete',
+    operationId: 'deleteHealthEntries',
+    summary: 'Deletes health entries and their completions; ids that do not exist are ignored',
+    body: entryDeletionSchema,
+    response: { status: 200, schema: writeResultSchema },
+    handle: ({ body: { groupId, ids } }, context) =>
+      runGroupWrite(context, { groupId, permission: 'editRecords' }, async () => {
+        await HealthEntryModel.destroy({ where: { groupId, id: ids } });
+      }),
+  }),
+
   defineRoute({
     method: 'patch',
     path: '/health-entries/:id',

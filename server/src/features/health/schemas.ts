@@ -34,6 +34,11 @@ export const entryBatchSchema = entryFieldsSchema
   .extend({ groupId: idSchema, entries: z.array(entryTargetSchema).min(1).max(LIMITS.batchSize) })
   .meta({ id: 'HealthEntryBatch' });
 
+export const entryDeletionSchema = z.strictObject({
+  groupId: idSchema,
+  ids: z.array(idSchema).min(1).max(LIMITS.batchSize),
+});
+
 export const entryUpdateSchema = entryFieldsSchema.partial().meta({ id: 'HealthEntryUpdate' });
 
 /** The entry that a health completion logs for the completion's animal. */

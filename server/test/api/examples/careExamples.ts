@@ -29,6 +29,12 @@ export const CARE_EXAMPLES = {
   },
   updateHealthEntry: async ({ group }) => ({ params: await buildEntryParams(group), body: { dose: '1 ml' } }),
   deleteHealthEntry: async ({ group }) => ({ params: await buildEntryParams(group) }),
+  async deleteHealthEntries({ group, groupId, itemCount }) {
+    const ids = [];
+    for (const animal of await insertAnimals(group, itemCount))
+      ids.push((await insertVaccine(group, animal)).id);
+    return { body: { groupId, ids } };
+  },
 
   createRoutine: async ({ group, itemCount }) => ({
     body: buildRoutine(group, await insertAnimals(group, itemCount)),

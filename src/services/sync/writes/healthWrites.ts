@@ -14,6 +14,7 @@ export type HealthPayloads = {
   createHealthEntries: Omit<ApiSchemas['HealthEntryBatch'], 'groupId'>;
   updateHealthEntry: { id: string; changes: EntryChanges };
   deleteHealthEntry: { id: string };
+  deleteHealthEntries: { ids: string[] };
 };
 
 const ENTRY_DEFAULTS = { title: '', dose: null, weightKg: null, nextDueDate: null, vetName: null, notes: '' };
@@ -78,5 +79,15 @@ export const healthWrites: WriteDefinitions<HealthPayloads> = {
       readData(api.DELETE('/health-entries/{id}', { params: { path: { id } }, headers })),
     predict: (_records, { id }) => ({ deletions: [{ type: 'healthEntries', id }] }),
     summarize: (records, { id }) => ({ title: `Delete ${describeEntry(records, id)}`, text: '' }),
+  },
+
+  deleteHealthEntries: {
+    send: (api, { ids }, { groupId, headers }) =>
+      readData(api.POST('/health-entries/batch-delete', { body: { groupId, ids }, headers })),
+    predict: (_records, { ids }) => ({ deletions: ids.map((id) => ({ type: 'healthEntries', id })) }),
+    summarize: (_records, { ids }) => ({
+      title: `Delete ${formatCount(ids.length, 'health entry', 'health entries')}`,
+      text: '',
+    }),
   },
 };
