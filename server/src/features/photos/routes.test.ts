@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import sharp from 'sharp';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
@@ -44,6 +46,14 @@ describe('POST /animals/:id/photos', () => {
     const photoId = await addPhoto(await createImage().png().toBuffer());
     const { body } = await client.get(`${path}/${photoId}?size=thumbnail`).expect(200);
     expect(await sharp(body).metadata()).toMatchObject({ format: 'jpeg', width: 360, height: 360 });
+  });
+
+  test('a retry with the same idempotency key stores one photo', async () => {
+    const { uploadPhoto, fetchPhotoIds } = await createAlbum();
+    const key = randomUUID();
+    await uploadPhoto().set('Idempotency-Key', key).expect(201);
+    await uploadPhoto().set('Idempotency-Key', key).expect(201);
+    expect(await fetchPhotoIds()).toHaveLength(1);
   });
 
   test('of 11 concurrent photos, stores 10', async () => {

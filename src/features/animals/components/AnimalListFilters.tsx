@@ -7,6 +7,7 @@ import { PillTabs } from '@/components/common/PillTabs';
 import { SearchField } from '@/components/form/SearchField';
 import { SPACE } from '@/constants';
 import { ArchiveFilters } from '@/features/archive/components/ArchiveFilters';
+import { UnsentPhotosNotice } from '@/features/photos/components/UnsentPhotosNotice';
 
 import type { AnimalList, AnimalListFilter, AnimalStatus } from '../services/animalList';
 import { createListFilter } from '../services/animalList';
@@ -26,6 +27,7 @@ export function AnimalListFilters({ list, filter, onChange }: AnimalListFiltersP
 
   return (
     <View style={styles.filters}>
+      <UnsentPhotosNotice />
       <SearchField
         placeholder="Search name, tag or breed"
         value={filter.query}
@@ -42,7 +44,7 @@ export function AnimalListFilters({ list, filter, onChange }: AnimalListFiltersP
       {filter.status === 'active' && (
         <SpeciesFilter
           animals={animalsByStatus.active}
-          value={filter.species}
+          value={list.species}
           onChange={(species) => onChange({ ...filter, species })}
         />
       )}

@@ -10,14 +10,14 @@ import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
 import { StyledText } from '@/components/common/StyledText';
 import { PhotoStrip } from '@/features/photos/components/PhotoStrip';
-import { useUploadPhotos } from '@/features/photos/hooks/usePhotoUploads';
+import { usePhotoUploader } from '@/features/photos/hooks/usePhotoUploader';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
 import { useGroupRecords } from '@/services/sync/hooks';
 import { formatFullDate, formatRelativeDay, formatTime } from '@/utils/dateFormat';
 import { toDeviceLocalTime } from '@/utils/deviceTime';
 
-import { formatAge, SEX_LABELS } from '../services/animalLabels';
+import { formatAge, getAgeDate, SEX_LABELS } from '../services/animalLabels';
 import type { AnimalTabProps } from './AnimalTabFrame';
 import { AnimalTabFrame } from './AnimalTabFrame';
 
@@ -26,7 +26,7 @@ export function ProfileTab({ animal, header }: AnimalTabProps): ReactNode {
   const records = useGroupRecords();
   const { today, timezone } = useLocalDay();
   const canEdit = usePermission('editRecords');
-  const uploadPhotos = useUploadPhotos();
+  const { addPhotos } = usePhotoUploader();
   const { id: animalId, birthDate } = animal;
   const updateTime = toDeviceLocalTime(animal.updatedAt, timezone);
   const updateText = `Updated ${formatRelativeDay(updateTime.date, today)} at ${formatTime(updateTime.timeOfDay)}`;
@@ -45,18 +45,22 @@ export function ProfileTab({ animal, header }: AnimalTabProps): ReactNode {
       <PhotoStrip
         animal={animal}
         getDraft={() => ({ purpose: 'photos', animalId })}
-        onAdd={(files) => uploadPhotos(animalId, files)}
+        onAdd={(files) => void addPhotos(animalId, files)}
       />
       <DetailText label={`About ${animal.name}`} text={animal.notes} />
       <DetailList
         details={[
-          { label: 'Name', value: animal.name },
           { label: 'Species', value: animal.species },
           { label: 'Breed', value: animal.breed },
           { label: 'Sex', value: SEX_LABELS[animal.sex] },
           {
             label: 'Born',
-            value: birthDate && joinDetails([formatFullDate(birthDate), formatAge(birthDate, today)]),
+            value:
+              birthDate &&
+              joinDetails([
+                formatFullDate(birthDate),
+                formatAge(birthDate, getAgeDate(records, animalId, today)),
+              ]),
           },
           { label: 'ID or tag', value: animal.tagId },
           { label: 'Location', value: animal.location },

@@ -5,12 +5,13 @@ import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { getOpenArchivePeriod } from '@domain/animals';
 import { listAnimalRoutines } from '@domain/schedule';
 import { Notice } from '@/components/common/Notice';
 import { useToast } from '@/components/common/ToastContext';
 import { FormFrame, INVALID_FORM_MESSAGE } from '@/components/layout/FormFrame';
 import { PhotoStrip } from '@/features/photos/components/PhotoStrip';
-import { useUploadPhotos } from '@/features/photos/hooks/usePhotoUploads';
+import { usePhotoUploader } from '@/features/photos/hooks/usePhotoUploader';
 import { RoutineChoices } from '@/features/routines/components/RoutineChoices';
 import { buildAssignmentWrites } from '@/features/routines/services/assignmentWrites';
 import { useLocalDay } from '@/services/device/ClockContext';
@@ -32,7 +33,7 @@ export function AnimalEditScreen({ route }: StaticScreenProps<AnimalEditParams>)
   const navigation = useNavigation();
   const records = useGroupRecords();
   const enqueueWrite = useEnqueueWrite();
-  const uploadPhotos = useUploadPhotos();
+  const { addPhotos } = usePhotoUploader();
   const isOffline = useIsOffline();
   const showToast = useToast();
   const { createId } = useDevice();
@@ -46,6 +47,9 @@ export function AnimalEditScreen({ route }: StaticScreenProps<AnimalEditParams>)
     resolver: zodResolver(createAnimalFormSchema(useLocalDay().today)),
     defaultValues: { ...toAnimalFormValues(initialAnimal ?? {}, initialRoutineIds), ...draft },
   });
+  const isDeleted = initialAnimal !== undefined && !records.animals.has(initialAnimal.id);
+  const validationMessage = Object.keys(formState.errors).length > 0 ? INVALID_FORM_MESSAGE : null;
+  const isArchived = getOpenArchivePeriod(records, animalId ?? '') !== undefined;
 
   function enqueueChanges(
     id: string,
@@ -60,9 +64,10 @@ export function AnimalEditScreen({ route }: StaticScreenProps<AnimalEditParams>)
 
   async function saveAnimal({ newPhotos, ...values }: AnimalFormOutput): Promise<boolean> {
     const id = initialAnimal?.id ?? createId();
-    const isSaved = await enqueueChanges(id, values);
-    if (isSaved) uploadPhotos(id, newPhotos);
-    return isSaved;
+    if (!(await enqueueChanges(id, values))) return false;
+    if (!initialAnimal) showToast({ message: `Added ${values.name}` });
+    await addPhotos(id, newPhotos);
+    return true;
   }
 
   async function saveAndClose(values: AnimalFormOutput): Promise<void> {
@@ -73,7 +78,6 @@ export function AnimalEditScreen({ route }: StaticScreenProps<AnimalEditParams>)
     if (!(await saveAnimal(values))) return;
     reset(toAnimalFormValues({ species: values.species, location: values.location }, values.routineIds));
     setAddedCount(addedCount + 1);
-    showToast({ message: `Added ${values.name}` });
   }
 
   return (
@@ -82,7 +86,9 @@ export function AnimalEditScreen({ route }: StaticScreenProps<AnimalEditParams>)
       key={addedCount}
       title={initialAnimal ? `Edit ${initialAnimal.name}` : 'New animal'}
       hasUnsavedChanges={formState.isDirty || (draft !== undefined && addedCount === 0)}
-      errorMessage={Object.keys(formState.errors).length > 0 ? INVALID_FORM_MESSAGE : null}
+      errorMessage={
+        isDeleted ? `${initialAnimal.name} has been deleted, so changes can't be saved.` : validationMessage
+      }
       primaryAction={{ label: 'Save animal', onSubmit: handleSubmit(saveAndClose) }}
       secondaryAction={
         initialAnimal
@@ -105,18 +111,20 @@ export function AnimalEditScreen({ route }: StaticScreenProps<AnimalEditParams>)
             {isOffline && field.value.length > 0 && (
               <Notice
                 icon="cloud-offline-outline"
-                message="Photos need a connection. Everything else will be saved."
+                message="Photos need a connection. They stay on this phone until you send them."
               />
             )}
           </>
         )}
       />
       <AnimalFields control={control} animalId={animalId} />
-      <Controller
-        control={control}
-        name="routineIds"
-        render={({ field }) => <RoutineChoices routineIds={field.value} onChange={field.onChange} />}
-      />
+      {!isArchived && (
+        <Controller
+          control={control}
+          name="routineIds"
+          render={({ field }) => <RoutineChoices routineIds={field.value} onChange={field.onChange} />}
+        />
+      )}
     </FormFrame>
   );
 }

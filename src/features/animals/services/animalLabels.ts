@@ -1,12 +1,21 @@
+import { getOpenArchivePeriod } from '@domain/animals';
 import type { DateString } from '@domain/dates';
 import { countDaysBetween, countMonthsBetween } from '@domain/dates';
+import type { GroupRecords } from '@domain/groupRecords';
 import type { Animal, Sex } from '@domain/records';
 import { findKnownSpecies, getSpeciesPlural } from '@domain/species';
 import { formatCount, joinDetails, joinWithAnd } from '@domain/text';
 
 const MAX_NAMED_ANIMALS = 3;
+const MAX_SHORT_TAG_LENGTH = 10;
 
 export const SEX_LABELS: Record<Sex, string> = { female: 'Female', male: 'Male', unknown: 'Unknown' };
+
+/** The date at which the animal's age is counted: `today`, or the day on which it died. */
+export function getAgeDate(records: GroupRecords, animalId: string, today: DateString): DateString {
+  const period = getOpenArchivePeriod(records, animalId);
+  return period?.reason === 'died' ? period.startDate : today;
+}
 
 export function formatAge(birthDate: DateString, today: DateString): string {
   const monthCount = countMonthsBetween(birthDate, today);
@@ -16,18 +25,16 @@ export function formatAge(birthDate: DateString, today: DateString): string {
   return dayCount >= 14 ? formatCount(Math.floor(dayCount / 7), 'week') : formatCount(dayCount, 'day');
 }
 
-export function formatTag({ tagId }: Animal): string | null {
-  return tagId && `Tag\u00a0${tagId}`;
+/** Null without a tag, and for an animal that is named after its tag. */
+export function formatTag({ name, tagId }: Animal): string | null {
+  return tagId && tagId !== name ? `Tag\u00a0${tagId}` : null;
 }
 
-/** "Goat · Nubian · Tag 0412". A long tag, such as a microchip number, gives way to the age. */
-export function describeAnimal(animal: Animal, today: DateString): string {
-  const hasShortTag = animal.tagId !== null && animal.tagId.length <= 10;
-  return joinDetails([
-    animal.species,
-    animal.breed,
-    hasShortTag ? formatTag(animal) : animal.birthDate && formatAge(animal.birthDate, today),
-  ]);
+/** "Goat · Nubian · Tag 0412". A long tag, such as a microchip number, gives way to the age or the location. */
+export function describeAnimal(animal: Animal, ageDate: DateString): string {
+  const { species, breed, tagId, birthDate, location } = animal;
+  const shortTag = tagId && tagId.length <= MAX_SHORT_TAG_LENGTH && formatTag(animal);
+  return joinDetails([species, breed, shortTag || (birthDate ? formatAge(birthDate, ageDate) : location)]);
 }
 
 /** "Duke and Miso", "12 sheep" or "136 animals". */

@@ -24,6 +24,8 @@ export type AnimalList = {
   animalsByStatus: Record<AnimalStatus, readonly Animal[]>;
   /** The animals that match `query` alone. */
   searchResultsByStatus: Record<AnimalStatus, readonly Animal[]>;
+  /** The filter's species, or null once no active animal has it. */
+  species: string | null;
   visibleAnimals: readonly Animal[];
 };
 
@@ -33,16 +35,18 @@ export function createListFilter(status: AnimalStatus, query = ''): AnimalListFi
 
 export function buildAnimalList(
   records: GroupRecords,
-  { status, query, species, archive }: AnimalListFilter,
+  { status, query, species: chosenSpecies, archive }: AnimalListFilter,
 ): AnimalList {
   const animalsByStatus = { active: listActiveAnimals(records), archived: listArchivedAnimals(records) };
   const searchResultsByStatus = {
     active: searchAnimals(animalsByStatus.active, query),
     archived: searchAnimals(animalsByStatus.archived, query),
   };
+  const hasSpecies = animalsByStatus.active.some((animal) => matchesFacet(animal, 'species', chosenSpecies));
+  const species = hasSpecies ? chosenSpecies : null;
   const visibleAnimals =
     status === 'active'
       ? searchResultsByStatus.active.filter((animal) => matchesFacet(animal, 'species', species))
       : filterArchivedAnimals(records, searchResultsByStatus.archived, archive);
-  return { animalsByStatus, searchResultsByStatus, visibleAnimals };
+  return { animalsByStatus, searchResultsByStatus, species, visibleAnimals };
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
@@ -17,7 +16,7 @@ import { AnimalTabFrame } from '@/features/animals/components/AnimalTabFrame';
 import { usePermission } from '@/services/session/GroupContext';
 import { useGroupRecords } from '@/services/sync/hooks';
 
-import { useShareDocument } from '../hooks/useShareDocument';
+import { useDocumentActions } from '../hooks/useDocumentActions';
 import { AddDocumentButton } from './AddDocumentButton';
 import { DocumentRow } from './DocumentRow';
 import { DeleteDocumentSheet, RenameDocumentSheet } from './DocumentSheets';
@@ -25,24 +24,14 @@ import { DeleteDocumentSheet, RenameDocumentSheet } from './DocumentSheets';
 type OpenSheet = { type: 'menu' | 'rename' | 'delete'; document: AnimalDocument };
 
 export function DocumentsTab({ animal, header }: AnimalTabProps): ReactNode {
-  const navigation = useNavigation();
   const records = useGroupRecords();
   const canEdit = usePermission('editRecords');
-  const sharing = useShareDocument();
+  const { downloadingId, shareDocument, openDocument } = useDocumentActions();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
   const documents = [...listByAnimal(records.documents, animal.id)].sort((first, second) =>
     compareAscending(second.uploadedAt, first.uploadedAt),
   );
-
-  function shareDocument(document: AnimalDocument): void {
-    if (!sharing.isPending) sharing.mutate(document);
-  }
-
-  function openDocument(document: AnimalDocument): void {
-    if (document.mimeType === 'application/pdf') shareDocument(document);
-    else navigation.navigate('DocumentViewer', { documentId: document.id });
-  }
 
   return (
     <AnimalTabFrame animal={animal} footer={canEdit && <AddDocumentButton animalId={animal.id} />}>
@@ -55,11 +44,11 @@ export function DocumentsTab({ animal, header }: AnimalTabProps): ReactNode {
         ListEmptyComponent={
           <BlankState
             icon="folder-open-outline"
-            title="No documents yet"
+            title="No documents"
             message={
               canEdit
-                ? 'Keep vet papers, adoption forms and test results where everyone can find them.'
-                : 'Documents appear here once an editor adds them.'
+                ? 'Vet papers, adoption forms and test results are kept here.'
+                : 'Only editors can add documents.'
             }
           />
         }
@@ -67,7 +56,7 @@ export function DocumentsTab({ animal, header }: AnimalTabProps): ReactNode {
           <CardSegment isFirst={index === 0} isLast={index === documents.length - 1}>
             <DocumentRow
               document={document}
-              isDownloading={sharing.isPending && sharing.variables.id === document.id}
+              isDownloading={document.id === downloadingId}
               onOpen={() => openDocument(document)}
               onOpenMenu={() => setSheet({ type: 'menu', document })}
             />

@@ -11,6 +11,11 @@ import { useSession } from '@/services/session/SessionContext';
 
 import type { DocumentFormValues } from '../services/documentForm';
 
+const ERROR_MESSAGES = {
+  ...UPLOAD_MESSAGES,
+  offline: "Uploading needs a connection. This document isn't saved yet, so stay here and try again.",
+};
+
 type DocumentUpload = {
   /** A fraction from 0 to 1, or null while no upload is running. */
   progress: number | null;
@@ -47,7 +52,7 @@ export function useDocumentUpload(animalId: string, file: LocalFile): DocumentUp
       return true;
     } catch (error) {
       if (signal.aborted) showToast({ message: 'Upload cancelled' });
-      else setErrorMessage(describeError(error, UPLOAD_MESSAGES));
+      else setErrorMessage(describeError(error, ERROR_MESSAGES));
       return false;
     } finally {
       setProgress(null);

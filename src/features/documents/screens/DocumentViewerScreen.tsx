@@ -8,12 +8,12 @@ import { ZoomableImage } from '@/features/files/components/ZoomableImage';
 import { getDocumentPath } from '@/services/api/filePaths';
 import { useGroupRecords } from '@/services/sync/hooks';
 
-import { useShareDocument } from '../hooks/useShareDocument';
+import { useDocumentActions } from '../hooks/useDocumentActions';
 
 /** Shows a document that is an image. */
 export function DocumentViewerScreen({ route }: StaticScreenProps<{ documentId: string }>): ReactNode {
   const document = useGroupRecords().documents.get(route.params.documentId);
-  const sharing = useShareDocument();
+  const { downloadingId, shareDocument } = useDocumentActions();
   if (!document) return <MissingRecordScreen recordName="document" />;
 
   const shareButton = (
@@ -21,8 +21,8 @@ export function DocumentViewerScreen({ route }: StaticScreenProps<{ documentId: 
       icon="share-outline"
       label="Share"
       color="textOnAction"
-      isDisabled={sharing.isPending}
-      onPress={() => sharing.mutate(document)}
+      isDisabled={downloadingId !== null}
+      onPress={() => shareDocument(document)}
     />
   );
   return (

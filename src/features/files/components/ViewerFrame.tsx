@@ -25,6 +25,7 @@ export function ViewerFrame({ title, action, children }: ViewerFrameProps): Reac
           color="textOnAction"
           isCentered
           numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
           {title}

@@ -7,8 +7,8 @@ const BYTES_PER_MEGABYTE = 1024 * BYTES_PER_KILOBYTE;
 /** "412 KB" or "2.4 MB". */
 export function formatFileSize(sizeBytes: number): string {
   return sizeBytes < BYTES_PER_MEGABYTE
-    ? `${Math.ceil(sizeBytes / BYTES_PER_KILOBYTE)} KB`
-    : `${Number((sizeBytes / BYTES_PER_MEGABYTE).toFixed(1))} MB`;
+    ? `${Math.ceil(sizeBytes / BYTES_PER_KILOBYTE)}\u00a0KB`
+    : `${Number((sizeBytes / BYTES_PER_MEGABYTE).toFixed(1))}\u00a0MB`;
 }
 
 export const UPLOAD_MESSAGES = {
@@ -21,3 +21,10 @@ export const UPLOAD_MESSAGES = {
   upload_incomplete: 'The upload was cut off. Please try again.',
   storage_unavailable: "The server couldn't store the file, so nothing was saved. Try again later.",
 } as const satisfies ErrorMessages;
+
+export const PHOTO_MESSAGES: ErrorMessages = {
+  ...UPLOAD_MESSAGES,
+  offline: 'Photos need a connection.',
+  unsupported_file_type: "This kind of file can't be used as a photo.",
+  photo_limit_reached: `An animal can have up to ${LIMITS.photoCount} photos. Delete one to make room.`,
+};

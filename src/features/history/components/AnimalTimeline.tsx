@@ -12,6 +12,7 @@ import { Notice } from '@/components/common/Notice';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { screenStyles } from '@/components/layout/ScreenFrame';
 import { SPACE } from '@/constants';
+import { useDocumentActions } from '@/features/documents/hooks/useDocumentActions';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useGroup, usePermission } from '@/services/session/GroupContext';
 import { useAccount } from '@/services/session/SessionContext';
@@ -38,6 +39,7 @@ export function AnimalTimeline({ animal }: { animal: Animal }): ReactNode {
   const canEdit = usePermission('editRecords');
   const isOffline = useIsOffline();
   const care = useCareHistory(animal.id);
+  const { downloadingId, openDocument } = useDocumentActions();
   const [filter, setFilter] = useState<HistoryFilter>('All');
   const [expandedRunKeys, setExpandedRunKeys] = useState<string[]>([]);
   const [openEvent, setOpenEvent] = useState<HistoryEvent | null>(null);
@@ -51,7 +53,8 @@ export function AnimalTimeline({ animal }: { animal: Animal }): ReactNode {
     () => buildTimeline(events, { filter, fromDate, expandedRunKeys }),
     [events, filter, fromDate, expandedRunKeys],
   );
-  const [firstDate = today] = [care.firstDate ?? today, events.at(-1)?.date ?? today].sort();
+  const firstEventDate = events.at(-1)?.date ?? today;
+  const firstDate = care.firstDate && care.firstDate < firstEventDate ? care.firstDate : firstEventDate;
 
   function toggleRun({ key }: CareRun): void {
     setExpandedRunKeys((keys) =>
@@ -66,7 +69,7 @@ export function AnimalTimeline({ animal }: { animal: Animal }): ReactNode {
       case 'healthEntry':
         return () => navigation.navigate('HealthEntryDetail', { entryId: item.entry.id });
       case 'document':
-        return () => navigation.navigate('AnimalDetail', { animalId: animal.id, tab: 'Documents' });
+        return () => openDocument(item.document);
       case 'archived':
         return canEdit || item.period.note ? () => setOpenEvent(item) : undefined;
       case 'care':
@@ -86,6 +89,7 @@ export function AnimalTimeline({ animal }: { animal: Animal }): ReactNode {
         row={row}
         labels={describeTimelineItem(row.item, { records, groupName, weightUnit, timezone })}
         isExpanded={row.item.kind === 'careRun' ? expandedRunKeys.includes(row.key) : undefined}
+        isDownloading={row.key === downloadingId}
         onPress={getPressHandler(row.item)}
       />
     );

@@ -15,11 +15,13 @@ import { describePeriod, getPeriodDetails } from '@/features/archive/services/ar
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useGroup } from '@/services/session/GroupContext';
 import { useGroupRecords } from '@/services/sync/hooks';
-import { formatMonthAndYear } from '@/utils/dateFormat';
+import { createDateFormatter } from '@/utils/dateFormat';
 import { useIsCompact } from '@/utils/useIsCompact';
 
 import type { CareHistory } from '../hooks/useCareHistory';
 import { countDaysInCare } from '../services/timelineLabels';
+
+const formatShortMonthAndYear = createDateFormatter({ month: 'short', year: 'numeric' });
 
 type HistorySummaryProps = {
   animal: Animal;
@@ -37,7 +39,6 @@ export function HistorySummary({ animal, care, firstDate }: HistorySummaryProps)
   const isMuted = period !== undefined && getPeriodDetails(period).tone === 'neutral';
   const archivedTone = isMuted ? 'plain' : 'cream';
   const dayCount = countDaysInCare(listByAnimal(records.archivePeriods, animal.id), firstDate, today);
-  const unarchiveButton = period && period.reason !== 'died' && <UnarchiveButton animal={animal} />;
   const totals = [
     {
       count: care.doneCount,
@@ -58,17 +59,21 @@ export function HistorySummary({ animal, care, firstDate }: HistorySummaryProps)
       <View style={styles.identity}>
         <AnimalAvatar animal={animal} size={54} ringWidth={3} />
         <View style={styles.text}>
-          <StyledText variant="cardTitle" numberOfLines={2}>
+          <StyledText variant="cardTitle" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {period ? describePeriod(period, today) : animal.name}
           </StyledText>
           <StyledText variant="detail" color={period && !isMuted ? 'warning' : 'textSecondary'}>
             {/* Only a rescue's records start on arrival. A pet may have lived at home for years before its first one. */}
             {groupType === 'rescue' && dayCount > 0
               ? `With you for ${formatCount(dayCount, 'day')}`
-              : `Records since ${formatMonthAndYear(firstDate)}`}
+              : `Records since ${formatShortMonthAndYear(firstDate)}`}
           </StyledText>
         </View>
-        {!isCompact && unarchiveButton}
+        {period && period.reason !== 'died' && (
+          <View style={isCompact && styles.fullWidth}>
+            <UnarchiveButton animal={animal} />
+          </View>
+        )}
       </View>
       <View style={styles.totals}>
         {totals.map(({ count, suffix = '', singular, plural }) => (
@@ -80,15 +85,15 @@ export function HistorySummary({ animal, care, firstDate }: HistorySummaryProps)
           </View>
         ))}
       </View>
-      {isCompact && unarchiveButton}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 14, gap: SPACE.md },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md },
   text: { flex: 1 },
+  fullWidth: { width: '100%' },
   totals: { flexDirection: 'row', gap: SPACE.sm },
   total: {
     flex: 1,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { IconCircle } from '@/components/common/IconCircle';
@@ -20,11 +20,18 @@ type TimelineItemProps = {
   labels: ItemLabels;
   /** Undefined unless the item is a run of care. */
   isExpanded?: boolean;
+  isDownloading: boolean;
   onPress?: () => void;
 };
 
 /** One row of a month's card. A line joins its marker to the rows above and below. */
-export function TimelineItem({ row, labels, isExpanded, onPress }: TimelineItemProps): ReactNode {
+export function TimelineItem({
+  row,
+  labels,
+  isExpanded,
+  isDownloading,
+  onPress,
+}: TimelineItemProps): ReactNode {
   const { isFirst, isLast, isNested } = row;
   const Content = onPress ? Touchable : View;
   const runIcon = isExpanded ? 'chevron-up' : 'chevron-down';
@@ -55,6 +62,7 @@ export function TimelineItem({ row, labels, isExpanded, onPress }: TimelineItemP
         </View>
         <View style={styles.trailing}>
           <PendingMark recordId={row.key} />
+          {isDownloading && <ActivityIndicator aria-label="Downloading" color={PALETTE.action} />}
           {onPress && !isNested && (
             <Icon
               name={isExpanded === undefined ? 'chevron-forward' : runIcon}

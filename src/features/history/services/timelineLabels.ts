@@ -156,7 +156,7 @@ export function describeTimelineItem(item: HistoryEvent | CareRun, context: Labe
       return {
         icon: 'chatbox-outline',
         tone: 'medication',
-        title: item.note.text,
+        title: item.note.text.replace(/\s+/g, ' '),
         subtitle: describeNote(records, item.note, item.date),
       };
   }

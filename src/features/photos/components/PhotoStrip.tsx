@@ -6,17 +6,19 @@ import { Keyboard } from 'react-native';
 import { LIMITS } from '@domain/limits';
 import type { Animal } from '@domain/records';
 import { formatCount } from '@domain/text';
-import { Button } from '@/components/common/Button';
 import { ChipGroup } from '@/components/common/ChipGroup';
-import { Notice } from '@/components/common/Notice';
+import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { FileSourceSheet } from '@/features/files/components/FileSourceSheet';
 import type { PickerDraft } from '@/features/files/services/pickerDraft';
 import { getPhotoPath } from '@/services/api/filePaths';
 import type { LocalFile } from '@/services/device/fileTransfer';
 import { usePermission } from '@/services/session/GroupContext';
 
-import { useDiscardUpload, usePhotoUploads, useUploadPhotos } from '../hooks/usePhotoUploads';
+import { usePhotoUploader } from '../hooks/usePhotoUploader';
+import { useUnsentPhotos } from '../hooks/useUnsentPhotos';
+import type { UnsentPhoto } from '../services/UnsentPhotoStore';
 import { AddPhotoTile, LocalPhotoTile, StoredPhotoTile } from './PhotoTiles';
+import { UnsentPhotosNotice } from './UnsentPhotosNotice';
 
 type PhotoStripProps = {
   /** Undefined for an animal that has not been saved. */
@@ -37,12 +39,10 @@ export function PhotoStrip({
 }: PhotoStripProps): ReactNode {
   const navigation = useNavigation();
   const canEdit = usePermission('editRecords');
-  const uploads = usePhotoUploads(animal?.id);
-  const uploadPhotos = useUploadPhotos();
-  const discardUpload = useDiscardUpload();
+  const uploads = useUnsentPhotos().filter(({ animalId }) => animalId === animal?.id);
+  const { discardPhoto } = usePhotoUploader();
   const [isPicking, setIsPicking] = useState(false);
-  const failedUploads = uploads.filter(({ errorMessage }) => errorMessage);
-  const errorMessage = failedUploads.at(-1)?.errorMessage;
+  const [discardedPhoto, setDiscardedPhoto] = useState<UnsentPhoto | null>(null);
   const photoCount = (animal?.photoIds.length ?? 0) + uploads.length + chosenFiles.length;
   const remainingCount = LIMITS.photoCount - photoCount;
 
@@ -51,11 +51,9 @@ export function PhotoStrip({
     setIsPicking(true);
   }
 
-  function retryUploads(): void {
-    for (const upload of failedUploads) {
-      discardUpload(upload);
-      uploadPhotos(upload.animalId, [upload.file]);
-    }
+  function confirmDiscard(photo: UnsentPhoto): void {
+    setDiscardedPhoto(null);
+    void discardPhoto(photo);
   }
 
   const addTile = canEdit && remainingCount > 0 && (
@@ -73,10 +71,10 @@ export function PhotoStrip({
           ))}
           {uploads.map((upload) => (
             <LocalPhotoTile
-              key={upload.mutationId}
+              key={upload.id}
               uri={upload.file.uri}
-              status={upload.errorMessage ? 'failed' : 'uploading'}
-              onRemove={() => discardUpload(upload)}
+              status={upload.isUploading ? 'uploading' : 'failed'}
+              onRemove={() => setDiscardedPhoto(upload)}
             />
           ))}
           {animal?.photoIds.map((photoId, index) => (
@@ -89,11 +87,16 @@ export function PhotoStrip({
           ))}
         </ChipGroup>
       )}
-      {errorMessage && (
-        <>
-          <Notice tone="danger" message={errorMessage} />
-          <Button label="Try again" icon="refresh" variant="outline" size="pill" onPress={retryUploads} />
-        </>
+      {animal && <UnsentPhotosNotice animalId={animal.id} />}
+      {discardedPhoto && (
+        <ConfirmSheet
+          title="Discard this photo?"
+          message="It hasn't been sent. If you took it in Tendfold, this is the only copy."
+          confirmLabel="Discard photo"
+          isDestructive
+          onConfirm={() => confirmDiscard(discardedPhoto)}
+          onClose={() => setDiscardedPhoto(null)}
+        />
       )}
       {isPicking && (
         <FileSourceSheet
