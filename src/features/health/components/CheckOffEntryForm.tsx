@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { listHealthDueItems } from '@domain/dueItems';
 import type { GroupRecords } from '@domain/groupRecords';
-import { getMemberName, listByAnimal } from '@domain/groupRecords';
+import { getMemberName } from '@domain/groupRecords';
 import type { HealthEntry } from '@domain/records';
 import { AvatarStack } from '@/components/common/AvatarStack';
 import { Badge } from '@/components/common/Badge';
@@ -22,7 +22,7 @@ import { useEntryForm } from '../hooks/useEntryForm';
 import { measureInterval } from '../services/dueIntervals';
 import type { EntryFormValues } from '../services/entryForm';
 import { createRepeatValues, toEntryFields } from '../services/entryForm';
-import { getDueBadge } from '../services/entryLabels';
+import { findEntryCompletion, getDueBadge } from '../services/entryLabels';
 import { buildCheckOffWrites } from '../services/entryWrites';
 import { EntryFields } from './EntryFields';
 
@@ -32,9 +32,7 @@ function describeResolvedItem(records: GroupRecords, entries: HealthEntry[]): st
   const entry = entries.find(({ id }) => !openEntryIds.has(id));
   if (!entry) return null;
   const animalName = records.animals.get(entry.animalId)?.name ?? 'a deleted animal';
-  const completion = listByAnimal(records.healthCompletions, entry.animalId).find(
-    ({ healthEntryId, dueDate }) => healthEntryId === entry.id && dueDate === entry.nextDueDate,
-  );
+  const completion = findEntryCompletion(records, entry);
   const status = completion
     ? `Already done by ${getMemberName(records, completion.completedBy)}`
     : 'No longer due';
@@ -58,9 +56,10 @@ export function CheckOffEntryForm({ entries }: { entries: [HealthEntry, ...Healt
   async function checkOffEntries(values?: EntryFormValues): Promise<void> {
     const followUp = values && toEntryFields(values, weightUnit);
     const completedAt = clock.getNow().toISOString();
+    const writes = buildCheckOffWrites(entries, { completedAt, followUp, createId });
+    const undoMessage = animals.length > 1 ? `Checked off ${describeAnimals(animals)}` : undefined;
     setIsSaving(true);
-    if (!(await saveAndClose(buildCheckOffWrites(entries, { completedAt, followUp, createId }))))
-      setIsSaving(false);
+    if (!(await saveAndClose(writes, undoMessage))) setIsSaving(false);
   }
 
   return (

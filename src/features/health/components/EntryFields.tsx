@@ -50,6 +50,8 @@ export function EntryTypeField({
 function WeightField({ control }: ControlProps): ReactNode {
   const unit = useAccount().user.weightUnit;
   const weightKg = parseWeight(useWatch({ control, name: 'weight' }), unit);
+  const animalCount = useWatch({ control, name: 'animalIds' }).length;
+  const scopeText = animalCount > 1 ? ` for each of the ${animalCount} animals` : '';
   return (
     <FormTextField
       control={control}
@@ -58,7 +60,7 @@ function WeightField({ control }: ControlProps): ReactNode {
       inputMode="decimal"
       returnKeyType="done"
       // Shows at once that "1,200" is read as 1.2.
-      hint={weightKg ? `Saves as ${formatWeight(weightKg, unit)}` : undefined}
+      hint={weightKg ? `Saves as ${formatWeight(weightKg, unit)}${scopeText}` : undefined}
       trailing={
         <StyledText variant="bodyMedium" color="textSecondary" style={styles.unit}>
           {unit}

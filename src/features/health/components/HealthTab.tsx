@@ -67,11 +67,11 @@ export function HealthTab({ animal, header }: AnimalTabProps): ReactNode {
         ListEmptyComponent={
           <BlankState
             icon={type ? HEALTH_TYPE_DETAILS[type].icon : 'medkit-outline'}
-            title={`No ${type ? HEALTH_TYPE_DETAILS[type].pluralLabel.toLowerCase() : 'health records'} yet`}
+            title={`No ${type ? HEALTH_TYPE_DETAILS[type].pluralLabel.toLowerCase() : 'health records'}`}
             message={
               canEdit
-                ? 'Add vaccines, treatments, medications, vet visits and weights to keep them in one place.'
-                : 'Entries appear here once an editor adds them.'
+                ? 'Vaccines, treatments, medications, vet visits and weights are kept here.'
+                : 'Only editors can add entries.'
             }
           />
         }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { HEALTH_ENTRY_TYPES } from '@domain/records';
-import { useToast } from '@/components/common/ToastContext';
 import { FormFrame } from '@/components/layout/FormFrame';
 import { AnimalsField } from '@/features/animals/components/AnimalsField';
 import { useDevice } from '@/services/device/DeviceContext';
@@ -17,13 +16,12 @@ import { EntryFields, EntryTypeField } from './EntryFields';
 export function NewEntryForm({ initialValues }: { initialValues: EntryFormValues }): ReactNode {
   const { createId } = useDevice();
   const { weightUnit } = useAccount().user;
-  const showToast = useToast();
   const { control, handleSubmit, saveAndClose, frameProps } = useEntryForm(initialValues);
 
   async function saveEntry(values: EntryFormValues): Promise<void> {
-    if (!(await saveAndClose(buildCreationWrites(values, weightUnit, createId)))) return;
     const animalCount = values.animalIds.length;
-    showToast({ message: animalCount > 1 ? `Logged for ${animalCount} animals` : 'Entry saved' });
+    const message = animalCount > 1 ? `Logged for ${animalCount} animals` : 'Entry saved';
+    await saveAndClose(buildCreationWrites(values, weightUnit, createId), message);
   }
 
   return (

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getOpenArchivePeriod } from '@domain/animals';
 import { listByAnimal } from '@domain/groupRecords';
 import { formatCount } from '@domain/text';
 import { buildWeightChart, listWeightEntries } from '@domain/weightChart';
 import { formatWeight } from '@domain/weights';
-import { Button } from '@/components/common/Button';
 import { Card, CardList } from '@/components/common/Card';
 import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
@@ -28,29 +28,21 @@ import { WeightUnitTabs } from './WeightUnitTabs';
 
 const UNIT_TABS_WIDTH = 98;
 
+/** Invites an editor to start the chart of an active animal. */
 function EmptyWeightCard({ animalId }: { animalId: string }): ReactNode {
   const navigation = useNavigation();
   const canEdit = usePermission('editRecords');
-  const addWeight = (): void =>
-    navigation.navigate('HealthEntryEdit', { animalIds: [animalId], type: 'weight' });
+  const isArchived = getOpenArchivePeriod(useGroupRecords(), animalId) !== undefined;
+  if (!canEdit || isArchived) return null;
+
   return (
     <CardList>
       <ListRow
-        title="No weights yet"
-        subtitle="Charted over time"
+        title="Add a weight"
+        subtitle="Weights are charted here"
         leading={<IconCircle icon="scale-outline" />}
-        control={
-          canEdit && (
-            <Button
-              label="Add"
-              accessibilityLabel="Add a weight"
-              variant="secondary"
-              size="pill"
-              onPress={addWeight}
-              style={styles.add}
-            />
-          )
-        }
+        hasChevron
+        onPress={() => navigation.navigate('HealthEntryEdit', { animalIds: [animalId], type: 'weight' })}
       />
     </CardList>
   );
@@ -83,7 +75,7 @@ export function WeightCard({ animalId }: { animalId: string }): ReactNode {
     <Card>
       <View style={styles.header}>
         <View style={styles.readout}>
-          <StyledText variant="label" color="textSecondary">
+          <StyledText variant="label" color="textSecondary" maxFontSizeMultiplier={1.5}>
             Weight · {formatDate(shownWeight.date, today)}
           </StyledText>
           <StyledText
@@ -118,5 +110,4 @@ const styles = StyleSheet.create({
   readout: { flex: 1 },
   units: { width: UNIT_TABS_WIDTH },
   change: { marginTop: -SPACE.sm },
-  add: { marginRight: SPACE.sm },
 });

@@ -18,7 +18,7 @@ import { MissingRecordScreen } from '@/components/layout/MissingRecordScreen';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { SPACE } from '@/constants';
-import { describeAnimal } from '@/features/animals/services/animalLabels';
+import { describeAnimal, getAgeDate } from '@/features/animals/services/animalLabels';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { usePermission } from '@/services/session/GroupContext';
 import { useAccount } from '@/services/session/SessionContext';
@@ -26,6 +26,7 @@ import { useGroupRecords } from '@/services/sync/hooks';
 import { formatFullDate } from '@/utils/dateFormat';
 
 import { EntryActions } from '../components/EntryActions';
+import { EntryCompletion } from '../components/EntryCompletion';
 import { HEALTH_TYPE_DETAILS } from '../healthEntryTypes';
 import { FIELD_LABELS } from '../services/entryForm';
 import { getDueBadge, getEntryTitle } from '../services/entryLabels';
@@ -85,7 +86,7 @@ export function HealthEntryDetailScreen({ route }: StaticScreenProps<{ entryId: 
       <CardList>
         <ListRow
           title={animal.name}
-          subtitle={describeAnimal(animal, today)}
+          subtitle={describeAnimal(animal, getAgeDate(records, animal.id, today))}
           leading={<AnimalAvatar animal={animal} />}
           hasChevron
           onPress={() => navigation.navigate('AnimalDetail', { animalId: animal.id, tab: 'Health' })}
@@ -103,6 +104,7 @@ export function HealthEntryDetailScreen({ route }: StaticScreenProps<{ entryId: 
           { label: 'Logged by', value: getMemberName(records, entry.createdBy) },
         ]}
       />
+      <EntryCompletion entry={entry} animal={animal} />
       <DetailText label="Notes" text={entry.notes} />
       {canEdit && <EntryActions entry={entry} />}
     </ScreenFrame>

@@ -66,14 +66,14 @@ export type EntryFormValues = z.infer<typeof entryFormSchema>;
 
 /** A stored `initialWeight` stays valid even when rounding it for display moves it past a limit. */
 export function createEntryFormSchema(
-  today: DateString,
+  latestDate: DateString,
   unit: WeightUnit,
   initialWeight: string,
 ): typeof entryFormSchema {
   return entryFormSchema.superRefine(({ type, date, title, weight, nextDueDate }, context) => {
     const addError = (field: keyof EntryFormValues, message: string): void =>
       context.addIssue({ code: 'custom', path: [field], message });
-    if (date > today) addError('date', "The date can't be in the future.");
+    if (date > latestDate) addError('date', "The date can't be in the future.");
     if (type === 'weight') {
       const weightKg = parseWeight(weight, unit);
       if (weightKg === null) addError('weight', 'Enter the weight as a number, such as 4.25.');

@@ -3,7 +3,7 @@ import { compareAscending, countDaysBetween } from '@domain/dates';
 import { listHealthDueItems } from '@domain/dueItems';
 import type { GroupRecords } from '@domain/groupRecords';
 import { listByAnimal } from '@domain/groupRecords';
-import type { HealthEntry, WeightUnit } from '@domain/records';
+import type { Completion, HealthEntry, WeightUnit } from '@domain/records';
 import { formatCount } from '@domain/text';
 import type { WeightEntry } from '@domain/weightChart';
 import { formatWeight } from '@domain/weights';
@@ -35,6 +35,13 @@ export function describeWeightChange(
   const change =
     changeKg === 0 ? 'No change' : `${changeKg > 0 ? '+' : '−'}${formatWeight(Math.abs(changeKg), unit)}`;
   return `${change} since ${formatDate(previous.date, today)}`;
+}
+
+/** The completion of the entry's current `nextDueDate`. */
+export function findEntryCompletion(records: GroupRecords, entry: HealthEntry): Completion | undefined {
+  return listByAnimal(records.healthCompletions, entry.animalId).find(
+    ({ healthEntryId, dueDate }) => healthEntryId === entry.id && dueDate === entry.nextDueDate,
+  );
 }
 
 /** Entries that are due by `today` come first; otherwise the newest does. */

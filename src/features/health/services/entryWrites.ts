@@ -54,3 +54,16 @@ export function buildCheckOffWrites(
     payload: { completions: chunk },
   }));
 }
+
+/** The writes that revert one write of `buildCreationWrites` or `buildCheckOffWrites`. */
+export function buildUndoWrites(write: Write): Write[] {
+  if (write.kind === 'createHealthEntries')
+    return [{ kind: 'deleteHealthEntries', payload: { ids: write.payload.entries.map(({ id }) => id) } }];
+  if (write.kind !== 'createCompletions') return [];
+
+  const { completions } = write.payload;
+  const entryIds = completions.flatMap(({ newHealthEntry }) => newHealthEntry?.id ?? []);
+  const writes: Write[] = [{ kind: 'deleteCompletions', payload: { ids: completions.map(({ id }) => id) } }];
+  if (entryIds.length > 0) writes.push({ kind: 'deleteHealthEntries', payload: { ids: entryIds } });
+  return writes;
+}
