@@ -18,7 +18,9 @@ import { useLocalDay } from '@/services/device/ClockContext';
 import { useGroupRecords } from '@/services/sync/hooks';
 
 import { ProfileTab } from '../components/ProfileTab';
-import { formatAge, SEX_LABELS } from '../services/animalLabels';
+import { formatAge, getAgeDate, SEX_LABELS } from '../services/animalLabels';
+
+const LONG_NAME_LENGTH = 16;
 
 const TABS = {
   Profile: ProfileTab,
@@ -35,7 +37,8 @@ const TAB_OPTIONS = (Object.keys(TABS) as AnimalTabName[]).map((name) => ({ valu
 export function AnimalDetailScreen({
   route,
 }: StaticScreenProps<{ animalId: string; tab?: AnimalTabName }>): ReactNode {
-  const animal = useGroupRecords().animals.get(route.params.animalId);
+  const records = useGroupRecords();
+  const animal = records.animals.get(route.params.animalId);
   const { today } = useLocalDay();
   const [tabName, setTabName] = useState(route.params.tab ?? 'Profile');
   if (!animal) return <MissingRecordScreen recordName="animal" />;
@@ -45,14 +48,18 @@ export function AnimalDetailScreen({
       <View style={styles.identity}>
         <AnimalAvatar animal={animal} size={84} ringWidth={3} />
         <View style={styles.names}>
-          <StyledText role="heading" variant="screenTitle" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+          <StyledText
+            role="heading"
+            variant={animal.name.length > LONG_NAME_LENGTH ? 'sheetTitle' : 'screenTitle'}
+            maxFontSizeMultiplier={1.3}
+          >
             {animal.name}
           </StyledText>
-          <StyledText variant="control" color="textSecondary">
+          <StyledText variant="control" color="textSecondary" maxFontSizeMultiplier={1.5}>
             {joinDetails([
               animal.breed ?? animal.species,
               animal.sex !== 'unknown' && SEX_LABELS[animal.sex],
-              animal.birthDate && formatAge(animal.birthDate, today),
+              animal.birthDate && formatAge(animal.birthDate, getAgeDate(records, animal.id, today)),
             ])}
           </StyledText>
         </View>

@@ -1,11 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getOpenArchivePeriod } from '@domain/animals';
 import { countOverdueItemsByAnimal } from '@domain/dueItems';
+import type { Animal } from '@domain/records';
 import { formatCount } from '@domain/text';
 import { Button } from '@/components/common/Button';
 import { CardSegment } from '@/components/common/Card';
@@ -36,6 +38,8 @@ export function AnimalsScreen(): ReactNode {
   const canEdit = usePermission('editRecords');
   const refreshProps = usePullToRefresh();
   const selection = useAnimalSelection();
+  const listRef = useRef<FlashListRef<Animal>>(null);
+  useScrollToTop(listRef);
   const [filter, setFilter] = useState(createListFilter('active'));
   const list = useMemo(() => buildAnimalList(records, filter), [records, filter]);
   const overdueCounts = useMemo(() => countOverdueItemsByAnimal(records, today), [records, today]);
@@ -86,6 +90,7 @@ export function AnimalsScreen(): ReactNode {
       }
     >
       <FlashList
+        ref={listRef}
         {...refreshProps}
         data={visibleAnimals}
         keyExtractor={({ id }) => id}

@@ -12,6 +12,7 @@ test.each([
   ['ZOE', ['Zoë']],
   ['clövér', ['Clover']],
   ['017', ['Zoë']],
+  ['Tag 017', ['Zoë']],
   ['epagneul', ['Duke']],
   ['goat', ['Zoë', 'Clover']],
   ['orch', ['Clover']],
@@ -21,6 +22,15 @@ test.each([
   ['  ', ['Zoë', 'Clover', 'Duke']],
 ])('searching for %j finds %j', (query, expectedNames) => {
   expect(searchAnimals(animals, query).map(({ name }) => name)).toEqual(expectedNames);
+});
+
+test('a phrase leaves out the animals that only contain its words', () => {
+  const herd = [
+    { name: 'Ada', location: 'Pen 2' },
+    { name: 'Bea', location: 'Pen 21' },
+    { name: 'Cleo', location: 'Pen 3', tagId: '1002' },
+  ].map((fields) => builder.addAnimal(fields));
+  expect(searchAnimals(herd, 'pen 2').map(({ name }) => name)).toEqual(['Ada']);
 });
 
 test('species filters list each species once, the most frequent first', () => {

@@ -4,23 +4,33 @@ import { normalizeText } from '@domain/text';
 
 const searchTextsByAnimal = new WeakMap<Animal, string>();
 
+/** One line per field, with a space on each side, so that a phrase matches whole words of one field. */
 function getSearchText(animal: Animal): string {
   let searchText = searchTextsByAnimal.get(animal);
   if (searchText === undefined) {
-    searchText = normalizeText(
-      [animal.name, animal.tagId, animal.breed, animal.species, animal.location].join(' '),
-    );
+    const fields = [animal.name, animal.tagId, animal.breed, animal.species, animal.location];
+    searchText = ` ${normalizeText(fields.join(' \n '))} `;
     searchTextsByAnimal.set(animal, searchText);
   }
   return searchText;
 }
 
-/** Keeps the animals that match every word of `query`, ignoring case and accents. */
+/**
+ * Keeps the animals that match every word of `query`, ignoring case and accents. If some match several words as
+ * a phrase, only those are kept: "pen 2" finds neither pen 12 nor tag 1002 in pen 3.
+ */
 export function searchAnimals(animals: readonly Animal[], query: string): readonly Animal[] {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
-  return words.length === 0
-    ? animals
-    : animals.filter((animal) => words.every((word) => getSearchText(animal).includes(word)));
+  // Rows show a tag as "Tag 0412".
+  const words = normalizeText(query)
+    .replace(/^tag\s+/, '')
+    .split(/\s+/)
+    .filter(Boolean);
+  if (words.length === 0) return animals;
+
+  const wordMatches = animals.filter((animal) => words.every((word) => getSearchText(animal).includes(word)));
+  const phrase = ` ${words.join(' ')} `;
+  const phraseMatches = wordMatches.filter((animal) => getSearchText(animal).includes(phrase));
+  return words.length > 1 && phraseMatches.length > 0 ? phraseMatches : wordMatches;
 }
 
 export type FacetField = 'species' | 'location';

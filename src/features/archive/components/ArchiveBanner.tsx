@@ -36,7 +36,9 @@ export function ArchiveBanner({ animal }: { animal: Animal }): ReactNode {
       <View style={styles.row}>
         <IconCircle icon={icon} tone={tone} />
         <View style={styles.text}>
-          <StyledText variant="bodyStrong">{describePeriod(period, today)}</StyledText>
+          <StyledText variant="bodyStrong" maxFontSizeMultiplier={1.5}>
+            {describePeriod(period, today)}
+          </StyledText>
           <StyledText variant="detail" color="textSecondary">
             {hasDied
               ? `Everything about ${animal.name} is kept here.`
@@ -76,5 +78,5 @@ const styles = StyleSheet.create({
   card: { paddingVertical: SPACE.md, paddingRight: SPACE.sm, gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   text: { flex: 1, paddingLeft: SPACE.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.xs },
 });

@@ -27,6 +27,9 @@ type ArchiveFormSheetProps = {
   defaultValues: ArchiveFormValues;
   dateBounds: DateBounds;
   submitLabel: string;
+  isSubmitDisabled?: boolean;
+  /** Shown above the button, where it is visible at any scroll position. */
+  warning?: string | null;
   /** Resolves with whether the values were saved. `onClose` follows a success. */
   onSubmit: (values: ArchiveFormValues) => Promise<boolean>;
   onClose: () => void;
@@ -40,6 +43,8 @@ export function ArchiveFormSheet({
   defaultValues,
   dateBounds,
   submitLabel,
+  isSubmitDisabled,
+  warning,
   onSubmit,
   onClose,
   renderDetails,
@@ -62,7 +67,13 @@ export function ArchiveFormSheet({
   const footer = (
     <>
       {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
-      <Button label={submitLabel} isBusy={isSubmitting} onPress={handleSubmit(saveValues)} />
+      {warning ? <Notice message={warning} /> : null}
+      <Button
+        label={submitLabel}
+        isDisabled={isSubmitDisabled}
+        isBusy={isSubmitting}
+        onPress={handleSubmit(saveValues)}
+      />
     </>
   );
 

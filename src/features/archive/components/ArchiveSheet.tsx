@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useMemo } from 'react';
 
+import { getOpenArchivePeriod } from '@domain/animals';
 import { getLastReturnDate } from '@domain/archiveChanges';
 import type { DateString } from '@domain/dates';
 import type { Animal } from '@domain/records';
@@ -8,6 +8,7 @@ import { Notice } from '@/components/common/Notice';
 import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useDevice } from '@/services/device/DeviceContext';
+import { useSession } from '@/services/session/SessionContext';
 import { useGroupRecords } from '@/services/sync/hooks';
 
 import { useEnqueueWithUndo } from '../hooks/useEnqueueWithUndo';
@@ -25,12 +26,19 @@ export type ArchiveSheetProps = {
   onClose: () => void;
 };
 
-export function ArchiveSheet({ animals, onSaved, onClose }: ArchiveSheetProps): ReactNode {
+export function ArchiveSheet({ animals: chosenAnimals, onSaved, onClose }: ArchiveSheetProps): ReactNode {
   const records = useGroupRecords();
   const { today } = useLocalDay();
   const { createId } = useDevice();
   const enqueueWithUndo = useEnqueueWithUndo();
-  const effects = useMemo(() => getArchiveEffects(records, animals, today), [records, animals, today]);
+  const { userId } = useSession();
+  // Another member can archive some of the animals while the sheet is open.
+  const animalsArchivedByOthers = chosenAnimals.filter(({ id }) => {
+    const period = getOpenArchivePeriod(records, id);
+    return period && period.archivedBy !== userId;
+  });
+  const animals = chosenAnimals.filter((animal) => !animalsArchivedByOthers.includes(animal));
+  const effects = getArchiveEffects(records, animals, today);
 
   async function archiveAnimals(values: ArchiveFormValues): Promise<boolean> {
     const writes = buildArchiveWrites(animals, values, createId);
@@ -54,10 +62,16 @@ export function ArchiveSheet({ animals, onSaved, onClose }: ArchiveSheetProps): 
 
   return (
     <ArchiveFormSheet
-      title={`Archive ${describeAnimals(animals)}`}
+      title={`Archive ${describeAnimals(chosenAnimals)}`}
       defaultValues={{ reason: null, startDate: today, note: '' }}
       dateBounds={{ maximumDate: today }}
       submitLabel="Archive"
+      isSubmitDisabled={animals.length === 0}
+      warning={
+        animalsArchivedByOthers.length > 0
+          ? `Someone else has just archived ${describeAnimals(animalsArchivedByOthers)}. Their details are kept.`
+          : null
+      }
       onSubmit={archiveAnimals}
       onClose={onClose}
       renderDetails={({ reason, startDate }) => (

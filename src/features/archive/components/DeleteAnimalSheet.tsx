@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { getOpenArchivePeriod } from '@domain/animals';
 import type { Animal } from '@domain/records';
+import { listAnimalRoutines } from '@domain/schedule';
 import { Button } from '@/components/common/Button';
 import { ListSkeleton } from '@/components/common/ListSkeleton';
 import { Notice } from '@/components/common/Notice';
@@ -26,6 +27,9 @@ export function DeleteAnimalSheet({ animal, onArchive, onClose }: DeleteAnimalSh
   const { careCountQuery, deletion } = useAnimalDeletion(animal);
   const [hasChosenArchive, setHasChosenArchive] = useState(false);
   const isArchived = getOpenArchivePeriod(records, animal.id) !== undefined;
+  const hasSharedRoutine = listAnimalRoutines(records, animal.id).some(({ assignments }) =>
+    assignments.some(({ animalId }) => animalId !== animal.id),
+  );
   const error = deletion.error ?? careCountQuery.error;
 
   const footer = (
@@ -62,7 +66,10 @@ export function DeleteAnimalSheet({ animal, onArchive, onClose }: DeleteAnimalSh
       </StyledText>
       {careCountQuery.isPending && <ListSkeleton rowCount={2} />}
       {careCountQuery.isSuccess && (
-        <FieldFrame label="What will be lost" hint="Routines shared with other animals carry on.">
+        <FieldFrame
+          label="What will be lost"
+          hint={hasSharedRoutine ? 'Routines shared with other animals carry on.' : undefined}
+        >
           <EffectList
             lines={describeDeletionLosses(records, animal, careCountQuery.data)}
             iconColor="danger"
