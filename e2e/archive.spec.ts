@@ -1,11 +1,12 @@
 import {
   archiveAnimals,
   chooseAnimalAction,
+  createGroupWithRoutine,
   createNote,
   createPastCompletions,
-  createVaccine,
   openAnimal,
 } from './support/archive';
+import { createHealthEntry } from './support/healthRecords';
 import {
   expect,
   fillField,
@@ -17,13 +18,7 @@ import {
   tapTab,
   test,
 } from './support/phone';
-import { addMember, createAnimal, createGroup, createRoutine, getDate, listRecords } from './support/server';
-
-async function createScenario(routineFields = {}) {
-  const group = await createGroup();
-  const animal = await createAnimal(group);
-  return { group, animal, routine: await createRoutine(group, [animal], routineFields) };
-}
+import { addMember, callApi, createAnimal, createRoutine, getDate, listRecords } from './support/server';
 
 const pollRecords = (group, type) => expect.poll(() => listRecords(group, type));
 const findCheckbox = (page, name) => findControl(page, 'checkbox', name);
@@ -36,8 +31,8 @@ async function showToday(page) {
 test('acceptance 7: items leave Today and come back, and the health history is unchanged', async ({
   openPhone,
 }) => {
-  const { group, animal } = await createScenario();
-  await createVaccine(group, animal);
+  const { group, animal } = await createGroupWithRoutine();
+  await createHealthEntry(group, animal, { title: 'Rabies' });
   const expectedEntries = await listRecords(group, 'healthEntries');
   const page = await openPhone(group.owner);
   await expect(findCheckbox(page, 'Feed for Pip')).toBeVisible();
@@ -62,7 +57,7 @@ test('acceptance 7: items leave Today and come back, and the health history is u
 });
 
 test('archiving offline survives a restart and reaches the server', async ({ openPhone }) => {
-  const { group } = await createScenario();
+  const { group } = await createGroupWithRoutine();
   const page = await openPhone(group.owner);
   await openAnimal(page, 'Pip');
   await setAirplaneMode(page, true);
@@ -83,7 +78,7 @@ test('archiving offline survives a restart and reaches the server', async ({ ope
 });
 
 test('Undo leaves no period', async ({ openPhone }) => {
-  const { group } = await createScenario();
+  const { group } = await createGroupWithRoutine();
   const page = await openPhone(group.owner);
   await openAnimal(page, 'Pip');
   await chooseAnimalAction(page, 'Archive');
@@ -94,7 +89,7 @@ test('Undo leaves no period', async ({ openPhone }) => {
 });
 
 test('all animals in a filter are archived in one action', async ({ openPhone }) => {
-  const { group } = await createScenario();
+  const { group } = await createGroupWithRoutine();
   const hens = await Promise.all(
     [1, 2, 3, 4].map((index) => createAnimal(group, { name: `Hen ${index}`, species: 'Chicken' })),
   );
@@ -112,7 +107,7 @@ test('all animals in a filter are archived in one action', async ({ openPhone })
 });
 
 test('a routine switched off stays off after unarchiving', async ({ openPhone }) => {
-  const { group, animal } = await createScenario();
+  const { group, animal } = await createGroupWithRoutine();
   await createRoutine(group, [animal], { title: 'Eye drops' });
   await archiveAnimals(group, [animal]);
   const page = await openPhone(group.owner);
@@ -126,7 +121,7 @@ test('a routine switched off stays off after unarchiving', async ({ openPhone })
 });
 
 test('Undo after unarchiving restores the period', async ({ openPhone }) => {
-  const { group, animal } = await createScenario();
+  const { group, animal } = await createGroupWithRoutine();
   await archiveAnimals(group, [animal], { reason: 'sold' });
   const page = await openPhone(group.owner);
   await openAnimal(page, 'Pip', 'Archived');
@@ -138,7 +133,7 @@ test('Undo after unarchiving restores the period', async ({ openPhone }) => {
 });
 
 test('the reason and date are corrected later', async ({ openPhone }) => {
-  const { group, animal } = await createScenario();
+  const { group, animal } = await createGroupWithRoutine();
   await archiveAnimals(group, [animal], { reason: 'sold', note: 'Market day' });
   const page = await openPhone(group.owner);
   await openAnimal(page, 'Pip', 'Archived');
@@ -152,7 +147,7 @@ test('the reason and date are corrected later', async ({ openPhone }) => {
 });
 
 test('a search among active animals points to an archived match', async ({ openPhone }) => {
-  const { group } = await createScenario();
+  const { group } = await createGroupWithRoutine();
   await archiveAnimals(group, [await createAnimal(group, { name: 'Chloé' })], { reason: 'adopted' });
   const page = await openPhone(group.owner);
   await tapTab(page, 'Animals');
@@ -162,7 +157,7 @@ test('a search among active animals points to an archived match', async ({ openP
 });
 
 test('a viewer reads an archived animal and its history, and can change neither', async ({ openPhone }) => {
-  const { group, animal } = await createScenario();
+  const { group, animal } = await createGroupWithRoutine();
   await archiveAnimals(group, [animal]);
   const page = await openPhone(await addMember(group, 'viewer'));
   await openAnimal(page, 'Pip', 'Archived');
@@ -174,7 +169,7 @@ test('a viewer reads an archived animal and its history, and can change neither'
 test('the delete confirmation counts old care too, and deleting returns to the list', async ({
   openPhone,
 }) => {
-  const { group, animal, routine } = await createScenario({ startDate: getDate(-100) });
+  const { group, animal, routine } = await createGroupWithRoutine({ startDate: getDate(-100) });
   await createPastCompletions(group, routine, animal, [1, 90]);
   await createNote(group, animal, 'Shy');
   const page = await openPhone(group.owner);
@@ -188,7 +183,7 @@ test('the delete confirmation counts old care too, and deleting returns to the l
 });
 
 test('offline, the delete confirmation offers only Archive', async ({ openPhone }) => {
-  const { group } = await createScenario();
+  const { group } = await createGroupWithRoutine();
   const page = await openPhone(group.owner);
   await openAnimal(page, 'Pip');
   await setAirplaneMode(page, true);
@@ -200,7 +195,7 @@ test('offline, the delete confirmation offers only Archive', async ({ openPhone 
 });
 
 test('several archived animals are unarchived in one action', async ({ openPhone }) => {
-  const { group, animal } = await createScenario();
+  const { group, animal } = await createGroupWithRoutine();
   await archiveAnimals(group, [animal, await createAnimal(group, { name: 'Bo' })]);
   const page = await openPhone(group.owner);
   await tapTab(page, 'Animals');
@@ -213,7 +208,7 @@ test('several archived animals are unarchived in one action', async ({ openPhone
 });
 
 test('a period archived by mistake is removed later', async ({ openPhone }) => {
-  const { group, animal } = await createScenario();
+  const { group, animal } = await createGroupWithRoutine();
   await archiveAnimals(group, [animal]);
   const page = await openPhone(group.owner);
   await openAnimal(page, 'Pip', 'Archived');
@@ -223,8 +218,59 @@ test('a period archived by mistake is removed later', async ({ openPhone }) => {
   await pollRecords(group, 'archivePeriods').toEqual([]);
 });
 
+test('archiving the last animals of the filtered species shows the remaining ones', async ({ openPhone }) => {
+  const { group } = await createGroupWithRoutine();
+  await createAnimal(group, { name: 'Hazel', species: 'Chicken' });
+  const page = await openPhone(group.owner);
+  await tapTab(page, 'Animals');
+  await findControl(page, 'radio', 'Chickens').click();
+  await tapButton(page, 'Select');
+  await tapButton(page, 'Select all');
+  await tapButton(page, /^Archive$/);
+  await tapButton(page, /^Archive$/);
+  await expect(findControl(page, 'button', 'Pip')).toBeVisible();
+});
+
+test('the open sheet says when another member has archived the animal', async ({ openPhone }) => {
+  const { group, animal } = await createGroupWithRoutine();
+  const page = await openPhone(await addMember(group, 'editor'));
+  await openAnimal(page, 'Pip');
+  await chooseAnimalAction(page, 'Archive');
+  await archiveAnimals(group, [animal], { reason: 'died' });
+  await expect(findText(page, 'Someone else has just archived Pip')).toBeVisible();
+  await expect(findControl(page, 'button', /^Archive$/)).toBeDisabled();
+});
+
+test('an animal that died keeps the age that it reached', async ({ openPhone }) => {
+  const { group } = await createGroupWithRoutine();
+  const animal = await createAnimal(group, { name: 'Biscuit', birthDate: '2010-03-01' });
+  await archiveAnimals(group, [animal], { reason: 'died', date: '2019-06-01' });
+  const page = await openPhone(group.owner);
+  await openAnimal(page, 'Biscuit', 'Archived');
+  await expect(findText(page, 'Rabbit · 9 years')).toBeVisible();
+});
+
+test("an archived animal's form offers no routines", async ({ openPhone }) => {
+  const { group, animal } = await createGroupWithRoutine();
+  await archiveAnimals(group, [animal]);
+  const page = await openPhone(group.owner);
+  await openAnimal(page, 'Pip', 'Archived');
+  await tapButton(page, 'Edit profile');
+  await expect(findControl(page, 'textbox', 'Name')).toBeVisible();
+  await expect(findCheckbox(page, 'Feed')).toBeHidden();
+});
+
+test('the open form says when the animal has been deleted', async ({ openPhone }) => {
+  const { group, animal } = await createGroupWithRoutine();
+  const page = await openPhone(await addMember(group, 'editor'));
+  await openAnimal(page, 'Pip');
+  await tapButton(page, 'Edit profile');
+  await callApi(group.owner, 'DELETE', `/animals/${animal.id}`);
+  await expect(findText(page, 'Pip has been deleted')).toBeVisible();
+});
+
 test('one health entry is logged for the selected animals', async ({ openPhone }) => {
-  const { group } = await createScenario();
+  const { group } = await createGroupWithRoutine();
   await createAnimal(group, { name: 'Bo' });
   const page = await openPhone(group.owner);
   await tapTab(page, 'Animals');

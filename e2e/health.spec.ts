@@ -129,7 +129,7 @@ test('an entry is edited and then deleted', async ({ openPhone }) => {
   await expect.poll(() => listEntries(group)).toMatchObject([{ dose: '2 ml' }]);
   await tapButton(page, 'Delete entry');
   await tapButton(page, /^Delete$/);
-  await expect(findText(page, 'No health records yet')).toBeVisible();
+  await expect(findText(page, 'No health records')).toBeVisible();
   await expect.poll(() => listEntries(group)).toEqual([]);
 });
 
@@ -189,7 +189,7 @@ test('the open form says when another member has given the dose', async ({ openP
   await expect(findText(page, 'Already done by Sam for Duke')).toBeVisible();
 });
 
-test('a vaccine due for five animals is checked off in one form', async ({ openPhone }) => {
+async function checkOffFiveVaccines(openPhone) {
   const { group } = await createGroupWithDog();
   for (const name of ['Ash', 'Bay', 'Elm', 'Fir', 'Oak'])
     await createHealthEntry(group, await createAnimal(group, { name, species: 'Sheep' }), {
@@ -200,6 +200,57 @@ test('a vaccine due for five animals is checked off in one form', async ({ openP
   await tapButton(page, 'Check off 5');
   await tapButton(page, 'Save entry');
   await expect.poll(() => listEntries(group)).toHaveLength(10);
+  return { group, page };
+}
+
+test('a vaccine due for five animals is checked off in one form', async ({ openPhone }) => {
+  const { group } = await checkOffFiveVaccines(openPhone);
+  expect(await listRecords(group, 'completions')).toHaveLength(5);
+});
+
+test('Undo after checking off five vaccines removes the new entries and the check-offs', async ({
+  openPhone,
+}) => {
+  const { group, page } = await checkOffFiveVaccines(openPhone);
+  await tapButton(page, 'Undo');
+  await expect.poll(() => listEntries(group)).toHaveLength(5);
+  expect(await listRecords(group, 'completions')).toEqual([]);
+});
+
+test('Undo removes an entry logged for several animals', async ({ openPhone }) => {
+  const { group } = await createGroupWithDog();
+  await createAnimal(group, { name: 'Rex', species: 'Dog' });
+  const page = await openHealthTab(openPhone, group.owner);
+  await tapButton(page, 'Add entry');
+  await tapButton(page, 'Choose animals');
+  await findControl(page, 'checkbox', 'Rex').click();
+  await tapButton(page, /^Done$/);
+  await fillField(page, 'Vaccine', 'Parvo');
+  await tapButton(page, 'Save entry');
+  await expect.poll(() => listEntries(group)).toHaveLength(2);
+  await tapButton(page, 'Undo');
+  await expect.poll(() => listEntries(group)).toEqual([]);
+});
+
+test('an item marked done by mistake is unchecked from its entry', async ({ openPhone }) => {
+  const { page } = await openDueVaccine(openPhone);
+  await tapButton(page, 'Just mark done');
+  await openAnimalTab(page, 'Duke', 'Health');
+  await tapButton(page, 'Rabies');
+  await tapButton(page, 'Follow-up done by Alex');
+  await tapButton(page, 'Uncheck');
+  await expect(findControl(page, 'button', 'Check off')).toBeVisible();
+});
+
+test('an entry dated tomorrow, from a time zone that is ahead, can be edited', async ({ openPhone }) => {
+  const { group, animal } = await createGroupWithDog();
+  await createHealthEntry(group, animal, { title: 'Rabies', date: getDate(1) });
+  const page = await openHealthTab(openPhone, group.owner);
+  await tapButton(page, 'Rabies');
+  await tapButton(page, 'Edit entry');
+  await fillField(page, 'Dose', '2 ml');
+  await tapButton(page, 'Save entry');
+  await expect.poll(() => listEntries(group)).toMatchObject([{ dose: '2 ml' }]);
 });
 
 test('a viewer reads an entry and has no way to change it', async ({ openPhone }) => {

@@ -1,12 +1,14 @@
 import dayjs from 'dayjs';
 
 import {
+  archiveAnimals,
   chooseAnimalAction,
+  createGroupWithRoutine,
   createNote,
   createPastCompletions,
-  createVaccine,
   openAnimal,
 } from './support/archive';
+import { createDocument, createHealthEntry, drawPhoto, PDF_FILE } from './support/healthRecords';
 import {
   expect,
   fillField,
@@ -17,19 +19,10 @@ import {
   tapTab,
   test,
 } from './support/phone';
-import {
-  createAnimal,
-  createCompletion,
-  createGroup,
-  createRoutine,
-  getDate,
-  listRecords,
-} from './support/server';
+import { createCompletion, getDate, listRecords } from './support/server';
 
-async function createScenario() {
-  const group = await createGroup();
-  const animal = await createAnimal(group);
-  const routine = await createRoutine(group, [animal], { startDate: getDate(-900) });
+async function createGroupWithOldCare() {
+  const { group, animal, routine } = await createGroupWithRoutine({ startDate: getDate(-900) });
   await createPastCompletions(group, routine, animal, [1, 400, 800]);
   return { group, animal, routine };
 }
@@ -42,9 +35,7 @@ async function openHistory(page) {
 const findCareRows = (page) => page.getByRole('button', { name: /^Feed.*Done by Alex/ });
 
 test('scrolling pages back through five years of daily care', async ({ openPhone }) => {
-  const group = await createGroup();
-  const animal = await createAnimal(group);
-  const routine = await createRoutine(group, [animal], { startDate: getDate(-1826) });
+  const { group, animal, routine } = await createGroupWithRoutine({ startDate: getDate(-1826) });
   const daysAgoList = Array.from({ length: 1826 }, (_, index) => index + 1);
   await createPastCompletions(group, routine, animal, daysAgoList.slice(0, 1000));
   await createPastCompletions(group, routine, animal, daysAgoList.slice(1000));
@@ -64,7 +55,7 @@ test('scrolling pages back through five years of daily care', async ({ openPhone
 });
 
 test('pages already seen stay readable offline after a restart', async ({ openPhone }) => {
-  const page = await openPhone((await createScenario()).group.owner);
+  const page = await openPhone((await createGroupWithOldCare()).group.owner);
   await openHistory(page);
   await expect(findCareRows(page)).toHaveCount(3);
   await setAirplaneMode(page, true);
@@ -75,7 +66,7 @@ test('pages already seen stay readable offline after a restart', async ({ openPh
 });
 
 test('care that was never seen is reported offline, and loads on reconnecting', async ({ openPhone }) => {
-  const page = await openPhone((await createScenario()).group.owner);
+  const page = await openPhone((await createGroupWithOldCare()).group.owner);
   await openAnimal(page, 'Pip');
   await setAirplaneMode(page, true);
   await chooseAnimalAction(page, 'History');
@@ -86,7 +77,7 @@ test('care that was never seen is reported offline, and loads on reconnecting', 
 });
 
 test("the total includes old care and follows another phone's check-off", async ({ openPhone }) => {
-  const { group, animal, routine } = await createScenario();
+  const { group, animal, routine } = await createGroupWithOldCare();
   const page = await openPhone(group.owner);
   await openHistory(page);
   const total = findText(page, /^care tasks$/).locator('..');
@@ -96,8 +87,12 @@ test("the total includes old care and follows another phone's check-off", async 
 });
 
 test('the Health filter shows an entry of any age, which opens its detail', async ({ openPhone }) => {
-  const { group, animal } = await createScenario();
-  await createVaccine(group, animal, { date: getDate(-1500), vetName: 'Riverside Vets' });
+  const { group, animal } = await createGroupWithOldCare();
+  await createHealthEntry(group, animal, {
+    title: 'Rabies',
+    date: getDate(-1500),
+    vetName: 'Riverside Vets',
+  });
   const page = await openPhone(group.owner);
   await openHistory(page);
   await findControl(page, 'radio', 'Health').click();
@@ -106,8 +101,40 @@ test('the Health filter shows an entry of any age, which opens its detail', asyn
   await expect(findText(page, 'Riverside Vets')).toBeVisible();
 });
 
+test('a PDF opens from its row', async ({ openPhone }) => {
+  const { group, animal } = await createGroupWithRoutine();
+  await createDocument(group, animal, PDF_FILE);
+  const page = await openPhone(group.owner);
+  await openHistory(page);
+  const download = page.waitForEvent('download');
+  await tapButton(page, PDF_FILE.name);
+  expect((await download).suggestedFilename()).toBe(PDF_FILE.name);
+});
+
+test('an image document opens in the viewer from its row', async ({ openPhone }) => {
+  const { group, animal } = await createGroupWithRoutine();
+  const page = await openPhone(group.owner);
+  const photo = await drawPhoto(page);
+  await createDocument(group, animal, photo);
+  await openHistory(page);
+  await tapButton(page, photo.name);
+  await expect(page.getByRole('img', { name: photo.name }).last()).toHaveJSProperty('naturalWidth', 1200);
+});
+
+test('the unarchive sheet stays open when the layout becomes compact', async ({ openPhone }) => {
+  const { group, animal } = await createGroupWithRoutine();
+  await archiveAnimals(group, [animal]);
+  const page = await openPhone(group.owner);
+  await openAnimal(page, 'Pip', 'Archived');
+  await tapButton(page, 'View history');
+  await tapButton(page, 'Unarchive');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await findControl(page, 'switch', 'Feed').click();
+  await expect(findControl(page, 'switch', 'Feed')).not.toBeChecked();
+});
+
 test('an editor adds, edits and deletes a note', async ({ openPhone }) => {
-  const { group, animal } = await createScenario();
+  const { group, animal } = await createGroupWithOldCare();
   await createNote(group, animal, 'Older note', { date: getDate(-5) });
   const listTexts = async () => (await listRecords(group, 'animalNotes')).map(({ text }) => text).sort();
   const page = await openPhone(group.owner);

@@ -1,6 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
-import { chooseFiles, createGroupWithDog, drawPhoto, openAnimalTab, PDF_FILE } from './support/healthRecords';
+import {
+  chooseFiles,
+  createDocument,
+  createGroupWithDog,
+  drawPhoto,
+  openAnimalTab,
+  PDF_FILE,
+} from './support/healthRecords';
 import {
   expect,
   fillField,
@@ -12,7 +19,7 @@ import {
   tapTab,
   test,
 } from './support/phone';
-import { createGroup, listRecords } from './support/server';
+import { callApi, createGroup, listRecords } from './support/server';
 
 const listPhotoIds = async (group) => (await listRecords(group, 'animals'))[0]?.photoIds;
 const listDocuments = (group) => listRecords(group, 'documents');
@@ -61,8 +68,41 @@ test('offline, the profile saves and its photo can be retried later', async ({ o
   await tapButton(page, 'Pip');
 
   await setAirplaneMode(page, false);
-  await tapButton(page, 'Try again');
+  await tapButton(page, '1 photo of Pip not sent');
   await expect.poll(() => listPhotoIds(group)).toHaveLength(1);
+});
+
+async function takePhotoOffline(openPhone) {
+  const { group, page } = await openDogTab(openPhone, 'Profile');
+  await setAirplaneMode(page, true);
+  await chooseFiles(page, 'Add photos', 'Take a photo', await drawPhoto(page));
+  await expect(findText(page, 'The photo is kept on this phone')).toBeVisible();
+  return { group, page };
+}
+
+test('an unsent photo survives a restart and is sent from the Animals tab', async ({ openPhone }) => {
+  const { group, page } = await takePhotoOffline(openPhone);
+  await setAirplaneMode(page, false);
+  await page.reload();
+  await tapTab(page, 'Animals');
+  await tapButton(page, '1 photo of Duke not sent');
+  await expect.poll(() => listPhotoIds(group)).toHaveLength(1);
+});
+
+test('an unsent photo is discarded after a confirmation', async ({ openPhone }) => {
+  const { page } = await takePhotoOffline(openPhone);
+  await tapButton(page, 'Remove photo');
+  await tapButton(page, 'Discard photo');
+  await expect(findText(page, 'not sent')).toBeHidden();
+});
+
+test('a photo is sent again with the same idempotency key', async ({ openPhone }) => {
+  const { page } = await openDogTab(openPhone, 'Profile');
+  const getUploadKey = async () => (await page.waitForRequest('**/photos')).headers()['idempotency-key'];
+  await setAirplaneMode(page, true);
+  const [firstKey] = await Promise.all([getUploadKey(), addPhotos(page, 1)]);
+  const [secondKey] = await Promise.all([getUploadKey(), tapButton(page, '1 photo of Duke not sent')]);
+  expect([firstKey, secondKey]).toEqual([expect.any(String), firstKey]);
 });
 
 test('no photo can be added after the tenth', async ({ openPhone }) => {
@@ -111,6 +151,19 @@ test('a PDF with a non-ASCII name opens unchanged', async ({ openPhone }) => {
   expect(await readFile(await (await download).path())).toEqual(PDF_FILE.buffer);
 });
 
+test('a document deleted since the last sync says so when it is opened', async ({ openPhone }) => {
+  const { group, animal } = await createGroupWithDog();
+  const { id } = await createDocument(group, animal, PDF_FILE);
+  const page = await openPhone(group.owner, {
+    // Leaves the long poll unanswered, so that the deletion does not arrive.
+    beforeLaunch: (phone) => phone.route(/timeoutSeconds=[1-9]/, () => undefined),
+  });
+  await openAnimalTab(page, 'Duke', 'Documents');
+  await callApi(group.owner, 'DELETE', `/documents/${id}`);
+  await tapButton(page, PDF_FILE.name);
+  await expect(findText(page, 'This document was deleted')).toBeVisible();
+});
+
 test('a document is renamed and then deleted', async ({ openPhone }) => {
   const { group, page } = await openDogTab(openPhone, 'Documents');
   await uploadDocument(page);
@@ -123,7 +176,7 @@ test('a document is renamed and then deleted', async ({ openPhone }) => {
   await tapButton(page, 'Options for Contract');
   await tapButton(page, 'Delete');
   await tapButton(page, 'Delete document');
-  await expect(findText(page, 'No documents yet')).toBeVisible();
+  await expect(findText(page, 'No documents')).toBeVisible();
   expect(await listDocuments(group)).toEqual([]);
 });
 
@@ -151,7 +204,7 @@ test('offline, a document upload says that it needs a connection', async ({ open
   const { page } = await openDogTab(openPhone, 'Documents');
   await setAirplaneMode(page, true);
   await uploadDocument(page);
-  await expect(findText(page, 'Uploading needs a connection')).toBeVisible();
+  await expect(findText(page, "Uploading needs a connection. This document isn't saved yet")).toBeVisible();
 });
 
 test('a cancelled upload stores nothing', async ({ openPhone }) => {

@@ -1,11 +1,6 @@
-import {
-  archiveAnimals,
-  chooseAnimalAction,
-  createNote,
-  createVaccine,
-  openAnimal,
-} from '../support/archive';
+import { archiveAnimals, chooseAnimalAction, createNote, openAnimal } from '../support/archive';
 import { captureScreen } from '../support/captureScreen';
+import { createHealthEntry } from '../support/healthRecords';
 import {
   expect,
   fillField,
@@ -16,7 +11,15 @@ import {
   tapTab,
   test,
 } from '../support/phone';
-import { createAnimal, createGroup, createRoutine, getDate, getDemoMember } from '../support/server';
+import {
+  addMember,
+  callApi,
+  createAnimal,
+  createGroup,
+  createRoutine,
+  getDate,
+  getDemoMember,
+} from '../support/server';
 
 const RESCUE_NAME = 'Harbour Cat Rescue';
 
@@ -108,7 +111,7 @@ test('notes and long names', async ({ openPhone }) => {
     title: 'Antibiotic ear drops, both ears, after cleaning',
     startDate: getDate(-9),
   });
-  await createVaccine(group, animal, { nextDueDate: getDate(-1) });
+  await createHealthEntry(group, animal, { title: 'Rabies', date: getDate(-20), nextDueDate: getDate(-1) });
   await createNote(group, animal, 'Hides behind the sofa when the doorbell rings.\nComes out for basil.');
   const page = await openPhone(group.owner);
   await tapTab(page, 'Animals');
@@ -131,4 +134,29 @@ test('notes and long names', async ({ openPhone }) => {
   await captureScreen(page, 'history-long-name');
   await tapButton(page, 'Unarchive');
   await captureScreen(page, 'unarchive-sheet-long-name');
+});
+
+test('a new animal', async ({ openPhone }) => {
+  const page = await openPhone((await createGroup()).owner);
+  await tapTab(page, 'Animals');
+  await tapButton(page, 'Add an animal');
+  await tapButton(page, 'Save animal');
+  await captureScreen(page, 'animal-edit-errors');
+});
+
+test("another member's changes", async ({ openPhone }) => {
+  const group = await createGroup();
+  const animal = await createAnimal(group);
+  const page = await openPhone(await addMember(group, 'editor'));
+  await openAnimal(page, 'Pip');
+  await chooseAnimalAction(page, 'Archive');
+  await archiveAnimals(group, [animal], { reason: 'died' });
+  await expect(findText(page, 'Someone else')).toBeVisible();
+  await captureScreen(page, 'archive-sheet-conflict');
+  await tapButton(page, 'Close');
+  await tapTab(page, 'Health');
+  await captureScreen(page, 'animal-died-health');
+  await callApi(group.owner, 'DELETE', `/animals/${animal.id}`);
+  await expect(findText(page, 'no longer here')).toBeVisible();
+  await captureScreen(page, 'animal-missing');
 });

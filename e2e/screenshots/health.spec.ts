@@ -53,6 +53,17 @@ test('read-only and empty tabs', async ({ openPhone }) => {
   await captureScreen(page, 'documents-empty-read-only');
 });
 
+test('a completed entry', async ({ openPhone }) => {
+  const { group, animal } = await createGroupWithDog();
+  await createHealthEntry(group, animal, { title: 'Rabies', date: getDate(-365), nextDueDate: getDate() });
+  const page = await openPhone(group.owner);
+  await openAnimalTab(page, 'Duke', 'Health');
+  await tapButton(page, 'Rabies');
+  await tapButton(page, 'Check off');
+  await tapButton(page, 'Just mark done');
+  await captureScreen(page, 'health-entry-done');
+});
+
 test('weight charts', async ({ openPhone }) => {
   const { group, animal } = await createGroupWithDog({ name: 'Bruno', species: 'Cow' });
   for (let index = 0; index < 1000; index++) {
@@ -95,6 +106,12 @@ test('photos', async ({ openPhone }) => {
   await tapButton(page, 'Open photo 1');
   await expect(findText(page, "Couldn't load this image")).toBeVisible();
   await captureScreen(page, 'photo-viewer-offline');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Remove photo');
+  await captureScreen(page, 'photo-discard');
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'animals-unsent-photo');
 });
 
 test('documents', async ({ openPhone }) => {

@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { tapButton, tapTab } from './phone';
-import { callApi, getDate } from './server';
+import { callApi, createAnimal, createGroup, createRoutine, getDate } from './server';
+
+/** A household with the rabbit Pip on the daily routine Feed. */
+export async function createGroupWithRoutine(routineFields = {}) {
+  const group = await createGroup();
+  const animal = await createAnimal(group);
+  return { group, animal, routine: await createRoutine(group, [animal], routineFields) };
+}
 
 export function archiveAnimals(group, animals, fields = {}) {
   const periods = animals.map(({ id }) => ({ id: randomUUID(), animalId: id }));
@@ -16,17 +23,6 @@ export function archiveAnimals(group, animals, fields = {}) {
 export function createNote(group, animal, text, fields = {}) {
   const note = { id: randomUUID(), animalId: animal.id, date: getDate(), text, ...fields };
   return callApi(group.owner, 'POST', '/animal-notes', note);
-}
-
-export function createVaccine(group, animal, fields = {}) {
-  const entry = {
-    id: randomUUID(),
-    animalId: animal.id,
-    type: 'vaccine',
-    title: 'Rabies',
-    date: getDate(-20),
-  };
-  return callApi(group.owner, 'POST', '/health-entries', { ...entry, ...fields });
 }
 
 /** Checks off the routine's first time slot on each of the given days before today. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { tapButton, tapTab } from './phone';
-import { callApi, createAnimal, createGroup, getDate } from './server';
+import { callApi, createAnimal, createGroup, getDate, getServerUrl } from './server';
 
 export const PDF_FILE = {
   name: 'Blood test.pdf',
@@ -17,6 +17,22 @@ export async function createGroupWithDog(fields = {}) {
 export function createHealthEntry(group, animal, fields) {
   const entry = { id: randomUUID(), animalId: animal.id, type: 'vaccine', date: getDate(), ...fields };
   return callApi(group.owner, 'POST', '/health-entries', entry);
+}
+
+export async function createDocument(group, animal, { name, buffer }) {
+  const id = randomUUID();
+  const body = new FormData();
+  for (const [field, value] of Object.entries({ id, fileName: name, kind: 'vet' })) body.append(field, value);
+  body.append('file', new Blob([buffer]), name);
+  const headers = { Authorization: `Bearer ${group.owner.token}` };
+  const response = await fetch(`${getServerUrl()}/animals/${animal.id}/documents`, {
+    method: 'POST',
+    headers,
+    body,
+  });
+  if (!response.ok)
+    throw new Error(`Uploading ${name} returned ${response.status}: ${await response.text()}`);
+  return { id };
 }
 
 export async function openAnimalTab(page, animalName, tabName) {
