@@ -111,6 +111,13 @@ describe('GET /groups/:groupId/export', () => {
     expect(parseCsv((await downloadEntries(group))['animals.csv'])).toMatchObject([{ Name: `'${name}` }]);
   });
 
+  test.each(['\n', '\r'])('a cell with the bare line break %j is quoted', async (lineBreak) => {
+    const group = await createGroup();
+    const notes = `Lame in May${lineBreak}now fine`;
+    await createAnimal(group, { notes });
+    expect(strFromU8((await downloadEntries(group))['animals.csv'])).toContain(`,"${notes}",`);
+  });
+
   test('holds every record of a table larger than one page, once', async () => {
     const group = await createGroup();
     const animal = await createAnimal(group);

@@ -16,8 +16,12 @@ import { openFileIfPresent } from './storedFiles.ts';
 
 type ZipEntry = { name: string; content: Readable; isCompressed?: boolean };
 
-/** Semicolons and tabs are quoted too, because some spreadsheets split on them. */
-const CSV_OPTIONS = { escape_formulas: true, quoted_match: /[;\t]/, record_delimiter: 'windows' } as const;
+/** The library quotes only commas and CRLF. Spreadsheets also split on a bare line break, and some on semicolons and tabs. */
+const CSV_OPTIONS = {
+  escape_formulas: true,
+  quoted_match: /[\r\n;\t]/,
+  record_delimiter: 'windows',
+} as const;
 
 /** The byte order mark makes Excel read the file as UTF-8. */
 async function* formatCsv({ headers, pages }: CsvFile): AsyncGenerator<string> {
