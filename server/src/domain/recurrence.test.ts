@@ -58,6 +58,8 @@ describe('listNextDates', () => {
 test.each([
   [{ recurrence: 'weekly', weekdays: [0, 1, 5] }, 'Mon, Fri and Sun at 08:00 and 18:00'],
   [{ recurrence: 'everyNDays', intervalDays: 3 }, 'Every 3 days at 08:00 and 18:00'],
+  [{ recurrence: 'everyNDays', intervalDays: 7 }, 'Every week at 08:00 and 18:00'],
+  [{ recurrence: 'everyNDays', intervalDays: 21 }, 'Every 3 weeks at 08:00 and 18:00'],
   [{ recurrence: 'monthly', anchorDate: '2027-01-12' }, 'Monthly on the 12th at 08:00 and 18:00'],
   [{ recurrence: 'monthly' }, 'Monthly on the 31st (or the last day) at 08:00 and 18:00'],
 ])('describeSchedule puts %j into words', (fields, expectedText) => {

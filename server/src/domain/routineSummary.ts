@@ -26,6 +26,11 @@ function formatOrdinal(dayOfMonth: number): string {
   return `${dayOfMonth}${(isTeen ? undefined : ['th', 'st', 'nd', 'rd'][dayOfMonth % 10]) ?? 'th'}`;
 }
 
+function describeInterval(intervalDays: number): string {
+  const [count, unit] = intervalDays % 7 === 0 ? [intervalDays / 7, 'week'] : [intervalDays, 'day'];
+  return count === 1 ? `Every ${unit}` : `Every ${count} ${unit}s`;
+}
+
 function describeRecurrence(
   settings: ScheduleSettings,
   startDate: DateString,
@@ -42,7 +47,7 @@ function describeRecurrence(
           .map(format.formatWeekday),
       );
     case 'everyNDays':
-      return settings.intervalDays === 1 ? 'Every day' : `Every ${settings.intervalDays} days`;
+      return describeInterval(settings.intervalDays ?? 1);
     case 'monthly': {
       const dayOfMonth = getDayOfMonth(settings.anchorDate ?? startDate);
       return `Monthly on the ${formatOrdinal(dayOfMonth)}${dayOfMonth > 28 ? ' (or the last day)' : ''}`;
