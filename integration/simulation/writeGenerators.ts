@@ -25,7 +25,7 @@ const describeChange = (table, operation, id, { marker = '', isOptional = false 
   isOptional,
 });
 
-function checkOff({ farm, records, random }) {
+function checkOffItems({ farm, records, random }) {
   const dueDate = random.pickItem(DUE_DATES);
   const doneAnimalIds = [...(records.routineCompletionsByDate.get(dueDate)?.values() ?? [])].map(
     ({ animalId }) => animalId,
@@ -40,7 +40,7 @@ function checkOff({ farm, records, random }) {
   ];
 }
 
-function uncheck({ records, random }) {
+function uncheckItem({ records, random }) {
   const completion = random.pickItem(listCompletions(records));
   return completion && [buildUncheck(completion.id), describeChange('completions', 'DELETE', completion.id)];
 }
@@ -107,12 +107,12 @@ function toggleArchive({ records, animalId }) {
 
 /** Repeated entries are chosen more often. */
 export const WRITE_GENERATORS = [
-  checkOff,
-  checkOff,
-  checkOff,
-  uncheck,
-  uncheck,
-  uncheck,
+  checkOffItems,
+  checkOffItems,
+  checkOffItems,
+  uncheckItem,
+  uncheckItem,
+  uncheckItem,
   addAnimal,
   renameAnimal,
   renameAnimal,

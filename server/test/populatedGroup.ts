@@ -77,12 +77,12 @@ export async function createPopulatedGroup() {
 
 /** Searches every column of every table, so that a table added later is covered. */
 export async function listTablesContaining(text) {
-  const select = (sql, bind?) => dependencies.sequelize.query(sql, { bind, type: QueryTypes.SELECT });
-  const tables = await select(`SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`);
+  const selectRows = (sql, bind?) => dependencies.sequelize.query(sql, { bind, type: QueryTypes.SELECT });
+  const tables = await selectRows(`SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`);
   const tableNames = [];
   for (const { tablename } of tables) {
     const sql = `SELECT 1 FROM "${tablename}" AS item WHERE strpos(item::text, $text) > 0 LIMIT 1`;
-    if ((await select(sql, { text })).length > 0) tableNames.push(tablename);
+    if ((await selectRows(sql, { text })).length > 0) tableNames.push(tablename);
   }
   return tableNames;
 }

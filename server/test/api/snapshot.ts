@@ -5,10 +5,10 @@ import { QueryTypes } from 'sequelize';
 
 import { dependencies, filesDirectory } from '../testServer.ts';
 
-const select = (sql, bind?) => dependencies.sequelize.query(sql, { bind, type: QueryTypes.SELECT });
+const selectRows = (sql, bind?) => dependencies.sequelize.query(sql, { bind, type: QueryTypes.SELECT });
 
 // Read from the catalog, so that a table added later is covered.
-const scopeColumns = await select(
+const scopeColumns = await selectRows(
   `SELECT table_name AS "tableName", array_agg(column_name::text) AS "columnNames"
    FROM information_schema.columns
    WHERE table_schema = 'public' AND column_name IN ('group_id', 'user_id') GROUP BY table_name`,
@@ -35,7 +35,7 @@ export async function takeSnapshot(groups, users = []) {
   const groupIds = groups.map(({ id }) => id);
   const userIds = [...groups.map(({ owner }) => owner), ...users].map(({ id }) => id);
   const [[checksums], entries] = await Promise.all([
-    select(CHECKSUMS_SQL, { groupIds, userIds }),
+    selectRows(CHECKSUMS_SQL, { groupIds, userIds }),
     readdir(filesDirectory, { recursive: true, withFileTypes: true }),
   ]);
   const fileNames = entries
@@ -45,12 +45,12 @@ export async function takeSnapshot(groups, users = []) {
 }
 
 export async function listRecordIds(group) {
-  const tables = await select(
+  const tables = await selectRows(
     `SELECT table_name AS "tableName" FROM information_schema.columns
      WHERE table_schema = 'public' AND column_name IN ('id', 'group_id')
      GROUP BY table_name HAVING count(*) = 2 ORDER BY table_name`,
   );
   const queries = tables.map(({ tableName }) => `SELECT id FROM ${tableName} WHERE group_id = $groupId`);
-  const rows = await select(queries.join(' UNION ALL '), { groupId: group.id });
+  const rows = await selectRows(queries.join(' UNION ALL '), { groupId: group.id });
   return [group.id, group.owner.id, ...rows.map(({ id }) => id)];
 }

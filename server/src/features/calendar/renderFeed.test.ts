@@ -8,12 +8,12 @@ import { renderFeed } from './renderFeed.ts';
 const TODAY = '2027-03-12';
 const MEGABYTE = 1_000_000;
 
-function render({ records }, overrides = {}) {
+function renderRecords({ records }, overrides = {}) {
   const source = { groupId: 'group', groupName: 'Home', records, today: TODAY, timezone: 'UTC' };
   return renderFeed({ ...source, ...overrides }, new Date(`${TODAY}T12:00:00Z`));
 }
 
-const listEvents = (builder, overrides?) => parseFeed(render(builder, overrides));
+const listEvents = (builder, overrides?) => parseFeed(renderRecords(builder, overrides));
 
 function createDailyRoutine(settings = {}) {
   const builder = new RecordBuilder();
@@ -77,7 +77,7 @@ test('the feed is identical under three server time zones', () => {
   const results = ['UTC', 'Pacific/Kiritimati', 'America/Los_Angeles'].map((serverTimezone) => {
     vi.stubEnv('TZ', serverTimezone);
     // A copy bypasses the domain's memoized results.
-    const feed = render(structuredClone(builder), { timezone: 'Europe/Berlin' });
+    const feed = renderRecords(structuredClone(builder), { timezone: 'Europe/Berlin' });
     return { feed, utcOffset: new Date(TODAY).getTimezoneOffset() };
   });
   expect(new Set(results.map(({ utcOffset }) => utcOffset)).size).toBe(3);
@@ -110,7 +110,7 @@ test('a paused routine has no events', () => {
 test('notes, instructions and doses stay out of the feed', () => {
   const { builder, animal } = createDailyRoutine({ instructions: 'Private' });
   builder.addHealthEntry(animal, { date: TODAY, nextDueDate: TODAY, notes: 'Private', dose: 'Private' });
-  expect(render(builder)).not.toContain('Private');
+  expect(renderRecords(builder)).not.toContain('Private');
 });
 
 test('the feed of a 500-animal farm is complete and under 1 MB', () => {
@@ -121,7 +121,7 @@ test('the feed of a 500-animal farm is complete and under 1 MB', () => {
     for (const title of ['Rabies', 'Tetanus', 'Clostridial'])
       builder.addHealthEntry(animal, { title, date: TODAY, nextDueDate: addDays(TODAY, index % 60) });
   }
-  const feed = render(builder);
+  const feed = renderRecords(builder);
   expect(Buffer.byteLength(feed)).toBeLessThan(MEGABYTE);
   expect(new Set(parseFeed(feed).map(({ uid }) => uid)).size).toBe(2 * 61 + 3 * 60);
 });
@@ -138,5 +138,5 @@ test('long names do not take the feed past 1 MB', () => {
   const builder = new RecordBuilder();
   const animals = addHerd(builder, 30, '猫'.repeat(56));
   for (let index = 0; index < 5; index++) builder.addRoutine(animals, { startDate: TODAY });
-  expect(Buffer.byteLength(render(builder))).toBeLessThan(MEGABYTE);
+  expect(Buffer.byteLength(renderRecords(builder))).toBeLessThan(MEGABYTE);
 });

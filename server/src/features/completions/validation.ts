@@ -61,23 +61,28 @@ function validateRoutineCompletion(
   routine: RoutineRow | undefined,
 ): Validation {
   const { routineId, revisionId, animalId, timeSlotId, dueDate } = completion;
-  const reject = (code: string, field: string, message: string): Validation => ({
+  const buildRejection = (code: string, field: string, message: string): Validation => ({
     completion,
     rejection: { code, field, message },
   });
-  if (!routine) return reject('not_found', 'routineId', `routine ${routineId} does not exist in this group`);
+  if (!routine)
+    return buildRejection('not_found', 'routineId', `routine ${routineId} does not exist in this group`);
   if (!routine.assignedAnimalIds.includes(animalId))
-    return reject('not_found', 'animalId', `animal ${animalId} does not exist on this routine`);
+    return buildRejection('not_found', 'animalId', `animal ${animalId} does not exist on this routine`);
 
   const revision = revisionId
     ? routine.revisions.find(({ id }) => id === revisionId)
     : getRevisionOn(routine.revisions, dueDate);
   if (!revision)
-    return reject('not_found', 'revisionId', `revision ${revisionId} does not exist on this routine`);
+    return buildRejection('not_found', 'revisionId', `revision ${revisionId} does not exist on this routine`);
   if (!revision.timeSlots.some(({ id }) => id === timeSlotId))
-    return reject('not_scheduled', 'timeSlotId', `time slot ${timeSlotId} is not in revision ${revision.id}`);
+    return buildRejection(
+      'not_scheduled',
+      'timeSlotId',
+      `time slot ${timeSlotId} is not in revision ${revision.id}`,
+    );
   if (!isScheduledOn(revision, revision.startDate, dueDate))
-    return reject('not_scheduled', 'dueDate', `revision ${revision.id} does not schedule ${dueDate}`);
+    return buildRejection('not_scheduled', 'dueDate', `revision ${revision.id} does not schedule ${dueDate}`);
   return { completion: { ...completion, revisionId: revision.id } };
 }
 
