@@ -11,7 +11,7 @@ import {
   test,
 } from './support/phone';
 import { createAnimal, createGroup, listRecords } from './support/server';
-import { blockRequests, chooseSpreadsheet, openHistory } from './support/transfers';
+import { blockRequests, chooseSpreadsheet, confirmImport, openHistory } from './support/transfers';
 
 const HERD_CSV = 'Name,Tag,Species\nClover,017,Goat\nBarley,0208,Sheep';
 
@@ -26,7 +26,7 @@ async function openImport(openPhone, content) {
 
 async function importRows(page, buttonName) {
   await tapButton(page, 'Preview animals');
-  await tapButton(page, buttonName);
+  await confirmImport(page, buttonName);
   await expect(findText(page, /animals? added/)).toBeVisible();
 }
 
@@ -97,11 +97,29 @@ test('an import that fails offline can be repeated', async ({ openPhone }) => {
   const { page } = await openImport(openPhone, HERD_CSV);
   await tapButton(page, 'Preview animals');
   await setAirplaneMode(page, true);
-  await tapButton(page, 'Import 2 animals');
+  await confirmImport(page, 'Import 2 animals');
   await expect(findText(page, /This needs a connection/)).toBeVisible();
   await setAirplaneMode(page, false);
-  await tapButton(page, 'Import 2 animals');
+  await confirmImport(page, 'Import 2 animals');
   await expect(findText(page, '2 animals added')).toBeVisible();
+});
+
+test('a file without problems is confirmed too', async ({ openPhone }) => {
+  const { page } = await openImport(openPhone, HERD_CSV);
+  await tapButton(page, 'Preview animals');
+  await tapButton(page, 'Import 2 animals');
+  await expect(findText(page, 'Add to Home?')).toBeVisible();
+});
+
+test('an import that fails after its screen has closed says so', async ({ openPhone }) => {
+  const { page } = await openImport(openPhone, HERD_CSV);
+  const unblockRequests = await blockRequests(page, /\/imports$/);
+  await tapButton(page, 'Preview animals');
+  await confirmImport(page, 'Import 2 animals');
+  await tapButton(page, /^Back$/);
+  await setAirplaneMode(page, true);
+  unblockRequests();
+  await expect(findText(page, /^The import didn't finish/)).toBeVisible();
 });
 
 test("a group's export imports into an empty group", async ({ openPhone }) => {

@@ -1,6 +1,6 @@
 import { expect, fillField, findControl, findText, tapButton, tapTab, test } from './support/phone';
 import { createGroup, listRecords } from './support/server';
-import { chooseSpreadsheet } from './support/transfers';
+import { chooseSpreadsheet, confirmImport } from './support/transfers';
 
 test('a new farm goes from a 300-animal spreadsheet to a checked-off routine', async ({ openPhone }) => {
   const group = await createGroup({ type: 'farm' });
@@ -10,7 +10,7 @@ test('a new farm goes from a 300-animal spreadsheet to a checked-off routine', a
   await tapButton(page, 'Import');
   await chooseSpreadsheet(page, ['Tag,Species', ...rows].join('\n'));
   await tapButton(page, 'Preview animals');
-  await tapButton(page, 'Import 300 animals');
+  await confirmImport(page, 'Import 300 animals');
   await tapButton(page, 'See the animals');
 
   await tapTab(page, 'Today');

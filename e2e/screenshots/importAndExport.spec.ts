@@ -74,8 +74,11 @@ test('files that need a second look', async ({ openPhone }) => {
     { 'xl/styles.xml': styles },
   );
   await chooseSpreadsheet(page, workbook, { buttonName: 'Herd 2027.csv', name: 'Flock.xlsx' });
-  await expect(findText(page, /leading zeros/)).toBeVisible();
+  await expect(findText(page, /lose their zeros/)).toBeVisible();
   await captureScreen(page, 'import-leading-zeros');
+  await tapButton(page, 'Preview animals');
+  await tapButton(page, 'Import 1 animal');
+  await captureScreen(page, 'import-confirm-all');
 });
 
 test('previewing and importing', async ({ openPhone }) => {

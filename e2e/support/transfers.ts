@@ -10,6 +10,12 @@ export async function chooseSpreadsheet(
   await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
+/** Taps the import button and then its namesake in the confirmation. */
+export async function confirmImport(page, buttonName) {
+  await tapButton(page, buttonName);
+  await page.getByRole('dialog').getByRole('button', { name: buttonName }).click();
+}
+
 /** Holds matching requests back until the returned function is called. */
 export async function blockRequests(page, urlPattern) {
   let unblock;

@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { useState } from 'react';
 
 import type { ImportField } from '@domain/imports';
 import { IMPORT_FIELDS } from '@domain/imports';
 import { Badge } from '@/components/common/Badge';
-import { CardList } from '@/components/common/Card';
+import { CardList, CardSegment } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { ChoiceRow } from '@/components/form/ChoiceRow';
+import { screenStyles } from '@/components/layout/ScreenFrame';
 import { Sheet } from '@/components/modal/Sheet';
 
 import type { ImportColumn } from '../services/importDraft';
@@ -16,12 +18,16 @@ const IGNORED_LABEL = 'Not imported';
 
 type ColumnListProps = {
   columns: readonly ImportColumn[];
+  header: ReactElement;
   onAssign: (columnIndex: number, field: ImportField | null) => void;
 };
 
-export function ColumnList({ columns, onAssign }: ColumnListProps): ReactNode {
+export function ColumnList({ columns, header, onAssign }: ColumnListProps): ReactNode {
   const [editedIndex, setEditedIndex] = useState(-1);
   const editedColumn = columns[editedIndex];
+  const listedColumns = columns
+    .map((column, columnIndex) => ({ ...column, columnIndex }))
+    .filter((column) => column.header !== '' || column.samples.length > 0);
 
   function assignField(field: ImportField | null): void {
     setEditedIndex(-1);
@@ -38,27 +44,31 @@ export function ColumnList({ columns, onAssign }: ColumnListProps): ReactNode {
 
   return (
     <>
-      <CardList>
-        {columns.map(
-          (column, index) =>
-            (column.header !== '' || column.samples.length > 0) && (
-              <ListRow
-                key={index}
-                title={getColumnTitle(column, index)}
-                subtitle={column.samples.join(', ') || 'Empty'}
-                badge={
-                  column.field ? (
-                    <Badge label={FIELD_LABELS[column.field].label} />
-                  ) : (
-                    <Badge tone="neutral" label={IGNORED_LABEL} />
-                  )
-                }
-                hasChevron
-                onPress={() => setEditedIndex(index)}
-              />
-            ),
+      <FlashList
+        data={listedColumns}
+        keyExtractor={({ columnIndex }) => String(columnIndex)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={screenStyles.listContent}
+        ListHeaderComponent={header}
+        renderItem={({ item: { columnIndex, ...column }, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === listedColumns.length - 1}>
+            <ListRow
+              title={getColumnTitle(column, columnIndex)}
+              subtitle={column.samples.join(', ') || 'Empty'}
+              badge={
+                column.field ? (
+                  <Badge label={FIELD_LABELS[column.field].label} />
+                ) : (
+                  <Badge tone="neutral" label={IGNORED_LABEL} />
+                )
+              }
+              hasChevron
+              onPress={() => setEditedIndex(columnIndex)}
+            />
+          </CardSegment>
         )}
-      </CardList>
+      />
       {editedColumn && (
         <Sheet
           title={`What's in “${getColumnTitle(editedColumn, editedIndex)}”?`}

@@ -10,6 +10,7 @@ import { CardList } from '@/components/common/Card';
 import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
+import { StyledText } from '@/components/common/StyledText';
 import { ChoiceRow } from '@/components/form/ChoiceRow';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { PickerField } from '@/components/form/PickerField';
@@ -39,6 +40,65 @@ export function ColumnsStep({ animalImport, draft, onContinue }: ColumnsStepProp
   const [refusedDraft, setRefusedDraft] = useState<ImportDraft | null>(null);
   const openQuestion = findOpenQuestion(draft);
 
+  const form = (
+    <View style={styles.form}>
+      <CardList>
+        <ListRow
+          title={file.name}
+          subtitle={joinDetails([
+            formatCount(preview.rows.length, 'animal'),
+            `Headings in row ${preview.headerRowNumber}`,
+          ])}
+          leading={<IconCircle icon="grid-outline" tone="success" />}
+          badge={<Badge label="Change" />}
+          onPress={chooseFile}
+        />
+      </CardList>
+      {hasZeroPadding && (
+        <Notice message="Tags like 017 may lose their zeros in this workbook. To keep them, save it as CSV and choose that file." />
+      )}
+      {codePageQuestion && (
+        <CodePageField
+          question={codePageQuestion}
+          onChange={(codePage) => setOptions({ ...options, codePage })}
+        />
+      )}
+      {sheetNames.length > 1 && (
+        <PickerField
+          label="Sheet"
+          options={sheetNames.map((name) => ({ value: name, label: name }))}
+          value={preview.sheetName}
+          onChange={(sheetName) => sheetName !== preview.sheetName && setOptions({ sheetName })}
+        />
+      )}
+      {dateQuestion && (
+        <FieldFrame
+          label={`Row ${dateQuestion.rowNumber} says ${dateQuestion.value}. Which date is that?`}
+          hint="Your answer applies to the whole file."
+        >
+          <CardList>
+            {dateQuestion.choices.map(({ dateOrder, date }) => (
+              <ChoiceRow
+                key={dateOrder}
+                title={formatFullDate(date)}
+                subtitle={DATE_ORDER_LABELS[dateOrder]}
+                isSelected={dateOrder === options.dateOrder}
+                onPress={() => setOptions({ ...options, dateOrder })}
+              />
+            ))}
+          </CardList>
+        </FieldFrame>
+      )}
+      {needsDefaultSpecies(draft) && (
+        <DefaultSpeciesField
+          value={options.defaultSpecies}
+          onChange={(defaultSpecies) => setOptions({ ...options, defaultSpecies })}
+        />
+      )}
+      <StyledText variant="label">Tap a column to change what it becomes</StyledText>
+    </View>
+  );
+
   return (
     <StepFrame
       title="Check the columns"
@@ -51,76 +111,22 @@ export function ColumnsStep({ animalImport, draft, onContinue }: ColumnsStepProp
           onPress={openQuestion ? () => setRefusedDraft(draft) : onContinue}
         />
       }
-      isScrollable
     >
-      <View style={[styles.form, isReading && styles.lockedForm]}>
-        <CardList>
-          <ListRow
-            title={file.name}
-            subtitle={joinDetails([
-              formatCount(preview.rows.length, 'animal'),
-              `Headings in row ${preview.headerRowNumber}`,
-            ])}
-            leading={<IconCircle icon="grid-outline" tone="success" />}
-            badge={<Badge label="Change" />}
-            onPress={chooseFile}
-          />
-        </CardList>
-        {hasZeroPadding && (
-          <Notice message="This workbook only displays some leading zeros, so a tag like 017 may arrive as 17. To keep them, save it as CSV and choose that file." />
-        )}
-        {codePageQuestion && (
-          <CodePageField
-            question={codePageQuestion}
-            onChange={(codePage) => setOptions({ ...options, codePage })}
-          />
-        )}
-        {sheetNames.length > 1 && (
-          <PickerField
-            label="Sheet"
-            options={sheetNames.map((name) => ({ value: name, label: name }))}
-            value={preview.sheetName}
-            onChange={(sheetName) => sheetName !== preview.sheetName && setOptions({ sheetName })}
-          />
-        )}
-        {dateQuestion && (
-          <FieldFrame
-            label={`Row ${dateQuestion.rowNumber} says ${dateQuestion.value}. Which date is that?`}
-            hint="Your answer applies to the whole file."
-          >
-            <CardList>
-              {dateQuestion.choices.map(({ dateOrder, date }) => (
-                <ChoiceRow
-                  key={dateOrder}
-                  title={formatFullDate(date)}
-                  subtitle={DATE_ORDER_LABELS[dateOrder]}
-                  isSelected={dateOrder === options.dateOrder}
-                  onPress={() => setOptions({ ...options, dateOrder })}
-                />
-              ))}
-            </CardList>
-          </FieldFrame>
-        )}
-        {needsDefaultSpecies(draft) && (
-          <DefaultSpeciesField
-            value={options.defaultSpecies}
-            onChange={(defaultSpecies) => setOptions({ ...options, defaultSpecies })}
-          />
-        )}
-        <FieldFrame label="Tap a column to change what it becomes">
-          <ColumnList
-            columns={columns}
-            onAssign={(index, field) =>
-              setOptions({ ...options, columnFields: assignColumnField(columns, index, field) })
-            }
-          />
-        </FieldFrame>
+      <View style={[styles.content, isReading && styles.lockedContent]}>
+        <ColumnList
+          columns={columns}
+          header={form}
+          onAssign={(index, field) =>
+            setOptions({ ...options, columnFields: assignColumnField(columns, index, field) })
+          }
+        />
       </View>
     </StepFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: SPACE.lg },
-  lockedForm: { opacity: 0.6, pointerEvents: 'none' },
+  content: { flex: 1 },
+  form: { gap: SPACE.lg, paddingVertical: SPACE.sm },
+  lockedContent: { opacity: 0.6, pointerEvents: 'none' },
 });

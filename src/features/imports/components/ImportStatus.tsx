@@ -40,7 +40,7 @@ export function ImportStatus({
         <BlankState
           species={['Sheep', 'Chicken']}
           title={uploadProgress < 1 ? 'Sending the file…' : 'Adding the animals…'}
-          message="They are all added together, or none are."
+          message="All the animals are added, or none are."
         >
           <View style={styles.progress}>
             <ProgressBar label="Import progress" value={uploadProgress * UPLOAD_SHARE} total={1} />

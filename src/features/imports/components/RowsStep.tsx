@@ -12,6 +12,7 @@ import { StyledText } from '@/components/common/StyledText';
 import { screenStyles } from '@/components/layout/ScreenFrame';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { SPACE } from '@/constants';
+import { useGroup } from '@/services/session/GroupContext';
 
 import type { AnimalImport } from '../hooks/useAnimalImport';
 import type { ImportDraft, RowFilter } from '../services/importDraft';
@@ -37,6 +38,19 @@ function describeRows(rows: ReturnType<typeof partitionRows>): string {
   return sentences.filter(Boolean).join('\n') || 'Nothing is added until you import.';
 }
 
+/** Every import is confirmed: it has no undo, and its button is where "Preview animals" was a moment ago. */
+function describeConfirmation(invalidCount: number, groupName: string): { title: string; message: string } {
+  return invalidCount > 0
+    ? {
+        title: `Leave out ${formatCount(invalidCount, 'row')}?`,
+        message: 'You can fix the file and import it again later. Only the missing animals are added then.',
+      }
+    : {
+        title: `Add to ${groupName}?`,
+        message: 'Afterwards, animals can only be edited or deleted one at a time.',
+      };
+}
+
 export function RowsStep({
   animalImport,
   draft,
@@ -45,6 +59,7 @@ export function RowsStep({
   draft: ImportDraft;
 }): ReactNode {
   const navigation = useNavigation();
+  const { groupName } = useGroup();
   const rows = useMemo(() => partitionRows(draft.preview.rows), [draft]);
   const tabs = FILTERS.filter(({ value }) => rows[value].length > 0).map(({ value, label }) => ({
     value,
@@ -56,12 +71,9 @@ export function RowsStep({
 
   const action =
     rows.new.length > 0 ? (
-      <Button
-        label={importLabel}
-        onPress={rows.invalid.length > 0 ? () => setIsConfirming(true) : animalImport.startImport}
-      />
+      <Button label={importLabel} onPress={() => setIsConfirming(true)} />
     ) : (
-      <Button label="Back to the file" variant="secondary" onPress={() => navigation.goBack()} />
+      <Button label="Back to the columns" variant="secondary" onPress={() => navigation.goBack()} />
     );
 
   return (
@@ -99,8 +111,7 @@ export function RowsStep({
       />
       {isConfirming && (
         <ConfirmSheet
-          title={`Leave out ${formatCount(rows.invalid.length, 'row')}?`}
-          message="You can fix the file and import it again later. Only the missing animals are added then."
+          {...describeConfirmation(rows.invalid.length, groupName)}
           confirmLabel={importLabel}
           onConfirm={animalImport.startImport}
           onClose={() => setIsConfirming(false)}

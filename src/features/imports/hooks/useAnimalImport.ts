@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { IMPORT_LIMITS } from '@domain/imports';
+import { useToast } from '@/components/common/ToastContext';
 import { describeErrorCode } from '@/services/api/errorMessages';
 import { uploadToApi } from '@/services/api/transfers';
 import { useDevice } from '@/services/device/DeviceContext';
@@ -41,6 +43,8 @@ export function useAnimalImport(): AnimalImport {
   const { fileTransfer, mediaPicker } = useDevice();
   const { connection, engine } = useSession();
   const { groupId } = useGroup();
+  const navigation = useNavigation();
+  const showToast = useToast();
   const [draft, setDraft] = useState<ImportDraft | null>(null);
   const [uploadProgress, setUploadProgress] = useState(0);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -88,7 +92,10 @@ export function useAnimalImport(): AnimalImport {
       await Promise.allSettled([engine.pullGroup(groupId)]);
       return result;
     },
-    onError: showError,
+    onError(error) {
+      if (navigation.isFocused()) showError(error);
+      else showToast({ message: `The import didn't finish. ${describeImportError(error)}` });
+    },
   });
 
   useEffect(() => () => previewAbortController.current?.abort(), []);
