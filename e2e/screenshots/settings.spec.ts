@@ -5,10 +5,12 @@ import {
   createAnimal,
   createGroup,
   createRoutine,
+  createUser,
   getDemoMember,
   getServerUrl,
 } from '../support/server';
 import { openRecoveryScreen } from '../support/settings';
+import { blockRequests } from '../support/transfers';
 
 test("an owner's settings", async ({ openPhone }) => {
   const page = await openPhone(await getDemoMember('Alex', 'Harbour Cat Rescue'));
@@ -57,11 +59,31 @@ test('account settings', async ({ openPhone }) => {
   await tapButton(page, 'Close');
   await tapButton(page, 'Privacy');
   await captureScreen(page, 'privacy');
+  await findControl(page, 'button', 'Contact us').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'privacy-contact');
   await tapButton(page, 'Back');
   await tapButton(page, 'Licences');
   await captureScreen(page, 'licences');
   await page.goto(`${getServerUrl()}/privacy`);
-  await page.screenshot({ path: 'screenshots/390/privacy-page.png' });
+  await page.screenshot({ path: 'screenshots/390/privacy-page.png', fullPage: true });
+});
+
+test('an account deletion in progress', async ({ openPhone }) => {
+  const page = await openPhone(await createUser('Jo'));
+  await tapButton(page, 'Account');
+  await tapButton(page, 'Delete account');
+  await blockRequests(page, '**/me');
+  await fillField(page, 'Type DELETE', 'DELETE');
+  await tapButton(page, 'Delete my account');
+  await captureScreen(page, 'account-deleting');
+});
+
+test('a first launch without signal', async ({ openPhone }) => {
+  const page = await openPhone(await createUser('Jo'), {
+    beforeLaunch: (phone) => setAirplaneMode(phone, true),
+  });
+  await expect(findControl(page, 'button', 'Try again')).toBeVisible();
+  await captureScreen(page, 'launch-offline');
 });
 
 test('recovery', async ({ openPhone }) => {

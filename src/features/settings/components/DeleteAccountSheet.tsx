@@ -44,7 +44,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
   const footer = !isBlocked && (
     <TypedConfirmation
       expectedText="DELETE"
-      confirmLabel="Delete my account"
+      confirmLabel={deletion.isPending ? 'This can take a minute…' : 'Delete my account'}
       isBusy={deletion.isPending}
       errorMessage={deletion.error && describeError(deletion.error, ERROR_MESSAGES)}
       onConfirm={() => deletion.mutate()}
