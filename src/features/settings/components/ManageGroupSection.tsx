@@ -5,9 +5,9 @@ import { ExportGroupRow } from '@/features/exports/components/ExportGroupRow';
 import { DeleteGroupSheet } from '@/features/groups/components/DeleteGroupSheet';
 import { LeaveGroupSheet } from '@/features/groups/components/LeaveGroupSheet';
 import { groupNameSchema } from '@/features/groups/groupNameSchema';
-import { useGroupRequest } from '@/features/groups/useGroupRequest';
 import { TransferOwnershipSheet } from '@/features/members/components/TransferOwnershipSheet';
 import { useGroup, usePermission } from '@/services/session/GroupContext';
+import { useOnlineWrite } from '@/services/sync/useOnlineWrite';
 
 import { NameSheet } from './NameSheet';
 import { SettingsRow } from './SettingsRow';
@@ -15,8 +15,7 @@ import { SettingsSection } from './SettingsSection';
 
 function RenameGroupSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { groupId, groupName } = useGroup();
-  const { send, ...requestState } = useGroupRequest({
-    groupId,
+  const { send, isBusy, errorMessage } = useOnlineWrite({
     callApi: (api, name: string) =>
       api.PATCH('/groups/{groupId}', { params: { path: { groupId } }, body: { name } }),
     successMessage: 'Group renamed',
@@ -24,12 +23,13 @@ function RenameGroupSheet({ onClose }: { onClose: () => void }): ReactNode {
   });
   return (
     <NameSheet
-      {...requestState}
       title="Rename group"
       label="Group name"
       hint="Every member sees the new name."
       schema={groupNameSchema}
       currentName={groupName}
+      isBusy={isBusy}
+      errorMessage={errorMessage}
       onSave={send}
       onClose={onClose}
     />

@@ -1,1 +1,0 @@
-export { useOnlineWrite as useGroupRequest } from '@/services/sync/useOnlineWrite';
