@@ -176,5 +176,5 @@ test('a revoked token leads to sign-in, and the unsent check-off is sent afterwa
 test('Settings shows the time of the last sync', async ({ openPhone }) => {
   const page = await openPhone((await createHousehold()).group.owner);
   await tapTab(page, 'Settings');
-  await expect(findText(page, /^Everything is saved · Last synced at \d\d:\d\d$/)).toBeVisible();
+  await expect(findText(page, /^Everything is saved\sLast synced at \d\d:\d\d$/)).toBeVisible();
 });

@@ -27,7 +27,7 @@ export const CALENDAR_APPS: Record<CalendarAppId, CalendarApp> = {
     label: 'Google',
     subscribeLabel: 'Subscribe in Google Calendar',
     steps: [
-      'Open calendar.google.com on a computer.',
+      'Open Google Calendar on a computer.',
       'Beside Other calendars, choose +, then From URL.',
       "Paste your link. Then turn on Sync for it in the phone app's settings.",
     ],

@@ -31,7 +31,7 @@ export function CalendarFeedScreen(): ReactNode {
   const { data: feedUrl, error, refetch } = useFeedUrl();
   const [appId, setAppId] = useState<CalendarAppId>(Platform.OS === 'android' ? 'google' : 'apple');
   const { subscribeLabel, steps, refreshNote, getSubscribeUrl } = CALENDAR_APPS[appId];
-  const header = <StackHeader title="Calendar subscription" />;
+  const header = <StackHeader title="Calendar" />;
 
   if (!feedUrl) {
     return (

@@ -43,7 +43,7 @@ export function ExportGroupRow({ groupId, groupName }: { groupId: string; groupN
     <View>
       <ListRow
         title={TITLE}
-        subtitle="All records and files, as a ZIP"
+        subtitle="Animals, care and files, as a ZIP"
         leading={<IconCircle icon="share-outline" />}
         hasChevron
         onPress={startSharing}

@@ -13,7 +13,6 @@ type ShareDownload = {
   cancelSharing: () => void;
 };
 
-/** A failed download does not report its status, so the text cannot name one cause. */
 const ERROR_MESSAGES = { offline: "Couldn't get the file. Check your connection and try again." };
 
 /** Downloads a file from the API and opens the share sheet. Unmounting cancels the download. */

@@ -8,7 +8,6 @@ import { ListRow } from '@/components/common/ListRow';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { useDevice } from '@/services/device/DeviceContext';
-import { useOptionalGroup } from '@/services/session/GroupContext';
 
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { useReminderPreferences } from '../hooks/useReminderPreferences';
@@ -16,7 +15,6 @@ import { ReminderTimeRow } from './ReminderTimeRow';
 
 export function ReminderSettings(): ReactNode {
   const navigation = useNavigation();
-  const group = useOptionalGroup();
   const { openExactAlarmSettings } = useDevice().notifications;
   const { status, isRefused, requestPermission } = useNotificationPermission();
   const { preferences, updatePreferences, errorMessage } = useReminderPreferences();
@@ -51,15 +49,13 @@ export function ReminderSettings(): ReactNode {
             onPress={() => void openExactAlarmSettings()}
           />
         )}
-        {group && (
-          <ListRow
-            title="Calendar subscription"
-            subtitle="Apple, Google or Outlook"
-            leading={<IconCircle icon="calendar-outline" />}
-            hasChevron
-            onPress={() => navigation.navigate('CalendarFeed')}
-          />
-        )}
+        <ListRow
+          title="Calendar subscription"
+          subtitle="Apple, Google or Outlook"
+          leading={<IconCircle icon="calendar-outline" />}
+          hasChevron
+          onPress={() => navigation.navigate('CalendarFeed')}
+        />
       </CardList>
     </View>
   );

@@ -50,7 +50,7 @@ export function ProfileCard(): ReactNode {
             <StyledText variant="cardTitle" numberOfLines={2}>
               {user.displayName}
             </StyledText>
-            <StyledText variant="detail" numberOfLines={2}>
+            <StyledText variant="detail" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.4}>
               {user.email}
             </StyledText>
           </View>

@@ -26,7 +26,7 @@ export function LicencesScreen(): ReactNode {
             <ListRow
               key={name}
               title={name}
-              subtitle={`© ${copyright} · ${licence}`}
+              subtitle={`© ${copyright}\n${licence}`}
               leading={icon && <IconCircle icon={icon} />}
             />
           ))}

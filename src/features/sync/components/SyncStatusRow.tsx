@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { joinDetails } from '@domain/text';
 import { IconCircle } from '@/components/common/IconCircle';
 import { ListRow } from '@/components/common/ListRow';
 
@@ -15,7 +14,7 @@ export function SyncStatusRow(): ReactNode {
   return (
     <ListRow
       title="Sync"
-      subtitle={joinDetails([title, status.lastSyncText])}
+      subtitle={[title, status.lastSyncText].filter(Boolean).join('\n')}
       leading={<IconCircle icon={icon} tone={tone} />}
       hasChevron
       onPress={() => navigation.navigate('SyncStatus')}
