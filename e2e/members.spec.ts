@@ -102,6 +102,16 @@ test("a removed member's phone leaves the group", async ({ openPhone }) => {
   await expect(findText(memberPhone, 'Create your first group')).toBeVisible();
 });
 
+test('removing a viewer from a rescue mentions no shifts', async ({ openPhone }) => {
+  const group = await createGroup({ type: 'rescue' });
+  await addMember(group, 'viewer');
+  const page = await openMembers(openPhone, group.owner);
+  await tapButton(page, 'Sam');
+  await tapButton(page, 'Remove from group');
+  await expect(findText(page, 'Remove Sam?')).toBeVisible();
+  await expect(findText(page, 'upcoming shifts')).toBeHidden();
+});
+
 test('the owner transfers ownership', async ({ openPhone }) => {
   const group = await createGroup();
   await addMember(group, 'viewer');

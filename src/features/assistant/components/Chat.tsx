@@ -8,6 +8,7 @@ import { BlankState } from '@/components/common/BlankState';
 import { Chip } from '@/components/common/Chip';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { Notice } from '@/components/common/Notice';
+import { ToastClearance } from '@/components/common/ToastClearance';
 import { screenStyles } from '@/components/layout/ScreenFrame';
 import { SPACE } from '@/constants';
 import { describeError } from '@/services/api/errorMessages';
@@ -105,6 +106,7 @@ export function Chat({ conversation }: { conversation: Conversation }): ReactNod
         <EmptyChat hasAnimals={records.animals.size > 0} />
       )}
       <View style={styles.composer}>
+        <ToastClearance />
         {blockedMessage && blockedMessage !== errorMessage ? (
           <Notice icon={isOffline ? 'cloud-offline-outline' : 'moon-outline'} message={blockedMessage} />
         ) : null}

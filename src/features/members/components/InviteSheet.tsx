@@ -2,13 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 
-import { INVITE_LIFETIME_DAYS } from '@domain/inviteCodes';
+import { formatInviteCode, INVITE_LIFETIME_DAYS } from '@domain/inviteCodes';
 import type { Role } from '@domain/records';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { StyledText } from '@/components/common/StyledText';
 import { useToast } from '@/components/common/ToastContext';
-import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { Sheet } from '@/components/modal/Sheet';
 import { ConsequenceList } from '@/features/groups/components/ConsequenceList';
 import { ROLE_PHRASES } from '@/features/groups/groupLabels';
@@ -67,8 +66,6 @@ function InviteDetails({ invite, onRevoke }: { invite: Invite; onRevoke: () => v
   const { groupName } = useGroup();
   const { timezone } = useLocalDay();
   const { sharing } = useDevice();
-  const [isRevoking, setIsRevoking] = useState(false);
-  const revocation = useRevokeInvite();
   const share = useMutation({
     mutationFn: () => sharing.shareText(buildInviteMessage(invite, groupName, timezone)),
   });
@@ -83,29 +80,40 @@ function InviteDetails({ invite, onRevoke }: { invite: Invite; onRevoke: () => v
       />
       {share.isError && <Notice tone="danger" message="Couldn't open sharing. Copy the code instead." />}
       <Button label="Share invite" icon="share-outline" onPress={() => share.mutate()} />
-      <Button label="Revoke invite" variant="dangerSoft" onPress={() => setIsRevoking(true)} />
-      {isRevoking && (
-        <ConfirmSheet
-          title="Revoke this invite?"
-          message="The code stops working, also for anyone you've already sent it to."
-          confirmLabel="Revoke"
-          cancelLabel="Keep invite"
-          isDestructive
-          isBusy={revocation.isPending}
-          errorMessage={revocation.error && describeError(revocation.error, REVOCATION_MESSAGES)}
-          onConfirm={() => revocation.mutate(invite.id, { onSuccess: onRevoke })}
-          onClose={() => setIsRevoking(false)}
-        />
+      <Button label="Revoke invite" variant="dangerSoft" onPress={onRevoke} />
+    </>
+  );
+}
+
+type RevocationFormProps = { invite: Invite; onSuccess: () => void; onCancel: () => void };
+
+function RevocationForm({ invite, onSuccess, onCancel }: RevocationFormProps): ReactNode {
+  const revocation = useRevokeInvite();
+  return (
+    <>
+      <StyledText color="textSecondary">
+        {`${formatInviteCode(invite.code)} stops working, also for anyone you've already sent it to.`}
+      </StyledText>
+      {revocation.error && (
+        <Notice tone="danger" message={describeError(revocation.error, REVOCATION_MESSAGES)} />
       )}
+      <Button
+        label="Revoke"
+        variant="danger"
+        isBusy={revocation.isPending}
+        onPress={() => revocation.mutate(invite.id, { onSuccess })}
+      />
+      <Button label="Keep invite" variant="secondary" onPress={onCancel} />
     </>
   );
 }
 
 type InviteSheetProps = { initialInvite?: Invite; onCreate?: () => void; onClose: () => void };
 
-/** Shows `initialInvite`, or the form that creates one and then its code. They share a sheet, because iOS cannot swap two modals. */
+/** Shows `initialInvite`, or the form that creates one and then its code. All steps share one sheet, because iOS cannot swap two modals. */
 export function InviteSheet({ initialInvite, onCreate, onClose }: InviteSheetProps): ReactNode {
   const [invite, setInvite] = useState(initialInvite);
+  const [isRevoking, setIsRevoking] = useState(false);
   const { groupName } = useGroup();
   const showToast = useToast();
 
@@ -119,6 +127,13 @@ export function InviteSheet({ initialInvite, onCreate, onClose }: InviteSheetPro
     showToast({ message: 'Invite revoked' });
   }
 
+  if (invite && isRevoking) {
+    return (
+      <Sheet title="Revoke this invite?" onClose={onClose}>
+        <RevocationForm invite={invite} onSuccess={finishRevocation} onCancel={() => setIsRevoking(false)} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title={invite ? `Invite for ${ROLE_PHRASES[invite.role]}` : 'Invite someone'}
@@ -126,7 +141,7 @@ export function InviteSheet({ initialInvite, onCreate, onClose }: InviteSheetPro
       onClose={onClose}
     >
       {invite ? (
-        <InviteDetails invite={invite} onRevoke={finishRevocation} />
+        <InviteDetails invite={invite} onRevoke={() => setIsRevoking(true)} />
       ) : (
         <InviteForm onCreate={showCreatedInvite} />
       )}

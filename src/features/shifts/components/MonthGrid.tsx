@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { splitIntoChunks } from '@domain/collections';
 import type { DateString } from '@domain/dates';
 import { addDays, countDaysInMonth, getDayOfMonth, listDates } from '@domain/dates';
+import type { DayMarker } from '@/components/common/DayCell';
+import { DayCell, MarkerDot } from '@/components/common/DayCell';
 import { StyledText } from '@/components/common/StyledText';
-import { Touchable } from '@/components/common/Touchable';
-import type { DayMarker } from '@/components/common/WeekStrip';
-import { PALETTE, RADII, SPACE } from '@/constants';
-import { formatLongDay, formatShortWeekday, listWeekDates } from '@/utils/dateFormat';
+import { SPACE } from '@/constants';
+import { formatShortWeekday, listWeekDates } from '@/utils/dateFormat';
 
 import { DAY_MARKERS } from '../services/shiftViews';
 
@@ -31,44 +31,18 @@ function listMonthWeeks(date: DateString): (DateString | null)[][] {
   );
 }
 
-function MarkerDot({ marker, isInverted }: { marker: DayMarker | null; isInverted?: boolean }): ReactNode {
-  const color = marker ? PALETTE[isInverted ? 'card' : marker.color] : PALETTE.transparent;
-  return (
-    <View
-      style={
-        marker?.isRing ? [styles.ring, { borderColor: color }] : [styles.dot, { backgroundColor: color }]
-      }
-    />
-  );
-}
-
 export function MonthGrid({ selectedDate, today, onSelect, getMarker }: MonthGridProps): ReactNode {
   function renderDay(date: DateString | null, columnIndex: number): ReactNode {
     if (!date) return <View key={columnIndex} style={styles.cell} />;
-    const isSelected = date === selectedDate;
-    const marker = getMarker(date);
     return (
-      <Touchable
+      <DayCell
         key={date}
-        role="tab"
-        aria-label={[formatLongDay(date), date === today && 'today', marker?.description]
-          .filter(Boolean)
-          .join(', ')}
-        aria-selected={isSelected}
-        onPress={() => onSelect(date)}
-        style={styles.cell}
-      >
-        <View style={[styles.day, date === today && styles.today, isSelected && styles.selectedDay]}>
-          <StyledText
-            variant="bodyStrong"
-            color={isSelected ? 'textOnAction' : 'text'}
-            maxFontSizeMultiplier={1.4}
-          >
-            {getDayOfMonth(date)}
-          </StyledText>
-          <MarkerDot marker={marker} isInverted={isSelected} />
-        </View>
-      </Touchable>
+        date={date}
+        marker={getMarker(date)}
+        isToday={date === today}
+        isSelected={date === selectedDate}
+        onSelect={onSelect}
+      />
     );
   }
 
@@ -113,17 +87,6 @@ const styles = StyleSheet.create({
   grid: { marginHorizontal: -SPACE.md, gap: SPACE.xs },
   week: { flexDirection: 'row' },
   cell: { flex: 1, alignItems: 'center' },
-  day: {
-    width: 42,
-    minHeight: 42,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.input + 2,
-  },
-  today: { backgroundColor: PALETTE.periwinkleSoft },
-  selectedDay: { backgroundColor: PALETTE.action },
-  dot: { width: 6, height: 6, margin: 1, borderRadius: RADII.full },
-  ring: { width: 8, height: 8, borderWidth: 2, borderRadius: RADII.full },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.md },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

@@ -31,10 +31,10 @@ export function ShiftSummary({ roster, context }: { roster: Roster; context: Shi
       <View style={styles.row}>
         <IconCircle icon="calendar-outline" size={44} />
         <View style={styles.period}>
-          <StyledText variant="bodyStrong">
+          <StyledText variant="bodyStrong" maxFontSizeMultiplier={1.5}>
             {formatLongDay(getLocalPeriod(shift, localDay).start.date)}
           </StyledText>
-          <StyledText color="textSecondary">
+          <StyledText color="textSecondary" maxFontSizeMultiplier={1.5}>
             {joinDetails([formatTimeRange(shift, localDay), formatDuration(shift)])}
           </StyledText>
         </View>

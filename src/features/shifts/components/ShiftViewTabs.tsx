@@ -17,8 +17,8 @@ type ShiftViewTabsProps = {
 };
 
 export function ShiftViewTabs({ rostersByFilter, context, view, onChange }: ShiftViewTabsProps): ReactNode {
-  // A coordinator's four tabs leave no room for counts on a narrow screen.
-  const hasCounts = !(useIsCompact() && context.canCoordinate);
+  // A narrow screen or large text leaves no room for counts.
+  const hasCounts = !useIsCompact();
 
   function buildOption(filter: ShiftFilter, name: string): { value: ShiftView; label: string } {
     const shiftCount = rostersByFilter[filter].length;

@@ -2,7 +2,7 @@ import { groupBy } from '@domain/collections';
 import type { DateString } from '@domain/dates';
 import { addDays, MILLISECONDS_PER_DAY } from '@domain/dates';
 import { hasShiftEnded } from '@domain/shifts';
-import type { DayMarker } from '@/components/common/WeekStrip';
+import type { DayMarker } from '@/components/common/DayCell';
 
 import type { Roster } from './rosters';
 import { findUserSignup } from './rosters';

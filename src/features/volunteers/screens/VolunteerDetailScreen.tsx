@@ -43,7 +43,13 @@ export function VolunteerDetailScreen({ route }: StaticScreenProps<{ userId: str
   const volunteer = listVolunteers(records).find(
     (membership) => membership.userId === userId && membership.status === 'active',
   );
-  if (!volunteer) return <MissingRecordScreen recordName="volunteer" />;
+  if (!volunteer)
+    return (
+      <MissingRecordScreen
+        recordName="volunteer"
+        message="They have left the group, or have another role now."
+      />
+    );
 
   const rosters = listRosters(records);
   const rows = listVolunteerSignups(rosters, userId, now);

@@ -31,7 +31,7 @@ export function buildVolunteerRows(
   const applicants = volunteers.filter(
     ({ id, status }) => status === 'pending' || (status === 'active' && justApprovedIds.includes(id)),
   );
-  const applicantsTitle = pending.length > 0 ? `Waiting for approval · ${pending.length}` : 'Just approved';
+  const applicantsTitle = pending.length > 0 ? `To approve · ${pending.length}` : 'Just approved';
   return [
     ...buildSection('pending', applicantsTitle, 'applicant', applicants),
     ...buildSection('approved', `Approved · ${approved.length}`, 'volunteer', approved),
