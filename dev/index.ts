@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { createExpoServices } from '@/services/device/deviceServices';
+import { navigationRef } from '@/services/navigationRef';
 
 import { DevApp } from './DevApp';
 import { browserConnectivity } from './fakes/browserConnectivity';
@@ -42,5 +43,8 @@ const services = {
   ...(isBrowser && browserServices),
   ...createDevReminderServices({ apiUrl, isBrowser }),
 };
+
+// The benchmark opens each screen through it.
+Object.assign(globalThis, { navigationRef });
 
 registerRootComponent(() => createElement(DevApp, { services }));
