@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createGroupWithRoutine } from './support/archive';
 import { expect, fillField, findControl, findText, pickDateTime, tapButton, test } from './support/phone';
 import {
   addMember,
@@ -12,16 +13,10 @@ import {
   listRecords,
 } from './support/server';
 
-async function createScenario(routineFields = {}) {
-  const group = await createGroup();
-  const animal = await createAnimal(group);
-  return { group, animal, routine: await createRoutine(group, [animal], routineFields) };
-}
-
 const findCheckbox = (page) => findControl(page, 'checkbox', 'Feed for Pip');
 
 test('a second editor sees a check-off without reloading', async ({ openPhone }) => {
-  const { group } = await createScenario();
+  const { group } = await createGroupWithRoutine();
   const [alexPhone, samPhone] = [
     await openPhone(group.owner),
     await openPhone(await addMember(group, 'editor')),
@@ -32,7 +27,7 @@ test('a second editor sees a check-off without reloading', async ({ openPhone })
 });
 
 test('acceptance 4: the second editor to check an item sees "Already done by"', async ({ openPhone }) => {
-  const { group } = await createScenario();
+  const { group } = await createGroupWithRoutine();
   const [alexPhone, samPhone] = [
     await openPhone(group.owner),
     await openPhone(await addMember(group, 'editor')),
@@ -45,8 +40,18 @@ test('acceptance 4: the second editor to check an item sees "Already done by"', 
   expect(await listRecords(group, 'completions')).toHaveLength(1);
 });
 
+test('a note being typed survives when another member checks the item off', async ({ openPhone }) => {
+  const { group, animal, routine } = await createGroupWithRoutine();
+  const page = await openPhone(group.owner);
+  await tapButton(page, 'Feed');
+  await fillField(page, 'Note', 'Ate half');
+  await createCompletion(await addMember(group, 'editor'), routine, animal);
+  await tapButton(page, 'Save changes');
+  await expect.poll(() => listRecords(group, 'completions')).toMatchObject([{ note: 'Ate half' }]);
+});
+
 test("unchecking another member's item asks first, then reopens it on both phones", async ({ openPhone }) => {
-  const { group, animal, routine } = await createScenario();
+  const { group, animal, routine } = await createGroupWithRoutine();
   const sam = await addMember(group, 'editor');
   await createCompletion(sam, routine, animal);
   const [alexPhone, samPhone] = [await openPhone(group.owner), await openPhone(sam)];
@@ -59,7 +64,7 @@ test("unchecking another member's item asks first, then reopens it on both phone
 });
 
 test("the row's sheet stores the ticked steps, the note and the time", async ({ openPhone }) => {
-  const { group } = await createScenario({ checklist: ['Hay', 'Water'] });
+  const { group } = await createGroupWithRoutine({ checklist: ['Hay', 'Water'] });
   const page = await openPhone(group.owner);
   await tapButton(page, 'Feed');
   await findControl(page, 'checkbox', 'Water').click();
@@ -74,7 +79,7 @@ test("the row's sheet stores the ticked steps, the note and the time", async ({ 
 });
 
 test("the row's sheet says when the item was last done", async ({ openPhone }) => {
-  const { group, animal, routine } = await createScenario({ startDate: getDate(-1) });
+  const { group, animal, routine } = await createGroupWithRoutine({ startDate: getDate(-1) });
   await createCompletion(await addMember(group, 'editor'), routine, animal, {
     dueDate: getDate(-1),
     completedAt: new Date(`${getDate(-1)}T08:10`).toISOString(),
@@ -85,7 +90,7 @@ test("the row's sheet says when the item was last done", async ({ openPhone }) =
 });
 
 test('skipping the only item gives the all-done state', async ({ openPhone }) => {
-  const page = await openPhone((await createScenario()).group.owner);
+  const page = await openPhone((await createGroupWithRoutine()).group.owner);
   await tapButton(page, 'Feed');
   await tapButton(page, 'Skip this time');
   await expect(findText(page, /Skipped by Alex/)).toBeVisible();
@@ -93,7 +98,7 @@ test('skipping the only item gives the all-done state', async ({ openPhone }) =>
 });
 
 test('a past day is filled in at its scheduled time', async ({ openPhone }) => {
-  const { group } = await createScenario({ startDate: getDate(-10) });
+  const { group } = await createGroupWithRoutine({ startDate: getDate(-10) });
   const page = await openPhone(group.owner);
   await pickDateTime(page, 'Go to a date', getDate(-9));
   await findCheckbox(page).click();
@@ -103,7 +108,7 @@ test('a past day is filled in at its scheduled time', async ({ openPhone }) => {
 });
 
 test('a future day is read-only', async ({ openPhone }) => {
-  const page = await openPhone((await createScenario()).group.owner);
+  const page = await openPhone((await createGroupWithRoutine()).group.owner);
   await pickDateTime(page, 'Go to a date', getDate(60));
   await expect(findText(page, 'Preview only')).toBeVisible();
   await expect(page.getByTestId('agenda-item')).toHaveCount(1);

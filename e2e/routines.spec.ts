@@ -72,6 +72,17 @@ test('saving a routine that is not due today says when it is', async ({ openPhon
   await expect(findText(page, 'Routine added. Next due tomorrow.')).toBeVisible();
 });
 
+test("a group's first animal, added from the form, joins the routine", async ({ openPhone }) => {
+  const page = await openPhone((await createGroup()).owner);
+  await tapButton(page, 'Routines');
+  await tapButton(page, 'Add routine');
+  await tapButton(page, 'Choose animals');
+  await fillField(page, 'Name', 'Miso');
+  await pickOption(page, 'Species', 'Cat');
+  await tapButton(page, 'Save animal');
+  await expect(findControl(page, 'button', 'Remove Miso')).toBeVisible();
+});
+
 test('the summary follows an added time', async ({ openPhone }) => {
   const { page } = await openNewRoutine(openPhone);
   await tapButton(page, 'Add a time');

@@ -35,13 +35,28 @@ test('editing', async ({ openPhone }) => {
   await tapButton(page, 'Add a time');
   await tapButton(page, /^Done$/);
   await captureScreen(page, 'routine-edit');
+  await findControl(page, 'radio', 'Weekly').evaluate((chip) => chip.scrollIntoView());
+  await captureScreen(page, 'routine-edit-weekly');
   await findControl(page, 'radio', 'Every…').click();
+  await captureScreen(page, 'routine-edit-interval');
   await tapButton(page, 'Add a checklist');
   await fillField(page, 'Step 1', 'Crush one tablet');
   await tapButton(page, 'Add step');
   await captureScreen(page, 'routine-edit-checklist');
   await tapButton(page, /^Back$/);
   await captureScreen(page, 'form-discard');
+});
+
+test('a herd routine', async ({ openPhone }) => {
+  const page = await openPhone(await getDemoMember('Alex', 'Hill Farm'));
+  await tapButton(page, 'Routines');
+  await tapButton(page, /^Morning milking.*Every day/);
+  await tapButton(page, /^16 goats/);
+  await captureScreen(page, 'routine-detail-animals');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Edit routine');
+  await findControl(page, 'button', 'Starts').evaluate((field) => field.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'routine-edit-existing');
 });
 
 test('care tab', async ({ openPhone }) => {

@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
-import { findControl, pickDateTime, setAirplaneMode, tapButton, test } from '../support/phone';
+import { findControl, findText, pickDateTime, setAirplaneMode, tapButton, test } from '../support/phone';
 import { createAnimal, createGroup, createRoutine, getDate, getDemoMember } from '../support/server';
 
 test('household', async ({ openPhone }) => {
@@ -40,6 +40,30 @@ test('farm', async ({ openPhone }) => {
   await captureScreen(page, 'today-farm-offline');
 });
 
+test('a done herd', async ({ openPhone }) => {
+  const page = await openPhone(await getDemoMember('Alex', 'Hill Farm'));
+  await tapButton(page, /^Morning milking.*Done by/);
+  await findControl(page, 'button', 'Uncheck all').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'today-farm-done');
+  await tapButton(page, 'Uncheck all');
+  await captureScreen(page, 'today-uncheck-all');
+});
+
+test('many missed routines', async ({ openPhone }) => {
+  const group = await createGroup();
+  const animal = await createAnimal(group);
+  for (let index = 1; index <= 12; index++)
+    await createRoutine(group, [animal], { title: `Dose ${index}`, startDate: getDate(-3) });
+  const page = await openPhone(group.owner);
+  await tapButton(page, 'Catch up');
+  await captureScreen(page, 'today-catch-up-long');
+});
+
+test('a farm without animals', async ({ openPhone }) => {
+  const group = await createGroup({ name: 'Hill Farm', type: 'farm' });
+  await captureScreen(await openPhone(group.owner), 'today-empty-farm');
+});
+
 test('viewer', async ({ openPhone }) => {
   await captureScreen(await openPhone(await getDemoMember('Jo', 'Home')), 'today-viewer');
 });
@@ -54,6 +78,7 @@ test('long names, then all done', async ({ openPhone }) => {
   const page = await openPhone(group.owner);
   await captureScreen(page, 'today-long-names');
   await page.getByRole('checkbox').click();
+  await findText(page, /Done by/).waitFor();
   await captureScreen(page, 'today-all-done');
 });
 

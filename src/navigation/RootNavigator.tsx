@@ -9,6 +9,7 @@ import { DisplayNameScreen } from '@/features/auth/screens/DisplayNameScreen';
 import { calendarScreens } from '@/features/calendar/screens';
 import { documentScreens } from '@/features/documents/screens';
 import { groupScreens } from '@/features/groups/screens';
+import { useRoleChangeToast } from '@/features/groups/useRoleChangeToast';
 import { healthScreens } from '@/features/health/screens';
 import { historyScreens } from '@/features/history/screens';
 import { importScreens } from '@/features/imports/screens';
@@ -73,6 +74,7 @@ declare module '@react-navigation/core' {
 export function RootNavigator(): ReactNode {
   const { user } = useAccount();
   const group = useOptionalGroup();
+  useRoleChangeToast();
   if (!user.isOnboarded) return <DisplayNameScreen />;
   // The key discards the open screens when the group or the role changes.
   return (

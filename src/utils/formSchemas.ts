@@ -7,7 +7,7 @@ export function createTextSchema(maxLength: number, requiredMessage?: string): z
   const schema = z
     .string()
     .trim()
-    .max(maxLength, `Keep this to ${maxLength.toLocaleString('en')} characters or fewer.`)
+    .max(maxLength, { error: () => `Keep this to ${maxLength.toLocaleString('en')} characters or fewer.` })
     .refine(
       (text) => !FORBIDDEN_TEXT_PATTERN.test(text),
       'This has a hidden character. Type it again instead of pasting.',

@@ -18,6 +18,7 @@ type BlankStateProps = {
   tone?: Tone;
   species?: readonly [string, string];
   action?: { label: string; onPress: () => void };
+  secondaryAction?: { label: string; onPress: () => void };
   children?: ReactNode;
 };
 
@@ -29,6 +30,7 @@ export function BlankState({
   tone,
   species = ['Dog', 'Cat'],
   action,
+  secondaryAction,
   children,
 }: BlankStateProps): ReactNode {
   return (
@@ -67,6 +69,9 @@ export function BlankState({
       </View>
       {children}
       {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
+      {secondaryAction && (
+        <Button {...secondaryAction} variant="plain" size="pill" style={styles.secondaryAction} />
+      )}
     </View>
   );
 }
@@ -85,4 +90,5 @@ const styles = StyleSheet.create({
   backBubble: { position: 'absolute', right: 0, top: 22 },
   text: { gap: SPACE.xs, maxWidth: 320 },
   action: { minWidth: 234 },
+  secondaryAction: { marginTop: -SPACE.sm },
 });

@@ -57,7 +57,7 @@ export function RecurrenceCard({
   );
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <FieldFrame label="Repeats">
         <ChipGroup layout="fill">
           {RECURRENCES.map((recurrence) => (
@@ -115,6 +115,7 @@ export function RecurrenceCard({
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACE.md },
   interval: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   count: { flexGrow: 3, flexBasis: 180 },
   unit: { flexGrow: 2, flexBasis: 'auto', minWidth: 116 },

@@ -2,9 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
+import { listActiveAnimals } from '@domain/animals';
 import type { DateString } from '@domain/dates';
 import { addDays } from '@domain/dates';
 import type { GroupRecords } from '@domain/groupRecords';
@@ -82,6 +83,14 @@ export function RoutineEditScreen({ route: { params } }: StaticScreenProps<Routi
   });
   const { control, handleSubmit, formState, setValue } = form;
   const values = { ...initialValues, ...useWatch({ control }) } as RoutineFormValues;
+
+  // A group's first animal can be added from this form, and is then the routine's animal.
+  const [firstAnimal] = listActiveAnimals(records);
+  const [hadNoAnimals] = useState(firstAnimal === undefined);
+  const addedAnimalId = hadNoAnimals ? firstAnimal?.id : undefined;
+  useEffect(() => {
+    if (addedAnimalId) setValue('animalIds', [addedAnimalId], { shouldDirty: true, shouldValidate: true });
+  }, [addedAnimalId, setValue]);
 
   async function saveRoutine(validValues: RoutineFormValues): Promise<void> {
     const writes = existing

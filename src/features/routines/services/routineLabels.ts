@@ -16,6 +16,7 @@ import {
   getWeekdayDate,
   listWeekdays,
 } from '@/utils/dateFormat';
+import { preventLineBreaks } from '@/utils/preventLineBreaks';
 
 const NEXT_DATE_COUNT = 3;
 
@@ -71,7 +72,7 @@ export function getInactiveStatus(
 /** "Next: today, Fri 15 Jan, Mon 18 Jan", or why there is no next date. */
 export function describeNextDates(rule: RecurrenceRule, startDate: DateString, today: DateString): string {
   const nextDates = listNextDates(rule, startDate, today, NEXT_DATE_COUNT).map((date) =>
-    formatRelativeDay(date, today).replaceAll(' ', '\u00a0'),
+    preventLineBreaks(formatRelativeDay(date, today)),
   );
   if (nextDates.length > 0) return `Next: ${nextDates.join(', ')}`;
   return isPausedOn(rule, today) ? 'Paused, so nothing is due.' : 'No more dates before its end.';

@@ -47,8 +47,13 @@ export function AgendaBlankState({ isToday, isFiltered, onClearFilter }: AgendaB
     return (
       <BlankState
         title={title}
-        message="Start by adding an animal, then set up its care."
+        message="Add an animal, then set up its care."
         action={{ label: 'Add an animal', onPress: () => navigation.navigate('AnimalEdit', {}) }}
+        secondaryAction={
+          groupType === 'household'
+            ? undefined
+            : { label: 'Import a spreadsheet', onPress: () => navigation.navigate('ImportAnimals') }
+        }
       />
     );
   }

@@ -17,7 +17,12 @@ import { usePermission } from '@/services/session/GroupContext';
 import type { AgendaActions } from '../hooks/useAgendaActions';
 import { useLateness } from '../hooks/useLateness';
 import type { GroupRow } from '../services/agenda';
-import { describeCompletions, formatDueTime } from '../services/agendaLabels';
+import {
+  describeCompletions,
+  formatDoneTitle,
+  formatDueTime,
+  formatOpenSubtitle,
+} from '../services/agendaLabels';
 import { DueStatus } from './DueStatus';
 
 type GroupRowProps = { row: GroupRow; actions: AgendaActions };
@@ -25,16 +30,16 @@ type GroupRowProps = { row: GroupRow; actions: AgendaActions };
 export function OpenGroupRow({ row, actions }: GroupRowProps): ReactNode {
   const { occurrence, animals, openAnimals, totalCount, section, isExpanded } = row;
   const { today } = useLocalDay();
-  const isLate = useLateness(occurrence) !== null;
+  const lateTime = useLateness(occurrence) && formatDueTime(occurrence, today);
   const isFuture = occurrence.dueDate > today;
   const canCheckOff = usePermission('editRecords') && openAnimals.length > 0;
   const doneCount = totalCount - openAnimals.length;
   const progressText = `${doneCount} of ${totalCount} done`;
-  const subtitle = joinDetails([
+  const subtitle = formatOpenSubtitle(
     section === 'due' && !isFuture ? progressText : describeAnimals(animals),
-    isLate && formatDueTime(occurrence, today),
-    occurrence.kind === 'routine' && occurrence.revision.instructions,
-  ]);
+    lateTime,
+    occurrence.kind === 'routine' ? occurrence.revision.instructions : '',
+  );
 
   return (
     <View testID="agenda-group">
@@ -62,7 +67,7 @@ export function OpenGroupRow({ row, actions }: GroupRowProps): ReactNode {
               label={`More options: ${occurrence.title}`}
               size={METRICS.icon}
               color="action"
-              onPress={() => actions.openSheet({ type: 'group', row })}
+              onPress={() => actions.openSheet({ type: 'row', row })}
             />
           )}
           {canCheckOff && (
@@ -88,7 +93,7 @@ export function DoneGroupRow({ row, actions }: GroupRowProps): ReactNode {
   return (
     <View testID="agenda-group">
       <ListRow
-        title={occurrence.title}
+        title={formatDoneTitle(occurrence)}
         titleColor="textSecondary"
         subtitle={joinDetails([
           describeAnimals(animals),
@@ -125,6 +130,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     columnGap: SPACE.xs,
     marginTop: -SPACE.sm,

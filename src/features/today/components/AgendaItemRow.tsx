@@ -13,46 +13,51 @@ import { usePermission } from '@/services/session/GroupContext';
 import type { AgendaActions, ItemDraft } from '../hooks/useAgendaActions';
 import { useLateness } from '../hooks/useLateness';
 import type { ItemRow } from '../services/agenda';
-import { describeCompletions, formatDueTime } from '../services/agendaLabels';
+import {
+  describeCompletions,
+  formatDoneTitle,
+  formatDueTime,
+  formatOpenSubtitle,
+} from '../services/agendaLabels';
 import { DueStatus } from './DueStatus';
 import { ItemCheckbox } from './ItemCheckbox';
 
 type AgendaItemRowProps = { row: ItemRow; draft?: ItemDraft; actions: AgendaActions };
 
-function listOpenDetails(
-  { occurrence, animal, isInGroup }: ItemRow,
-  lateTime: string | null,
-  draft?: ItemDraft,
-): (string | null | false)[] {
-  if (isInGroup) return [formatTag(animal), animal.location];
-  if (occurrence.kind === 'health') return [HEALTH_TYPE_DETAILS[occurrence.healthType].label];
+function describeOpenItem({ occurrence }: ItemRow, draft?: ItemDraft): string {
+  if (occurrence.kind === 'health') return HEALTH_TYPE_DETAILS[occurrence.healthType].label;
   const { instructions, checklist } = occurrence.revision;
   const tickedCount = draft?.checklistDone.filter(Boolean).length ?? 0;
-  return [
-    lateTime,
+  return joinDetails([
     instructions,
     checklist.length > 0 && `${tickedCount} of ${formatCount(checklist.length, 'step')}`,
-  ];
+  ]);
 }
 
 export function AgendaItemRow({ row, draft, actions }: AgendaItemRowProps): ReactNode {
   const { occurrence, animal, completion, authorName = '', isInGroup } = row;
   const localDay = useLocalDay();
   const { today } = localDay;
-  // The status column shows the time, unless the item is late.
   const lateTime = useLateness(occurrence) && formatDueTime(occurrence, today);
   const canCheckOff = usePermission('editRecords') && occurrence.dueDate <= today;
   // A row keeps its text, and so its height, until it moves to the Done section.
   const settledCompletion = row.section === 'done' ? completion : undefined;
-  const details = settledCompletion
-    ? [
-        describeCompletions(occurrence, [settledCompletion], authorName, localDay),
-        settledCompletion.note && `“${settledCompletion.note}”`,
-      ]
-    : listOpenDetails(row, lateTime, draft);
+  const taskTitle = settledCompletion ? formatDoneTitle(occurrence) : occurrence.title;
   const label = [`${occurrence.title} for ${animal.name}`, formatDueTime(occurrence, today)]
     .filter(Boolean)
     .join(', ');
+
+  function getSubtitle(): string {
+    if (settledCompletion) {
+      return joinDetails([
+        !isInGroup && animal.name,
+        describeCompletions(occurrence, [settledCompletion], authorName, localDay),
+        settledCompletion.note && `“${settledCompletion.note}”`,
+      ]);
+    }
+    if (isInGroup) return joinDetails([formatTag(animal), animal.location]);
+    return formatOpenSubtitle(animal.name, lateTime, describeOpenItem(row, draft));
+  }
 
   const completedStatus = settledCompletion && (
     <>
@@ -70,9 +75,9 @@ export function AgendaItemRow({ row, draft, actions }: AgendaItemRowProps): Reac
   return (
     <ListRow
       testID="agenda-item"
-      title={isInGroup ? animal.name : occurrence.title}
+      title={isInGroup ? animal.name : taskTitle}
       titleColor={completion ? 'textSecondary' : 'text'}
-      subtitle={joinDetails([!isInGroup && animal.name, ...details])}
+      subtitle={getSubtitle()}
       leading={<AnimalAvatar animal={animal} />}
       badge={!settledCompletion && <DueStatus occurrence={occurrence} isHidden={completion !== undefined} />}
       trailing={completedStatus}

@@ -21,7 +21,9 @@ import { AgendaBlankState } from './AgendaBlankState';
 import type { AgendaControls } from './AgendaHeader';
 import { AgendaHeader } from './AgendaHeader';
 import { AgendaRowView } from './AgendaRowView';
-import { AgendaSheets } from './AgendaSheets';
+import { CatchUpSheet } from './CatchUpSheet';
+import { RowSheet } from './RowSheet';
+import { UncheckGroupSheet } from './UncheckGroupSheet';
 
 /** Single items share a card. A group with open items has its own, with its animals. */
 function getCardKey(row: AgendaRow | undefined): string | null {
@@ -54,6 +56,7 @@ export function AgendaList(controls: AgendaControls): ReactNode {
   );
   const canCatchUp = canEdit && agenda.overdueTasks.some(({ occurrence }) => occurrence.kind === 'routine');
   const otherDayTitle = date < today ? 'Missed' : 'Due';
+  const closeSheet = (): void => setSheet(null);
 
   function renderRow({ item: row, index }: { item: AgendaRow; index: number }): React.JSX.Element {
     const nextCardKey = getCardKey(agenda.rows[index + 1]);
@@ -92,14 +95,17 @@ export function AgendaList(controls: AgendaControls): ReactNode {
           />
         }
       />
-      {sheet && (
-        <AgendaSheets
-          sheet={sheet}
-          overdueTasks={agenda.overdueTasks}
-          drafts={drafts}
-          onChangeDraft={(key, draft) => setDrafts({ ...drafts, [key]: draft })}
+      {sheet?.type === 'catchUp' && <CatchUpSheet overdueTasks={agenda.overdueTasks} onClose={closeSheet} />}
+      {sheet?.type === 'uncheckGroup' && <UncheckGroupSheet row={sheet.row} onClose={closeSheet} />}
+      {sheet?.type === 'row' && (
+        <RowSheet
+          row={sheet.row}
+          savedDraft={drafts[sheet.row.key]}
           actions={actions}
-          onClose={() => setSheet(null)}
+          onClose={(draft) => {
+            if (draft !== drafts[sheet.row.key]) setDrafts({ ...drafts, [sheet.row.key]: draft });
+            closeSheet();
+          }}
         />
       )}
     </>

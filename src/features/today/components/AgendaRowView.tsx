@@ -11,6 +11,7 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { SPACE } from '@/constants';
 import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { isEqualToDepth } from '@/utils/isEqualToDepth';
+import { preventLineBreaks } from '@/utils/preventLineBreaks';
 
 import type { AgendaActions, ItemDraft } from '../hooks/useAgendaActions';
 import type { AgendaRow } from '../services/agenda';
@@ -65,7 +66,7 @@ function AgendaRowContent({
             title={row.occurrence.title}
             subtitle={joinDetails([
               describeAnimals(row.animals),
-              `${formatCount(row.dayCount, 'day')} missed`,
+              preventLineBreaks(`${formatCount(row.dayCount, 'day')} missed`),
             ])}
             leading={<AvatarStack animals={row.animals} />}
             badge={<DueStatus occurrence={row.occurrence} />}

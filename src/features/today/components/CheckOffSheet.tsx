@@ -21,11 +21,12 @@ import { CompletionFields, validateCompletionFields } from './CompletionFields';
 export type CheckOffSheetProps = {
   occurrence: RoutineOccurrence;
   animals: readonly Animal[];
-  initialDraft?: ItemDraft;
+  draft: ItemDraft;
+  onChangeDraft: (draft: ItemDraft) => void;
   getDefaultTime: (occurrence: RoutineOccurrence) => Timestamp;
   onResolve: (details: CompletionDetails) => void;
-  /** Also follows `onResolve`. `draft` is undefined when nothing was entered. */
-  onClose: (draft?: ItemDraft) => void;
+  /** Also follows `onResolve`. */
+  onClose: () => void;
   /** Shown above the instructions. */
   children: ReactNode;
 };
@@ -34,7 +35,8 @@ export type CheckOffSheetProps = {
 export function CheckOffSheet({
   occurrence,
   animals,
-  initialDraft = { checklistDone: [], note: '' },
+  draft,
+  onChangeDraft,
   getDefaultTime,
   onResolve,
   onClose,
@@ -43,17 +45,14 @@ export function CheckOffSheet({
   const { clock } = useDevice();
   const { today } = useLocalDay();
   const canCheckOff = usePermission('editRecords') && occurrence.dueDate <= today;
-  const [checklistDone, setChecklistDone] = useState(initialDraft.checklistDone);
-  const [note, setNote] = useState(initialDraft.note);
+  const { checklistDone, note } = draft;
   const [chosenTime, setChosenTime] = useState<Timestamp | null>(null);
   const getCompletedAt = (): Timestamp => chosenTime ?? getDefaultTime(occurrence);
   const errors = validateCompletionFields({ note, completedAt: getCompletedAt() }, clock.getNow());
-  const draft = { checklistDone, note: note.trim() };
-  const closeSheet = (): void => onClose(draft.note || checklistDone.includes(true) ? draft : undefined);
 
   function resolveItems(status: CompletionStatus): void {
-    onResolve({ ...draft, status, completedAt: getCompletedAt() });
-    closeSheet();
+    onResolve({ checklistDone, note: note.trim(), status, completedAt: getCompletedAt() });
+    onClose();
   }
 
   const isDisabled = animals.length === 0 || Boolean(errors.note ?? errors.completedAt);
@@ -83,20 +82,20 @@ export function CheckOffSheet({
         formatDueDayAndTime(occurrence.dueDate, occurrence.timeSlot, today),
       ])}
       footer={footer}
-      onClose={closeSheet}
+      onClose={onClose}
     >
       {children}
       <RoutineSteps
         revision={occurrence.revision}
         checklistDone={checklistDone}
-        onChange={canCheckOff ? setChecklistDone : undefined}
+        onChange={canCheckOff ? (nextDone) => onChangeDraft({ note, checklistDone: nextDone }) : undefined}
       />
       {canCheckOff && (
         <CompletionFields
           note={note}
           completedAt={getCompletedAt()}
           errors={errors}
-          onChangeNote={setNote}
+          onChangeNote={(nextNote) => onChangeDraft({ note: nextNote, checklistDone })}
           onChangeTime={setChosenTime}
         />
       )}

@@ -23,17 +23,30 @@ import { pickChangedFields } from '@/utils/pickChangedFields';
 import { formatAuthorAndTime, formatDueDayAndTime } from '../services/agendaLabels';
 import { CompletionFields, validateCompletionFields } from './CompletionFields';
 
-type CompletedItemSheetProps = { completion: Completion; animal: Animal; onClose: () => void };
+type CompletedItemSheetProps = {
+  completion: Completion;
+  animal: Animal;
+  /** What the user had typed when another member resolved the item. It is offered as an edit. */
+  unsavedNote?: string;
+  onClose: () => void;
+};
 
 /** Shows who resolved an item, with the instructions that applied then. Editors correct or uncheck it here. */
-export function CompletedItemSheet({ completion, animal, onClose }: CompletedItemSheetProps): ReactNode {
+export function CompletedItemSheet({
+  completion,
+  animal,
+  unsavedNote,
+  onClose,
+}: CompletedItemSheetProps): ReactNode {
   const records = useGroupRecords();
   const enqueueWrite = useEnqueueWrite();
   const { userId } = useSession();
   const { clock } = useDevice();
   const { today, timezone } = useLocalDay();
   const canEdit = usePermission('editRecords');
-  const [edits, setEdits] = useState<Partial<Pick<Completion, 'note' | 'completedAt' | 'checklistDone'>>>({});
+  const [edits, setEdits] = useState<Partial<Pick<Completion, 'note' | 'completedAt' | 'checklistDone'>>>(
+    unsavedNote ? { note: joinDetails([completion.note, unsavedNote]) } : {},
+  );
   const [confirmation, setConfirmation] = useState<'uncheck' | 'discard' | null>(null);
 
   const values = { ...completion, ...edits };

@@ -6,6 +6,7 @@ import { compareNames } from '@domain/text';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { ChipGroup } from '@/components/common/ChipGroup';
+import { StyledText } from '@/components/common/StyledText';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import type { PickerOption } from '@/components/form/PickerField';
 import { PickerField } from '@/components/form/PickerField';
@@ -95,6 +96,9 @@ export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps): Re
         value={filter.location}
         onChange={(location) => onChange({ ...filter, location })}
       />
+      {animals.length === 0 && (
+        <StyledText color="textSecondary">Once there are animals, choose whose care to see here.</StyledText>
+      )}
       {animals.length > 0 && (
         <AnimalsField
           animalIds={[...filter.animalIds]}

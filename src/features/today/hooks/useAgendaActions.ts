@@ -15,10 +15,7 @@ import { getScheduledTime } from '../services/checkOffWrites';
 import { useCheckOff } from './useCheckOff';
 
 export type AgendaSheet =
-  | { type: 'item'; row: ItemRow }
-  | { type: 'group'; row: GroupRow }
-  | { type: 'uncheckGroup'; row: GroupRow }
-  | { type: 'catchUp' };
+  { type: 'row'; row: ItemRow | GroupRow } | { type: 'uncheckGroup'; row: GroupRow } | { type: 'catchUp' };
 
 /** What the user entered in an open row's sheet. It is kept when the sheet closes, and stored with the completion. */
 export type ItemDraft = { checklistDone: boolean[]; note: string };
@@ -41,6 +38,10 @@ type AgendaActionOptions = Pick<AgendaActions, 'toggleExpanded' | 'openSheet'> &
   isPastDay: boolean;
 };
 
+function describeCheckOff(animals: readonly Animal[], { status }: CompletionDetails): string {
+  return `${status === 'skipped' ? 'Skipped' : 'Checked off'} ${describeAnimals(animals)}`;
+}
+
 /** The result keeps its identity across check-offs, so that memoized rows do not re-render. */
 export function useAgendaActions({
   toggleExpanded,
@@ -59,13 +60,15 @@ export function useAgendaActions({
     }
 
     function checkOffItem(
-      { key, occurrence, animal, healthEntry }: ItemRow,
+      { key, section, occurrence, animal, healthEntry }: ItemRow,
       details?: CompletionDetails,
     ): void {
       if (healthEntry) navigation.navigate('HealthEntryEdit', { dueEntryIds: [healthEntry.id] });
       if (occurrence.kind === 'health') return;
       const itemDetails = details ?? { ...drafts[key], completedAt: getDefaultTime(occurrence) };
-      void checkOffItems([{ occurrence, animalId: animal.id, details: itemDetails }]);
+      // An overdue item leaves Today instead of moving to Done, so it needs Undo.
+      const undoMessage = section === 'overdue' ? describeCheckOff([animal], itemDetails) : undefined;
+      void checkOffItems([{ occurrence, animalId: animal.id, details: itemDetails }], undoMessage);
     }
 
     function checkOffGroup(row: GroupRow, animals = row.openAnimals, details?: CompletionDetails): void {
@@ -78,18 +81,17 @@ export function useAgendaActions({
         animalId: id,
         details: { ...groupDetails, ...drafts[getItemKey(key, id)] },
       }));
-      const verb = groupDetails.status === 'skipped' ? 'Skipped' : 'Checked off';
-      void checkOffItems(checkOffs, `${verb} ${describeAnimals(animals)}`);
+      void checkOffItems(checkOffs, describeCheckOff(animals, groupDetails));
     }
 
     function pressItem(row: ItemRow): void {
       if (row.healthEntry && !row.completion)
         navigation.navigate('HealthEntryDetail', { entryId: row.healthEntry.id });
-      else openSheet({ type: 'item', row });
+      else openSheet({ type: 'row', row });
     }
 
     function pressCheckbox(row: ItemRow): void {
-      if (row.completion) openSheet({ type: 'item', row });
+      if (row.completion) openSheet({ type: 'row', row });
       else checkOffItem(row);
     }
 

@@ -120,6 +120,33 @@ test("closing a done item's sheet with an unsaved note asks first", async () => 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
 
+test('an overdue check-off can be undone from its toast', async () => {
+  await renderApp(createBuilder({ startDate: '2027-01-12' }));
+  await pressCheckbox('Feed for Pip, Tue 08:00');
+  await pressControl('button', 'Undo');
+  expect(screen.getByRole('checkbox', { name: 'Feed for Pip, Tue 08:00' })).not.toBeChecked();
+});
+
+test('a done row of a twice-daily routine names its time', async () => {
+  await renderApp(createBuilder({ times: ['08:00', '18:00'] }));
+  await pressCheckbox('Feed for Pip, 18:00');
+  await advanceTime(3_000);
+  expect(screen.getByText('Feed (18:00)')).toBeOnTheScreen();
+});
+
+test('an empty farm offers the spreadsheet import', async () => {
+  await renderApp(new RecordBuilder(), { groupType: 'farm' });
+  expect(screen.getByRole('button', { name: 'Import a spreadsheet' })).toBeOnTheScreen();
+});
+
+test('the filter offers many locations in a picker', async () => {
+  const builder = new RecordBuilder();
+  for (let index = 0; index < 13; index++) builder.addAnimal({ location: `Pen ${index}` });
+  await renderApp(builder);
+  await pressControl('button', 'Filter');
+  expect(screen.getByRole('button', { name: 'Location: All' })).toBeOnTheScreen();
+});
+
 test('a new routine was "Not done before"', async () => {
   await renderApp(createBuilder());
   await pressControl('button', /Feed/);

@@ -5,6 +5,7 @@ import { formatCount, joinDetails } from '@domain/text';
 import type { Tone } from '@/constants';
 import { formatDate, formatRelativeDay, formatShortWeekday, formatTime } from '@/utils/dateFormat';
 import { toDeviceLocalTime } from '@/utils/deviceTime';
+import { preventLineBreaks } from '@/utils/preventLineBreaks';
 
 import type { Occurrence } from './agendaTasks';
 
@@ -31,6 +32,22 @@ export function formatDueTime(occurrence: Occurrence, today: DateString): string
   if (occurrence.dueDate === today) return time;
   const isThisWeek = Math.abs(countDaysBetween(occurrence.dueDate, today)) < DAYS_PER_WEEK;
   return `${isThisWeek ? formatShortWeekday(occurrence.dueDate) : formatDate(occurrence.dueDate, today)} ${time}`;
+}
+
+/**
+ * The subtitle of an open row. A late row's status no longer shows its time, so the subtitle does, and
+ * `details` start a new line, which keeps a dose such as "2 units" together.
+ */
+export function formatOpenSubtitle(subject: string, lateTime: string | null, details: string): string {
+  if (!lateTime) return joinDetails([subject, details]);
+  return [joinDetails([subject, preventLineBreaks(lateTime)]), details].filter(Boolean).join('\n');
+}
+
+/** Adds the time to the title of a routine with several a day: "Insulin (07:00)". */
+export function formatDoneTitle(occurrence: Occurrence): string {
+  return occurrence.kind === 'routine' && occurrence.revision.timeSlots.length > 1
+    ? `${occurrence.title} (${formatTime(occurrence.timeSlot.timeOfDay)})`
+    : occurrence.title;
 }
 
 /** "Due today at 08:00", or "Due yesterday" without a `timeSlot`. */
