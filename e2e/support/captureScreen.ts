@@ -18,6 +18,8 @@ const CONTROL_SELECTOR = ['button', 'checkbox', 'radio', 'switch', 'tab']
 async function listAccessibilityProblems(page) {
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa'])
+    // react-native-web removes the dialog role from a sheet that another sheet covers.
+    .exclude('[aria-modal]:not([role])')
     // A phone scrolls by touch and by screen reader gesture, not by keyboard focus.
     .disableRules(['scrollable-region-focusable'])
     .analyze();
