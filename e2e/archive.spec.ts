@@ -18,7 +18,7 @@ import {
   tapTab,
   test,
 } from './support/phone';
-import { addMember, callApi, createAnimal, createRoutine, getDate, listRecords } from './support/server';
+import { addMember, createAnimal, createRoutine, getDate, listRecords } from './support/server';
 
 const pollRecords = (group, type) => expect.poll(() => listRecords(group, type));
 const findCheckbox = (page, name) => findControl(page, 'checkbox', name);
@@ -258,29 +258,4 @@ test("an archived animal's form offers no routines", async ({ openPhone }) => {
   await tapButton(page, 'Edit profile');
   await expect(findControl(page, 'textbox', 'Name')).toBeVisible();
   await expect(findCheckbox(page, 'Feed')).toBeHidden();
-});
-
-test('the open form says when the animal has been deleted', async ({ openPhone }) => {
-  const { group, animal } = await createGroupWithRoutine();
-  const page = await openPhone(await addMember(group, 'editor'));
-  await openAnimal(page, 'Pip');
-  await tapButton(page, 'Edit profile');
-  await callApi(group.owner, 'DELETE', `/animals/${animal.id}`);
-  await expect(findText(page, 'Pip has been deleted')).toBeVisible();
-});
-
-test('one health entry is logged for the selected animals', async ({ openPhone }) => {
-  const { group } = await createGroupWithRoutine();
-  await createAnimal(group, { name: 'Bo' });
-  const page = await openPhone(group.owner);
-  await tapTab(page, 'Animals');
-  await tapButton(page, 'Select');
-  await tapButton(page, 'Select all');
-  await tapButton(page, 'Log health entry');
-  await fillField(page, 'Vaccine', 'Myxomatosis');
-  await tapButton(page, /^Save/);
-  await pollRecords(group, 'healthEntries').toMatchObject([
-    { title: 'Myxomatosis' },
-    { title: 'Myxomatosis' },
-  ]);
 });

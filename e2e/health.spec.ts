@@ -73,6 +73,18 @@ test('a weight typed as 4,25 is 4.25 kg', async ({ openPhone }) => {
   await expect.poll(() => listEntries(group)).toMatchObject([{ type: 'weight', weightKg: 4.25 }]);
 });
 
+test('a weight for several animals says that each one gets it', async ({ openPhone }) => {
+  const { group } = await createGroupWithDog();
+  await createAnimal(group, { name: 'Rex', species: 'Dog' });
+  const page = await openHealthTab(openPhone, group.owner);
+  await tapButton(page, 'Add a weight');
+  await tapButton(page, 'Choose animals');
+  await findControl(page, 'checkbox', 'Rex').click();
+  await tapButton(page, /^Done$/);
+  await fillField(page, 'Weight', '30');
+  await expect(findText(page, 'Saves as 30 kg for each of the 2 animals')).toBeVisible();
+});
+
 test('233 lb saved, reopened and saved again is still 233 lb', async ({ openPhone }) => {
   const { group, animal } = await createGroupWithDog();
   await createHealthEntry(group, animal, { type: 'weight', date: getDate(-9), weightKg: 100 });

@@ -89,6 +89,14 @@ test('an unsent photo survives a restart and is sent from the Animals tab', asyn
   await expect.poll(() => listPhotoIds(group)).toHaveLength(1);
 });
 
+test('signing out warns of an unsent photo', async ({ openPhone }) => {
+  const { page } = await takePhotoOffline(openPhone);
+  await tapButton(page, 'Back');
+  await tapTab(page, 'Settings');
+  await tapButton(page, 'Sign out');
+  await expect(findText(page, 'will be lost')).toBeVisible();
+});
+
 test('an unsent photo is discarded after a confirmation', async ({ openPhone }) => {
   const { page } = await takePhotoOffline(openPhone);
   await tapButton(page, 'Remove photo');

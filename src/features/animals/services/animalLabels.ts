@@ -17,12 +17,17 @@ export function getAgeDate(records: GroupRecords, animalId: string, today: DateS
   return period?.reason === 'died' ? period.startDate : today;
 }
 
+/** A no-break space keeps the number on its unit's line. */
+function formatDuration(count: number, unit: string): string {
+  return formatCount(count, unit).replace(' ', '\u00a0');
+}
+
 export function formatAge(birthDate: DateString, today: DateString): string {
   const monthCount = countMonthsBetween(birthDate, today);
   const dayCount = Math.max(0, countDaysBetween(birthDate, today));
-  if (monthCount >= 24) return formatCount(Math.floor(monthCount / 12), 'year');
-  if (monthCount >= 3) return formatCount(monthCount, 'month');
-  return dayCount >= 14 ? formatCount(Math.floor(dayCount / 7), 'week') : formatCount(dayCount, 'day');
+  if (monthCount >= 24) return formatDuration(Math.floor(monthCount / 12), 'year');
+  if (monthCount >= 3) return formatDuration(monthCount, 'month');
+  return dayCount >= 14 ? formatDuration(Math.floor(dayCount / 7), 'week') : formatDuration(dayCount, 'day');
 }
 
 /** Null without a tag, and for an animal that is named after its tag. */

@@ -39,7 +39,7 @@ export function ArchiveBanner({ animal }: { animal: Animal }): ReactNode {
           <StyledText variant="bodyStrong" maxFontSizeMultiplier={1.5}>
             {describePeriod(period, today)}
           </StyledText>
-          <StyledText variant="detail" color="textSecondary">
+          <StyledText variant="detail" color="textSecondary" maxFontSizeMultiplier={1.5}>
             {hasDied
               ? `Everything about ${animal.name} is kept here.`
               : 'Care is paused. Every record is kept.'}

@@ -62,7 +62,11 @@ export function HistorySummary({ animal, care, firstDate }: HistorySummaryProps)
           <StyledText variant="cardTitle" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {period ? describePeriod(period, today) : animal.name}
           </StyledText>
-          <StyledText variant="detail" color={period && !isMuted ? 'warning' : 'textSecondary'}>
+          <StyledText
+            variant="detail"
+            color={period && !isMuted ? 'warning' : 'textSecondary'}
+            maxFontSizeMultiplier={1.5}
+          >
             {/* Only a rescue's records start on arrival. A pet may have lived at home for years before its first one. */}
             {groupType === 'rescue' && dayCount > 0
               ? `With you for ${formatCount(dayCount, 'day')}`

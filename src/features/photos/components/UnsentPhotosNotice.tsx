@@ -5,6 +5,7 @@ import { Notice } from '@/components/common/Notice';
 import { describeAnimals } from '@/features/animals/services/animalLabels';
 import { PHOTO_MESSAGES } from '@/features/files/services/fileMessages';
 import { describeError } from '@/services/api/errorMessages';
+import { ApiError } from '@/services/api/errors';
 import { useGroupRecords } from '@/services/sync/hooks';
 
 import { usePhotoUploader } from '../hooks/usePhotoUploader';
@@ -23,7 +24,7 @@ export function UnsentPhotosNotice({ animalId }: { animalId?: string }): ReactNo
   const lastError = photos.at(-1)?.error;
   const sentences = [
     `${formatCount(photos.length, 'photo')} of ${describeAnimals(subjects)} not sent.`,
-    lastError && describeError(lastError, PHOTO_MESSAGES),
+    lastError instanceof ApiError && describeError(lastError, PHOTO_MESSAGES),
     'Tap to try again.',
   ];
   return (
