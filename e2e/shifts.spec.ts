@@ -167,6 +167,14 @@ test('a cancelled shift stays visible to its volunteer', async ({ openPhone }) =
   await expect(findText(volunteerPhone, /^Cancelled$/)).toBeVisible();
 });
 
+test('an open checklist says when its shift is cancelled', async ({ openPhone }) => {
+  const { group, shift, volunteer } = await createSignupScenario({ hourOffset: 0 });
+  const page = await openPhone(volunteer);
+  await tapButton(page, 'Open checklist');
+  await callApi(group.owner, 'POST', `/shifts/${shift.id}/cancel`);
+  await expect(findText(page, 'You can still submit what you did.')).toBeVisible();
+});
+
 test('a coordinator takes a volunteer off a shift', async ({ openPhone }) => {
   const page = await openShiftsTab(openPhone, (await createSignupScenario()).group.owner);
   await tapButton(page, 'Kitten room');

@@ -139,6 +139,18 @@ test('confirmations, offline and cancelled', async ({ openPhone }) => {
   await captureScreen(page, 'shift-cancelled');
 });
 
+test('a checklist whose shift is cancelled', async ({ openPhone }) => {
+  const group = await createRescue();
+  const shift = await createShift(group, { hourOffset: 0 });
+  await createSignup(group.owner, shift);
+  const page = await openPhone(group.owner);
+  await tapTab(page, 'Shifts');
+  await tapButton(page, 'Open checklist');
+  await callApi(group.owner, 'POST', `/shifts/${shift.id}/cancel`);
+  await expect(findText(page, 'has cancelled this shift')).toBeVisible();
+  await captureScreen(page, 'shift-run-cancelled');
+});
+
 test('viewer', async ({ openPhone }) => {
   const group = await createRescue();
   await createShift(group, { hourOffset: 48 });

@@ -7,6 +7,7 @@ import { LIMITS } from '@domain/limits';
 import type { Shift, ShiftSignup } from '@domain/records';
 import { getShiftTitle } from '@domain/shifts';
 import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { StyledText } from '@/components/common/StyledText';
 import { useToast } from '@/components/common/ToastContext';
@@ -72,6 +73,12 @@ export function ShiftRunForm({ shift, signup, draftStore }: ShiftRunFormProps): 
         onSubmit: submitChecklist,
       }}
     >
+      {shift.cancelledAt && (
+        <Notice
+          icon="close-circle-outline"
+          message="A coordinator has cancelled this shift. You can still submit what you did."
+        />
+      )}
       <Card>
         <StyledText variant="detail" color="textSecondary">
           {formatDayAndTimes(shift, useLocalDay())}
