@@ -92,6 +92,15 @@ test("the owner changes a member's role", async ({ openPhone }) => {
   await expect(page.getByRole('button', { name: /^Sam.*Viewer/ })).toBeVisible();
 });
 
+test('a member is told when their role changes', async ({ openPhone }) => {
+  const group = await createGroup();
+  const editor = await addMember(group, 'editor');
+  const page = await openPhone(editor);
+  await tapButton(page, 'Add an animal');
+  await callApi(group.owner, 'PATCH', `/memberships/${editor.membershipId}`, { role: 'viewer' });
+  await expect(findText(page, "You're now a viewer at Home")).toBeVisible();
+});
+
 test("a removed member's phone leaves the group", async ({ openPhone }) => {
   const group = await createGroup();
   const memberPhone = await openPhone(await addMember(group, 'editor'));
