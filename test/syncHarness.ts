@@ -129,6 +129,7 @@ export class SyncHarness {
       createId: randomUUID,
       tokenStore: { deleteToken: async () => {} },
       fileTransfer: { deleteDownloads: this.deleteDownloads },
+      mediaPicker: { deleteCopies: async () => {} },
       unsentFileStore: { deleteDirectory: this.deleteUnsentDirectory },
     };
     const credentials = { userId: USER_ID, token: 'token' };

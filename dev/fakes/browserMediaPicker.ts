@@ -30,4 +30,5 @@ export const browserMediaPicker: MediaPicker = {
   takePhoto: () => chooseFiles(['image/*'], false),
   readPendingPhotos: () => Promise.resolve([]),
   convertToJpeg: expoMediaPicker.convertToJpeg,
+  deleteCopies: () => Promise.resolve(),
 };

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImagePickerResult } from 'expo-image-picker';
 import {
@@ -13,6 +14,8 @@ import type { LocalFile } from './fileTransfer';
 /** Enough to read the small print of a photographed page. */
 const MAX_IMAGE_EDGE = 2560;
 const JPEG_QUALITY = 0.85;
+/** Where the three libraries write their results, in the app's cache directory on both platforms. */
+const RESULT_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
 export class CameraPermissionError extends Error {
   constructor() {
@@ -31,6 +34,8 @@ export type MediaPicker = {
   readPendingPhotos: () => Promise<LocalFile[]>;
   /** For formats that the server cannot decode, such as HEIC. */
   convertToJpeg: (file: Pick<LocalFile, 'uri' | 'name'>) => Promise<LocalFile>;
+  /** Deletes the app's copies of every picked file. */
+  deleteCopies: () => Promise<void>;
 };
 
 async function convertToJpeg({ uri, name }: Pick<LocalFile, 'uri' | 'name'>): Promise<LocalFile> {
@@ -84,4 +89,11 @@ export const expoMediaPicker: MediaPicker = {
   },
 
   convertToJpeg,
+
+  async deleteCopies() {
+    for (const name of RESULT_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+  },
 };

@@ -53,6 +53,7 @@ export async function openSession({
       engine.close(),
       deleteCredentials(device),
       deleteCachedFiles(device),
+      device.mediaPicker.deleteCopies(),
       reason === 'signedOut' && engine.storage.purge(),
       reason === 'signedOut' && deleteUnsentFiles(),
     ]);
