@@ -38,6 +38,7 @@ export const PRIVACY_SECTIONS = [
     paragraphs: [
       'In the app, open Settings (or Account, if you are in no group), choose Delete account and type DELETE. If you own a group, transfer or delete it first. If you no longer have the app, install it on any phone and sign in with your e-mail address.',
       'Your name, e-mail address, memberships, upcoming shifts, assistant questions and any notes about you are deleted at once. Care and records that you added stay with the group, marked "Former member".',
+      'Your other phones remove their copy when they next connect, and any changes that they had not sent 180 days later.',
       'Deleting a group deletes all of its records, photos and documents.',
     ],
   },

@@ -1,12 +1,14 @@
 // The server answers 401 for an expired token and for a deleted account alike. The user's unsent
 // work therefore stays for their next sign-in, and is purged if none follows.
 import { MILLISECONDS_PER_DAY } from '@domain/dates';
+import { IDEMPOTENCY_RETENTION_DAYS } from '@domain/limits';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { getUnsentDirectoryPath } from '@/services/device/unsentFileStore';
 import { UserStorage } from '@/services/sync/UserStorage';
 
 const KEY_PREFIX = 'sessionExpiredAt/';
-const RETENTION_MS = 30 * MILLISECONDS_PER_DAY;
+/** An older write could not be sent anyway. */
+const RETENTION_MS = IDEMPOTENCY_RETENTION_DAYS * MILLISECONDS_PER_DAY;
 
 export function saveExpiryTime({ storage, clock }: DeviceServices, userId: string): Promise<void> {
   return storage.setItems([[KEY_PREFIX + userId, clock.getNow().toISOString()]]);
