@@ -53,7 +53,6 @@ export const healthEntryRoutes: Route[] = [
         await HealthEntryModel.destroy({ where: { groupId, id: ids } });
       }),
   }),
-
   defineRoute({
     method: 'patch',
     path: '/health-entries/:id',

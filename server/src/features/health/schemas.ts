@@ -3,7 +3,14 @@ import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.ts';
 import { HEALTH_ENTRY_TYPES } from '../../domain/records/index.ts';
 import { WEIGHT_LIMITS_KG } from '../../domain/weights.ts';
-import { createTextSchema, dateSchema, idSchema, noteSchema, titleSchema } from '../../http/schemas.ts';
+import {
+  createTextSchema,
+  dateSchema,
+  idListSchema,
+  idSchema,
+  noteSchema,
+  titleSchema,
+} from '../../http/schemas.ts';
 
 const shortTextSchema = createTextSchema(LIMITS.titleLength);
 
@@ -36,7 +43,7 @@ export const entryBatchSchema = entryFieldsSchema
 
 export const entryDeletionSchema = z.strictObject({
   groupId: idSchema,
-  ids: z.array(idSchema).min(1).max(LIMITS.batchSize),
+  ids: idListSchema.min(1),
 });
 
 export const entryUpdateSchema = entryFieldsSchema.partial().meta({ id: 'HealthEntryUpdate' });

@@ -22,7 +22,7 @@ export function EntryActions({ entry }: { entry: HealthEntry }): ReactNode {
   function deleteEntry(): void {
     setIsConfirming(false);
     navigation.goBack();
-    void enqueueWrite({ kind: 'deleteHealthEntry', payload: { id: entry.id } });
+    void enqueueWrite({ kind: 'deleteHealthEntries', payload: { ids: [entry.id] } });
   }
 
   return (

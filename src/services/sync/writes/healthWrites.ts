@@ -13,7 +13,6 @@ export type HealthPayloads = {
   /** The same fields for at most `LIMITS.batchSize` animals. */
   createHealthEntries: Omit<ApiSchemas['HealthEntryBatch'], 'groupId'>;
   updateHealthEntry: { id: string; changes: EntryChanges };
-  deleteHealthEntry: { id: string };
   deleteHealthEntries: { ids: string[] };
 };
 
@@ -74,19 +73,12 @@ export const healthWrites: WriteDefinitions<HealthPayloads> = {
     },
   },
 
-  deleteHealthEntry: {
-    send: (api, { id }, { headers }) =>
-      readData(api.DELETE('/health-entries/{id}', { params: { path: { id } }, headers })),
-    predict: (_records, { id }) => ({ deletions: [{ type: 'healthEntries', id }] }),
-    summarize: (records, { id }) => ({ title: `Delete ${describeEntry(records, id)}`, text: '' }),
-  },
-
   deleteHealthEntries: {
     send: (api, { ids }, { groupId, headers }) =>
       readData(api.POST('/health-entries/batch-delete', { body: { groupId, ids }, headers })),
     predict: (_records, { ids }) => ({ deletions: ids.map((id) => ({ type: 'healthEntries', id })) }),
-    summarize: (_records, { ids }) => ({
-      title: `Delete ${formatCount(ids.length, 'health entry', 'health entries')}`,
+    summarize: (records, { ids }) => ({
+      title: `Delete ${ids.length > 1 ? `${ids.length} health entries` : describeEntry(records, ids[0] ?? '')}`,
       text: '',
     }),
   },
