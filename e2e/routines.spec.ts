@@ -184,6 +184,16 @@ test('saving a duplicate opens it', async ({ openPhone }) => {
   await expect(findControl(page, 'heading', 'Supper')).toBeVisible();
 });
 
+test("the list is searched by an animal's name", async ({ openPhone }) => {
+  const group = await createGroup();
+  for (let index = 1; index <= 9; index++)
+    await createRoutine(group, [await createAnimal(group, { name: `Hen ${index}` })]);
+  const page = await openPhone(group.owner);
+  await tapButton(page, 'Routines');
+  await fillField(page, 'Search routines', 'hen 7');
+  await expect(page.getByRole('button', { name: /Every day/ })).toHaveText([/Hen 7/]);
+});
+
 test('a new animal joins a routine found by search', async ({ openPhone }) => {
   const group = await createGroup();
   const animal = await createAnimal(group);

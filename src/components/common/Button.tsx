@@ -19,7 +19,7 @@ const VARIANTS = {
   dangerSoft: { foreground: 'danger', background: 'dangerSoft' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 
-export type ButtonVariant = keyof typeof VARIANTS;
+type ButtonVariant = keyof typeof VARIANTS;
 
 type ButtonProps = {
   label: string;

@@ -5,11 +5,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants';
 import { useIsCompact } from '@/utils/useIsCompact';
 
+/** Below this screen width, the `fill` layout has two chips a row. */
+const FOUR_CHIP_WIDTH = 384;
+
 type ChipGroupProps = { children: ReactNode; layout?: 'wrap' | 'centered' | 'fill' | 'scroll' };
 
 /** The `scroll` layout extends through the screen padding, to the edges of the display. */
 export function ChipGroup({ children, layout = 'wrap' }: ChipGroupProps): ReactNode {
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompact(FOUR_CHIP_WIDTH);
   if (layout === 'fill')
     return (
       <View style={[styles.wrap, styles.tight]}>

@@ -3,7 +3,7 @@ import { createContext } from 'react';
 import { useRequiredContext } from '@/utils/useRequiredContext';
 
 export type ToastMessage = { message: string; action?: { label: string; onPress: () => void } };
-export type ShowToast = (toast: ToastMessage) => void;
+type ShowToast = (toast: ToastMessage) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 

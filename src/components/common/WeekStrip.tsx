@@ -6,14 +6,11 @@ import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handl
 import type { DateString } from '@domain/dates';
 import { addDays } from '@domain/dates';
 import { LIMITS } from '@domain/limits';
-import { SPACE } from '@/constants';
+import { METRICS } from '@/constants';
 import { listWeekDates } from '@/utils/dateFormat';
-import { useIsCompact } from '@/utils/useIsCompact';
 
 import type { DayMarker } from './DayCell';
 import { DayCell } from './DayCell';
-
-export type { DayMarker };
 
 type WeekStripProps = {
   selectedDate: DateString;
@@ -38,7 +35,6 @@ export function WeekStrip({
   minimumDate = LIMITS.earliestDate,
   maximumDate = LIMITS.latestDate,
 }: WeekStripProps): ReactNode {
-  const isCompact = useIsCompact();
   const swipeGesture = useMemo(() => {
     const createSwipe = (direction: Directions, dayCount: number): ReturnType<typeof Gesture.Fling> =>
       Gesture.Fling()
@@ -50,7 +46,7 @@ export function WeekStrip({
 
   return (
     <GestureDetector gesture={swipeGesture}>
-      <View role="tablist" collapsable={false} style={[styles.strip, isCompact && styles.compactStrip]}>
+      <View role="tablist" collapsable={false} style={styles.strip}>
         {listWeekDates(selectedDate).map((date) => {
           const isDisabled = date < minimumDate || date > maximumDate;
           return (
@@ -72,7 +68,6 @@ export function WeekStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', marginHorizontal: -SPACE.xxs },
-  // Seven 44 pt targets fit a 320 pt screen only by extending into its padding.
-  compactStrip: { marginHorizontal: -SPACE.md },
+  // On a narrow screen, seven touch targets extend into the screen padding.
+  strip: { flexDirection: 'row', alignSelf: 'center', width: '100%', minWidth: 7 * METRICS.touchTarget },
 });

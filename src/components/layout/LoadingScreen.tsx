@@ -5,7 +5,7 @@ import { ListSkeleton } from '@/components/common/ListSkeleton';
 
 import { ScreenFrame } from './ScreenFrame';
 
-export type LoadFailure = { title: string; message: string; onRetry: () => void };
+type LoadFailure = { title: string; message: string; onRetry: () => void };
 
 export function LoadingState({ failure }: { failure?: LoadFailure }): ReactNode {
   if (!failure) return <ListSkeleton />;

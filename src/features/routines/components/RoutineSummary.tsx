@@ -38,7 +38,7 @@ export function RoutineSummary({ values, pauseState, setsStartDate }: RoutineSum
     setsStartDate &&
       overdueCount > 0 &&
       `Starting in the past adds ${formatCount(overdueCount, 'overdue item')}.`,
-    !setsStartDate && 'Changes apply from today. Earlier days stay as they were.',
+    !setsStartDate && 'Changes apply from today, not to earlier days.',
   ];
 
   return (

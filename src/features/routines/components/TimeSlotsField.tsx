@@ -57,7 +57,9 @@ export function TimeSlotsField({ timeSlots, onChange, error }: TimeSlotsFieldPro
               style={[styles.time, timeSlots.length > 1 && styles.removableTime]}
             >
               <Icon name="time-outline" size={17} />
-              <StyledText variant="control">{formatTime(slot.timeOfDay)}</StyledText>
+              <StyledText variant="control" maxFontSizeMultiplier={1.6}>
+                {formatTime(slot.timeOfDay)}
+              </StyledText>
             </Touchable>
             {timeSlots.length > 1 && (
               <IconButton

@@ -132,7 +132,7 @@ export function RoutineEditScreen({ route: { params } }: StaticScreenProps<Routi
         control={control}
         name="instructions"
         label="Instructions (optional)"
-        placeholder="Like “2 units with food”"
+        placeholder="Amount or dose"
         returnKeyType="done"
       />
       <Controller

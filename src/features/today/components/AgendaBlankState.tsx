@@ -18,6 +18,7 @@ export function AgendaBlankState({ isToday, isFiltered, onClearFilter }: AgendaB
   const { groupName, groupType } = useGroup();
   const canEdit = usePermission('editRecords');
   const title = isToday ? 'Nothing due today' : 'Nothing due on this day';
+  const species = groupType === 'farm' ? (['Goat', 'Chicken'] as const) : undefined;
   const hasActiveAnimals = listActiveAnimals(records).length > 0;
 
   if (isFiltered)
@@ -41,12 +42,13 @@ export function AgendaBlankState({ isToday, isFiltered, onClearFilter }: AgendaB
       />
     );
   if (!isToday || !canEdit || (hasActiveAnimals && getRoutinesById(records).size > 0)) {
-    return <BlankState title={title} message="Care appears here on the day it's due." />;
+    return <BlankState title={title} species={species} message="Care appears here on the day it's due." />;
   }
   if (!hasActiveAnimals) {
     return (
       <BlankState
         title={title}
+        species={species}
         message="Add an animal, then set up its care."
         action={{ label: 'Add an animal', onPress: () => navigation.navigate('AnimalEdit', {}) }}
         secondaryAction={
@@ -60,6 +62,7 @@ export function AgendaBlankState({ isToday, isFiltered, onClearFilter }: AgendaB
   return (
     <BlankState
       title={title}
+      species={species}
       message={`Set up a routine and everyone at ${groupName} sees what's been done.`}
       action={{ label: 'Add a routine', onPress: () => navigation.navigate('RoutineEdit', {}) }}
     >

@@ -49,11 +49,11 @@ export function AgendaItemRow({ row, draft, actions }: AgendaItemRowProps): Reac
 
   function getSubtitle(): string {
     if (settledCompletion) {
-      return joinDetails([
+      const summary = joinDetails([
         !isInGroup && animal.name,
         describeCompletions(occurrence, [settledCompletion], authorName, localDay),
-        settledCompletion.note && `“${settledCompletion.note}”`,
       ]);
+      return settledCompletion.note ? `${summary}\n“${settledCompletion.note}”` : summary;
     }
     if (isInGroup) return joinDetails([formatTag(animal), animal.location]);
     return formatOpenSubtitle(animal.name, lateTime, describeOpenItem(row, draft));

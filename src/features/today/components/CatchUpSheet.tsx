@@ -119,4 +119,4 @@ export function CatchUpSheet({ overdueTasks, onClose }: CatchUpSheetProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ selectButton: { alignSelf: 'flex-end', marginVertical: -SPACE.sm } });
+const styles = StyleSheet.create({ selectButton: { alignSelf: 'flex-end', marginBottom: -SPACE.sm } });
