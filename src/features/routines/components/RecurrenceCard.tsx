@@ -17,7 +17,7 @@ import { SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 
 import type { RoutineFormValues } from '../services/routineForm';
-import { getMaximumIntervalCount, toRoutineSettings } from '../services/routineForm';
+import { getMaximumIntervalCount, toNewRoutineSettings } from '../services/routineForm';
 import { TimeSlotsField } from './TimeSlotsField';
 import { WeekdaysField } from './WeekdaysField';
 
@@ -50,7 +50,7 @@ export function RecurrenceCard({
 
   const usesAnchor = values.recurrence === 'everyNDays' || values.recurrence === 'monthly';
   const [nextDate = null] = listNextDates(
-    { ...toRoutineSettings(values), endDate: null, active: true, resumeDate: null },
+    { ...toNewRoutineSettings(values), endDate: null },
     values.startDate,
     today,
     1,

@@ -39,7 +39,7 @@ import {
   buildCreationWrites,
   buildUpdateWrites,
   createRoutineFormSchema,
-  toRoutineSettings,
+  toNewRoutineSettings,
 } from '../services/routineForm';
 import { listActiveAssignedAnimals, listAssignedAnimals } from '../services/routineLabels';
 import { ROUTINE_STARTERS } from '../services/routineStarters';
@@ -52,8 +52,7 @@ function hasCachedCompletion(records: GroupRecords, routineId: string): boolean 
 
 /** Today does not show a routine until its first date, so the message names that date. */
 function describeAddedRoutine(values: RoutineFormValues, today: DateString): string {
-  const rule = { ...toRoutineSettings(values), active: true, resumeDate: null };
-  const [nextDate] = listNextDates(rule, values.startDate, today, 1);
+  const [nextDate] = listNextDates(toNewRoutineSettings(values), values.startDate, today, 1);
   return nextDate ? `Routine added. Next due ${formatRelativeDay(nextDate, today)}.` : 'Routine added';
 }
 
@@ -182,11 +181,7 @@ export function RoutineEditScreen({ route: { params } }: StaticScreenProps<Routi
           )}
         />
       </FieldRow>
-      <RoutineSummary
-        values={values}
-        pauseState={existing?.latestRevision ?? { active: true, resumeDate: null }}
-        setsStartDate={!existing || values.startDate !== initialValues.startDate}
-      />
+      <RoutineSummary values={values} existing={existing} />
       <Controller
         control={control}
         name="checklist"

@@ -138,6 +138,11 @@ export function toRoutineSettings({
   return { ...settings, intervalDays: settings.recurrence === 'everyNDays' ? validIntervalDays : null };
 }
 
+/** A new routine is never paused. */
+export function toNewRoutineSettings(values: RoutineFormValues): RoutineSettings {
+  return { ...toRoutineSettings(values), active: true, resumeDate: null };
+}
+
 export function buildCreationWrites(id: string, values: RoutineFormValues, createId: () => string): Write[] {
   const [animalIds = [], ...remainingChunks] = splitIntoChunks(values.animalIds, LIMITS.batchSize);
   return [
