@@ -1,3 +1,4 @@
+import { archiveAnimals, createGroupWithRoutine, openAnimal } from './support/archive';
 import {
   expect,
   fillField,
@@ -232,4 +233,13 @@ test("the Care tab counts the last 30 days, and the list shows the animal's over
   await tapButton(page, /^Pip.*1 overdue/);
   await tapTab(page, 'Care');
   await expect(findText(page, '1 of 2 done')).toBeVisible();
+});
+
+test('the Care tab of an animal that died says that its routine stopped', async ({ openPhone }) => {
+  const { group, animal } = await createGroupWithRoutine();
+  await archiveAnimals(group, [animal], { reason: 'died' });
+  const page = await openPhone(group.owner);
+  await openAnimal(page, 'Pip', 'Archived');
+  await tapTab(page, 'Care');
+  await expect(findText(page, 'Stopped')).toBeVisible();
 });
