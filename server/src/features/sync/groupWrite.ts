@@ -6,6 +6,7 @@ import type { UserContext } from '../../http/route.ts';
 import type { GroupAccess } from '../groups/access.ts';
 import { requireGroupAccess } from '../groups/access.ts';
 import { advanceGroupVersion } from './groupVersion.ts';
+import { runWithWriteLimit } from './groupWriteLimiter.ts';
 import { findStoredResult, readIdempotencyKey, storeResult } from './idempotency.ts';
 import { TombstoneModel } from './model.ts';
 
@@ -24,7 +25,8 @@ export function runGroupWrite<Result extends object | void>(
 ): Promise<Versioned<Result>> {
   const { sequelize } = context.dependencies;
   const idempotencyKey = readIdempotencyKey(context);
-  return sequelize.transaction(async () => {
+
+  async function applyWrite(): Promise<Versioned<Result>> {
     await advanceGroupVersion(sequelize, groupId, context.user.id);
     // A replay succeeds even if the role has changed since, because the write was applied.
     const storedResult = idempotencyKey && (await findStoredResult(idempotencyKey));
@@ -34,7 +36,8 @@ export function runGroupWrite<Result extends object | void>(
     const result = { ...(await write(access)), syncVersion: access.syncVersion };
     if (idempotencyKey) await storeResult(idempotencyKey, groupId, result);
     return result;
-  });
+  }
+  return runWithWriteLimit(groupId, () => sequelize.transaction(applyWrite));
 }
 
 /** Also finds the group of a deleted record, so that a replayed write reaches its stored result. */
