@@ -20,6 +20,14 @@ export type GroupAccess = {
   today: DateString;
 };
 
+export type AccessRow = Omit<GroupAccess, 'groupId' | 'today'>;
+
+export const ACCESS_SQL = `
+  SELECT groups.name AS "groupName", groups.type AS "groupType", groups.sync_version AS "syncVersion",
+    groups.sync_epoch AS "syncEpoch", memberships.id AS "membershipId", memberships.user_id AS "userId", memberships.role
+  FROM memberships JOIN groups ON groups.id = memberships.group_id
+  WHERE memberships.group_id = :groupId AND memberships.user_id = :userId AND memberships.status = 'active'`;
+
 export function requirePermission(role: Role, permission: Permission): void {
   if (!hasPermission(role, permission)) {
     throw new HttpError(403, 'forbidden', `Role ${role} lacks the permission ${permission}`);
@@ -45,20 +53,27 @@ export function createNonMemberError(groupId: string): HttpError {
   return new HttpError(403, 'not_a_member', `The user is not an active member of group ${groupId}`);
 }
 
+/** Throws 403 unless `row`, the result of `ACCESS_SQL`, exists and its role has `permission`. */
+export function authorizeAccess(
+  row: AccessRow | undefined,
+  groupId: string,
+  permission: Permission,
+  today: DateString,
+): GroupAccess {
+  if (!row) throw createNonMemberError(groupId);
+  requirePermission(row.role, permission);
+  return { ...row, groupId, today };
+}
+
 /** Throws 403 unless the user is an active member whose role has `permission`. */
 export async function requireGroupAccess(
   { dependencies, user, today }: Pick<UserContext, 'dependencies' | 'user' | 'today'>,
   groupId: string,
   permission: Permission,
 ): Promise<GroupAccess> {
-  const [membership] = await dependencies.sequelize.query<Omit<GroupAccess, 'groupId' | 'userId' | 'today'>>(
-    `SELECT groups.name AS "groupName", groups.type AS "groupType", groups.sync_version AS "syncVersion",
-       groups.sync_epoch AS "syncEpoch", memberships.id AS "membershipId", memberships.role
-     FROM memberships JOIN groups ON groups.id = memberships.group_id
-     WHERE memberships.group_id = $groupId AND memberships.user_id = $userId AND memberships.status = 'active'`,
-    { bind: { groupId, userId: user.id }, type: QueryTypes.SELECT },
-  );
-  if (!membership) throw createNonMemberError(groupId);
-  requirePermission(membership.role, permission);
-  return { ...membership, groupId, userId: user.id, today };
+  const [row] = await dependencies.sequelize.query<AccessRow>(ACCESS_SQL, {
+    replacements: { groupId, userId: user.id },
+    type: QueryTypes.SELECT,
+  });
+  return authorizeAccess(row, groupId, permission, today);
 }

@@ -7,16 +7,17 @@ import { CHANGE_CHANNEL } from './ChangeListener.ts';
  * versions commit in order and a cursor never skips a row; names the acting user for the role
  * trigger; and queues the notification that PostgreSQL delivers on commit.
  */
+export const ADVANCE_VERSION_SQL = `
+  UPDATE groups SET sync_version = sync_version + 1 WHERE id = :groupId
+  RETURNING set_config('app.user_id', :userId, true), pg_notify('${CHANGE_CHANNEL}', id::text)`;
+
+/** For a transaction that does not use `runGroupWrite`. */
 export async function advanceGroupVersion(
   sequelize: Sequelize,
   groupId: string,
   userId: string,
 ): Promise<void> {
-  await sequelize.query(
-    `UPDATE groups SET sync_version = sync_version + 1 WHERE id = $groupId
-     RETURNING set_config('app.user_id', $userId, true), pg_notify('${CHANGE_CHANNEL}', id::text)`,
-    { bind: { groupId, userId } },
-  );
+  await sequelize.query(ADVANCE_VERSION_SQL, { replacements: { groupId, userId } });
 }
 
 /**

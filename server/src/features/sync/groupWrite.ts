@@ -1,13 +1,15 @@
 import type { Model, ModelStatic, WhereOptions } from 'sequelize';
 
+import { queryFirstRows } from '../../database/queryFirstRows.ts';
 import type { Permission } from '../../domain/permissions.ts';
 import { createNotFoundError } from '../../http/HttpError.ts';
 import type { UserContext } from '../../http/route.ts';
-import type { GroupAccess } from '../groups/access.ts';
-import { requireGroupAccess } from '../groups/access.ts';
-import { advanceGroupVersion } from './groupVersion.ts';
+import type { AccessRow, GroupAccess } from '../groups/access.ts';
+import { ACCESS_SQL, authorizeAccess } from '../groups/access.ts';
+import { ADVANCE_VERSION_SQL } from './groupVersion.ts';
 import { runWithWriteLimit } from './groupWriteLimiter.ts';
-import { findStoredResult, readIdempotencyKey, storeResult } from './idempotency.ts';
+import type { StoredKey } from './idempotency.ts';
+import { getStoredResult, readIdempotencyKey, STORED_KEY_SQL, storeResult } from './idempotency.ts';
 import { TombstoneModel } from './model.ts';
 
 type GroupRecordModel = Model & { groupId: string };
@@ -27,12 +29,16 @@ export function runGroupWrite<Result extends object | void>(
   const idempotencyKey = readIdempotencyKey(context);
 
   async function applyWrite(): Promise<Versioned<Result>> {
-    await advanceGroupVersion(sequelize, groupId, context.user.id);
+    // One round trip, because the group's other writes wait from the first statement until the commit.
+    const [, storedKey, accessRow] = await queryFirstRows<[unknown, StoredKey, AccessRow]>(
+      sequelize,
+      [ADVANCE_VERSION_SQL, STORED_KEY_SQL, ACCESS_SQL],
+      { groupId, userId: context.user.id, key: idempotencyKey?.key ?? null },
+    );
     // A replay succeeds even if the role has changed since, because the write was applied.
-    const storedResult = idempotencyKey && (await findStoredResult(idempotencyKey));
-    if (storedResult) return storedResult as Versioned<Result>;
+    if (idempotencyKey && storedKey) return getStoredResult(idempotencyKey, storedKey) as Versioned<Result>;
 
-    const access = await requireGroupAccess(context, groupId, permission);
+    const access = authorizeAccess(accessRow, groupId, permission, context.today);
     const result = { ...(await write(access)), syncVersion: access.syncVersion };
     if (idempotencyKey) await storeResult(idempotencyKey, groupId, result);
     return result;

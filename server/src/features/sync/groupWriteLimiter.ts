@@ -1,8 +1,8 @@
 import type { LimitFunction } from 'p-limit';
 import pLimit from 'p-limit';
 
-/** One write holds the group's lock while the next has its transaction open and waits for it. */
-const CONCURRENT_WRITE_COUNT = 2;
+/** One write holds the group's lock while the next ones open their transactions and wait for it. */
+const CONCURRENT_WRITE_COUNT = 3;
 
 const limitersByGroupId = new Map<string, LimitFunction>();
 

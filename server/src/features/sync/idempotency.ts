@@ -12,6 +12,10 @@ import { IdempotencyKeyModel } from './model.ts';
 const HEADER_NAME = 'Idempotency-Key';
 
 export type IdempotencyKey = { userId: string; key: string; requestHash: string };
+export type StoredKey = { requestHash: string; result: object };
+
+export const STORED_KEY_SQL = `
+  SELECT request_hash AS "requestHash", result FROM idempotency_keys WHERE user_id = :userId AND key = :key`;
 
 export function readIdempotencyKey({ request, user }: UserContext): IdempotencyKey | null {
   const headerValue = request.get(HEADER_NAME);
@@ -23,12 +27,12 @@ export function readIdempotencyKey({ request, user }: UserContext): IdempotencyK
   };
 }
 
-export async function findStoredResult({ userId, key, requestHash }: IdempotencyKey): Promise<object | null> {
-  const storedKey = await IdempotencyKeyModel.findOne({ where: { userId, key }, raw: true });
-  if (storedKey && storedKey.requestHash !== requestHash) {
+/** Throws 422 when the key was stored for another request. */
+export function getStoredResult({ key, requestHash }: IdempotencyKey, storedKey: StoredKey): object {
+  if (storedKey.requestHash !== requestHash) {
     throw createFieldError(HEADER_NAME, `${key} was used for a different request`, 'idempotency_key_reused');
   }
-  return storedKey?.result ?? null;
+  return storedKey.result;
 }
 
 export async function storeResult(
