@@ -34,6 +34,7 @@ async function createPhone() {
     clock: { getNow: () => new Date(), getTimezone: () => account.user.timezone },
     createId: randomUUID,
     fileTransfer: { deleteDownloads: jest.fn() },
+    mediaPicker: { deleteCopies: async () => {} },
     unsentFileStore: { deleteDirectory: jest.fn() },
     fetch: jest.fn(async ({ url }) => {
       const page = {
