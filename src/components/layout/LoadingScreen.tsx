@@ -7,8 +7,10 @@ import { ScreenFrame } from './ScreenFrame';
 
 type LoadFailure = { title: string; message: string; onRetry: () => void };
 
-export function LoadingState({ failure }: { failure?: LoadFailure }): ReactNode {
-  if (!failure) return <ListSkeleton />;
+type LoadingStateProps = { failure?: LoadFailure; skeleton?: ReactNode };
+
+export function LoadingState({ failure, skeleton = <ListSkeleton /> }: LoadingStateProps): ReactNode {
+  if (!failure) return skeleton;
   return (
     <BlankState
       icon="cloud-offline-outline"

@@ -22,6 +22,8 @@ type TabScreenFrameProps = {
   isScrollable?: boolean;
   /** By default, `children` mount only once the group's records have loaded. */
   needsRecords?: boolean;
+  /** Shown until then. The default is a list's. */
+  skeleton?: ReactNode;
   children: ReactNode;
 };
 
@@ -32,6 +34,7 @@ export function TabScreenFrame({
   footer,
   isScrollable,
   needsRecords = true,
+  skeleton,
   children,
 }: TabScreenFrameProps): ReactNode {
   const { groupName } = useGroup();
@@ -83,7 +86,7 @@ export function TabScreenFrame({
       footer={isReady && footer}
       isScrollable={isScrollable || !isReady}
     >
-      {isReady ? children : <LoadingState failure={isOffline ? failure : undefined} />}
+      {isReady ? children : <LoadingState failure={isOffline ? failure : undefined} skeleton={skeleton} />}
     </ScreenFrame>
   );
 }

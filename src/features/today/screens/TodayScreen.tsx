@@ -10,6 +10,7 @@ import { TabScreenFrame } from '@/features/groups/components/TabScreenFrame';
 import { useLocalDay } from '@/services/device/ClockContext';
 
 import { AgendaList } from '../components/AgendaList';
+import { AgendaSkeleton } from '../components/AgendaSkeleton';
 import { getAgendaDateRange } from '../components/AgendaWeekStrip';
 import { FilterSheet } from '../components/FilterSheet';
 import { isFilterActive, NO_FILTER } from '../services/agendaTasks';
@@ -48,7 +49,7 @@ export function TodayScreen(): ReactNode {
   );
 
   return (
-    <TabScreenFrame title="Today" actions={actions}>
+    <TabScreenFrame title="Today" actions={actions} skeleton={<AgendaSkeleton />}>
       <AgendaList
         date={date}
         filter={filter}
