@@ -67,6 +67,9 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     paddingHorizontal: SPACE.screen,
     borderRadius: RADII.card,
+    // The border sets it off from the dark image viewers.
+    borderWidth: 1,
+    borderColor: PALETTE.textSecondary,
     backgroundColor: PALETTE.text,
     pointerEvents: 'box-none',
   },

@@ -46,18 +46,19 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps): ReactNode {
   const isTextLong = title.length + (subtitle?.length ?? 0) > MAX_LENGTH_BESIDE_BADGE;
-  const showsBadgeBelow = useIsCompact() || isBadgeBelow || isTextLong;
+  const isCompact = useIsCompact();
+  const showsBadgeBelow = isCompact || isBadgeBelow || isTextLong;
   const Content = pressableProps.onPress ? Touchable : View;
   return (
     <View testID={testID} style={[styles.row, Boolean(control) && styles.withControl]}>
       <Content {...pressableProps} style={styles.content}>
         {leading}
         <View style={styles.text}>
-          <StyledText variant="bodyStrong" color={titleColor} numberOfLines={4}>
+          <StyledText variant="bodyStrong" color={titleColor} numberOfLines={isCompact ? 8 : 4}>
             {title}
           </StyledText>
           {subtitle ? (
-            <StyledText variant="detail" color="textSecondary" numberOfLines={6}>
+            <StyledText variant="detail" color="textSecondary" numberOfLines={isCompact ? 12 : 6}>
               {subtitle}
             </StyledText>
           ) : null}

@@ -2,9 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Animal } from '@domain/records';
 import { Button } from '@/components/common/Button';
+import { ToastClearance } from '@/components/common/ToastClearance';
 import { useToast } from '@/components/common/ToastContext';
 import { ConfirmSheet } from '@/components/modal/ConfirmSheet';
 import { SPACE } from '@/constants';
@@ -16,6 +18,7 @@ import { useSession } from '@/services/session/SessionContext';
 /** Key it by `photoId`, so that an open confirmation never applies to another photo. */
 export function PhotoActions({ animal, photoId }: { animal: Animal; photoId: string }): ReactNode {
   const { api } = useSession();
+  const insets = useSafeAreaInsets();
   const sendFileWrite = useFileWrite();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -33,6 +36,7 @@ export function PhotoActions({ animal, photoId }: { animal: Animal; photoId: str
 
   return (
     <View style={styles.row}>
+      <ToastClearance extraHeight={insets.bottom} />
       {!isCover && (
         <Button
           label="Make cover"

@@ -1,12 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AnimalAvatar } from '@/components/common/AnimalAvatar';
 import { Button } from '@/components/common/Button';
-import { CardSegment } from '@/components/common/Card';
 import { StyledText } from '@/components/common/StyledText';
-import { Sheet } from '@/components/modal/Sheet';
+import { ListSheet } from '@/components/modal/ListSheet';
 import { SPACE } from '@/constants';
 import { useLocalDay } from '@/services/device/ClockContext';
 import { useGroupRecords } from '@/services/sync/hooks';
@@ -35,23 +33,15 @@ function ConflictRow({ conflict }: { conflict: CompletionConflict }): ReactNode 
 
 export function ConflictSheet({ conflicts, onDismiss, onClose }: ConflictSheetProps): ReactNode {
   return (
-    <Sheet
+    <ListSheet
       title="Checked off twice"
       subtitle="These animals may have had their care twice. The history keeps the first."
-      isFullHeight
+      items={conflicts}
+      getKey={({ completionId }) => completionId}
+      renderRow={(conflict) => <ConflictRow conflict={conflict} />}
       footer={<Button label="Got it" onPress={onDismiss} />}
       onClose={onClose}
-    >
-      <FlashList
-        data={conflicts}
-        keyExtractor={({ completionId }) => completionId}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === conflicts.length - 1}>
-            <ConflictRow conflict={item} />
-          </CardSegment>
-        )}
-      />
-    </Sheet>
+    />
   );
 }
 
