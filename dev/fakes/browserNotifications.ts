@@ -3,7 +3,7 @@ import type {
   LocalNotification,
   NotificationKind,
   Notifications,
-  NotificationTarget,
+  TapTarget,
 } from '@/services/device/notifications';
 import { getNotificationKind } from '@/services/device/notifications';
 
@@ -41,8 +41,8 @@ function replacePending(id: string, replacements: LocalNotification[]): void {
 
 /** Keeps pending notifications in localStorage, and shows each as a tappable banner when its time comes. */
 export function createBrowserNotifications(): Notifications {
-  const listenersByKind = new Map<NotificationKind, (target: NotificationTarget) => void>();
-  let banner: { element: HTMLElement; target: NotificationTarget } | undefined;
+  const listenersByKind = new Map<NotificationKind, (target: TapTarget) => void>();
+  let banner: { element: HTMLElement; target: TapTarget } | undefined;
 
   function showBanner({ title, body, target }: LocalNotification): void {
     const element = document.createElement('button');
@@ -82,9 +82,7 @@ export function createBrowserNotifications(): Notifications {
     },
     onTap(kind, listener) {
       listenersByKind.set(kind, listener);
-      const launchTarget = JSON.parse(
-        localStorage.getItem(LAUNCH_TARGET_KEY) ?? 'null',
-      ) as NotificationTarget | null;
+      const launchTarget = JSON.parse(localStorage.getItem(LAUNCH_TARGET_KEY) ?? 'null') as TapTarget | null;
       if (launchTarget && getNotificationKind(launchTarget) === kind) {
         localStorage.removeItem(LAUNCH_TARGET_KEY);
         listener(launchTarget);

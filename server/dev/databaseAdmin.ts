@@ -51,7 +51,7 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   });
 }
 
-export type TemporaryDatabase = { url: string; drop: () => Promise<void> };
+type TemporaryDatabase = { url: string; drop: () => Promise<void> };
 
 /** Creates an empty database beside the development database. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {

@@ -15,7 +15,7 @@ const requestSchema = z.looseObject({
 
 type CompletionHandler = (request: Request, response: Response) => void | Promise<void>;
 
-export type FakeModelEndpoint = { url: string; stop: () => Promise<void> };
+type FakeModelEndpoint = { url: string; stop: () => Promise<void> };
 
 export function sendCompletion(response: Response, content: string, finishReason = 'stop'): void {
   response.json({

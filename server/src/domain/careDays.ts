@@ -13,7 +13,7 @@ import { getRevisionOn } from './schedule.ts';
 export type CareDayStatus = 'done' | 'skipped' | 'missed' | 'open' | 'notDue';
 export type CareDay = { date: DateString; status: CareDayStatus };
 /** `dueCount` leaves out today's open items. */
-export type CareRecord = { days: CareDay[]; doneCount: number; dueCount: number };
+type CareRecord = { days: CareDay[]; doneCount: number; dueCount: number };
 
 type DayCounts = { doneCount: number; skippedCount: number; openCount: number };
 

@@ -18,7 +18,7 @@ import { isScheduledOn } from './recurrence.ts';
 import type { RoutineState } from './routineChanges.ts';
 import { compareNames } from './text.ts';
 
-export type ScheduleRecords = Pick<
+type ScheduleRecords = Pick<
   GroupRecords,
   'animals' | 'archivePeriods' | 'routines' | 'routineRevisions' | 'routineAssignments'
 >;

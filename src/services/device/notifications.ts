@@ -7,11 +7,11 @@ const CHANNEL_ID = 'reminders';
 const ANDROID_12_API_LEVEL = 31;
 
 /** A tap opens the shift if there is one, and the group's Today otherwise. */
-export type NotificationTarget = { groupId?: string; shiftId?: string };
+export type TapTarget = { groupId?: string; shiftId?: string };
 
 export type NotificationKind = 'care' | 'shift';
 
-export function getNotificationKind({ shiftId }: NotificationTarget): NotificationKind {
+export function getNotificationKind({ shiftId }: TapTarget): NotificationKind {
   return shiftId ? 'shift' : 'care';
 }
 
@@ -22,7 +22,7 @@ export type LocalNotification = {
   deliverAt: Timestamp;
   /** Set when the notification follows the wall clock, also into another time zone. */
   localTime?: LocalTime;
-  target: NotificationTarget;
+  target: TapTarget;
 };
 
 export type NotificationPermission = { isGranted: boolean; canAskAgain: boolean };
@@ -39,9 +39,9 @@ export type Notifications = {
   /** Shows the notification now, whatever its `deliverAt`. */
   present: (notification: LocalNotification) => Promise<void>;
   cancel: (id: string) => Promise<void>;
-  dismissDelivered: (shouldDismiss: (target: NotificationTarget) => boolean) => Promise<void>;
+  dismissDelivered: (shouldDismiss: (target: TapTarget) => boolean) => Promise<void>;
   /** Reports each tap on a notification of `kind` once, including the one that launched the app. Returns the unsubscribe function. */
-  onTap: (kind: NotificationKind, listener: (target: NotificationTarget) => void) => () => void;
+  onTap: (kind: NotificationKind, listener: (target: TapTarget) => void) => () => void;
 };
 
 /** Android 13 shows the permission prompt only once a channel exists. */
@@ -78,7 +78,7 @@ async function submitRequest(
   });
 }
 
-function readTarget({ request }: ExpoNotifications.Notification): NotificationTarget {
+function readTarget({ request }: ExpoNotifications.Notification): TapTarget {
   return request.content.data ?? {};
 }
 

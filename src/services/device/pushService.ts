@@ -2,7 +2,7 @@ import { indexBy } from '@domain/collections';
 import type { ApiSchemas } from '@/services/api/client';
 import type { UserStorage } from '@/services/sync/UserStorage';
 
-import type { LocalNotification, Notifications, NotificationTarget } from './notifications';
+import type { LocalNotification, Notifications, TapTarget } from './notifications';
 
 const HANDLED_IDS_KEY = 'handledPushMessageIds';
 
@@ -23,7 +23,7 @@ export type PushService = {
    */
   register: (registration: PushRegistration) => Promise<LocalNotification[]>;
   /** Reports each message that the user opens. Returns the unsubscribe function. */
-  onMessage: (listener: (target: NotificationTarget) => void) => () => void;
+  onMessage: (listener: (target: TapTarget) => void) => () => void;
 };
 
 export function toPushNotification({

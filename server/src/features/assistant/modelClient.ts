@@ -14,7 +14,7 @@ const validatedReplySchema = replySchema.extend({ answer: createTextSchema(MAX_A
 
 export type ModelRequest = { instructions: string; input: string };
 export type ModelReply = z.infer<typeof replySchema>;
-export type ModelClient = { requestReply: (request: ModelRequest) => Promise<ModelReply> };
+type ModelClient = { requestReply: (request: ModelRequest) => Promise<ModelReply> };
 
 /** Names the failure in `code`, because the logger omits messages. */
 function createModelError(cause: unknown): HttpError {

@@ -13,8 +13,8 @@ import { HealthEntryModel } from '../health/model.ts';
 import { findEntryProblem } from '../health/validation.ts';
 import type { CompletionCreation } from './schemas.ts';
 
-export type Rejection = { code: string; field: string; message: string };
-export type Validation = { completion: CompletionCreation; rejection?: Rejection };
+type Rejection = { code: string; field: string; message: string };
+type Validation = { completion: CompletionCreation; rejection?: Rejection };
 
 type RevisionRow = RecurrenceRule &
   Pick<RoutineRevision, 'id' | 'effectiveDate' | 'timeSlots'> & { startDate: DateString };

@@ -3,7 +3,7 @@ import { addDays } from '../../domain/dates.ts';
 import type { FieldError } from '../../http/HttpError.ts';
 import type { EntryFields } from './schemas.ts';
 
-export type EntryProblem = FieldError & { code: string };
+type EntryProblem = FieldError & { code: string };
 
 function createProblem(field: keyof EntryFields, message: string, code = 'validation_failed'): EntryProblem {
   return { code, field, message };

@@ -10,8 +10,8 @@ import { CompletionModel } from '../completions/model.ts';
 import type { GroupAccess } from '../groups/access.ts';
 import { listRecords } from '../sync/recordSources.ts';
 
-export type HistoryPage = { completions: Completion[]; nextCursor: MonthString | null };
-export type CareTotals = { doneCount: number; skippedCount: number; firstDate: DateString | null };
+type HistoryPage = { completions: Completion[]; nextCursor: MonthString | null };
+type CareTotals = { doneCount: number; skippedCount: number; firstDate: DateString | null };
 
 const IS_ROUTINE_COMPLETION = { routineId: { [Op.not]: null } };
 

@@ -7,7 +7,7 @@ import { parseBoolean, parseOutcome, parseSex, parseSpecies } from './cellValues
 import type { ImportProblem, ImportRow } from './schemas.ts';
 import type { SourceRecord } from './sourceRecords.ts';
 
-export type ParsingOptions = { today: DateString; dateOrder?: DateOrder; defaultSpecies?: string };
+type ParsingOptions = { today: DateString; dateOrder?: DateOrder; defaultSpecies?: string };
 
 const MAX_QUOTED_LENGTH = 80;
 /** The traces of a wrong encoding: the replacement character, and UTF-8 read as Windows-1252 ("ZoÃ«"). */

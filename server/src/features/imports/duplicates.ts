@@ -4,7 +4,7 @@ import { normalizeText } from '../../domain/text.ts';
 import { parseSpecies } from './cellValues.ts';
 import type { ImportRow } from './schemas.ts';
 
-export type ExistingAnimal = Pick<Animal, 'id' | 'name' | 'species' | 'tagId' | 'birthDate'>;
+type ExistingAnimal = Pick<Animal, 'id' | 'name' | 'species' | 'tagId' | 'birthDate'>;
 /** `tendfoldId` is the animal's ID in the group that exported it. */
 export type ParsedRow = { row: ImportRow; tendfoldId?: string };
 

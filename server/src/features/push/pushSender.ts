@@ -1,13 +1,13 @@
 import { PushMessageModel } from './model.ts';
 
 /** The screen that tapping the message opens. */
-export type PushTarget = { groupId: string; shiftId: string };
+export type ShiftLink = { groupId: string; shiftId: string };
 export type PushMessage = {
   userId: string;
   title: string;
   body: string;
   deliverAt: Date;
-} & Partial<PushTarget>;
+} & Partial<ShiftLink>;
 
 export abstract class PushSender {
   /** Schedules the messages and returns their IDs in the same order. */
@@ -16,7 +16,7 @@ export abstract class PushSender {
   abstract cancelMessages(messageIds: string[]): Promise<void>;
 
   /** Schedules a message for the instant `at` and returns its ID. */
-  async send(userId: string, title: string, body: string, at: Date, target?: PushTarget): Promise<string> {
+  async send(userId: string, title: string, body: string, at: Date, target?: ShiftLink): Promise<string> {
     const [messageId] = await this.sendMessages([{ userId, title, body, deliverAt: at, ...target }]);
     return messageId as string;
   }

@@ -11,7 +11,7 @@ import { IdempotencyKeyModel } from './model.ts';
 
 const HEADER_NAME = 'Idempotency-Key';
 
-export type IdempotencyKey = { userId: string; key: string; requestHash: string };
+type IdempotencyKey = { userId: string; key: string; requestHash: string };
 export type StoredKey = { requestHash: string; result: object };
 
 export const STORED_KEY_SQL = `

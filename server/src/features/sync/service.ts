@@ -9,7 +9,7 @@ import type { SyncCursor } from './cursor.ts';
 import { decodeCursor, encodeCursor } from './cursor.ts';
 import { readChanges } from './readChanges.ts';
 
-export type SyncPage = {
+type SyncPage = {
   records: RecordLists;
   deletions: RecordDeletion[];
   cursor: string;

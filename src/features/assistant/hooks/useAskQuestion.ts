@@ -13,7 +13,7 @@ import { getConversationKey, useUpdateConversation } from './useConversation';
 const TIMEOUT_MARGIN_MS = 15_000;
 
 /** A retry repeats `id`, so that an answer whose response was lost costs no second question. */
-export type Question = { id: string; question: string };
+type Question = { id: string; question: string };
 
 export function useAskQuestion(
   modelTimeoutMs: number,

@@ -6,10 +6,10 @@ import { readData } from '@/services/api/client';
 import type { DatedCareTotals, HistoryCache } from './HistoryCache';
 
 /** `isOffline` skips the request, so that the cached copy does not wait for a timeout. */
-export type CareSource = { api: ApiClient; cache: HistoryCache; animalId: string; isOffline: boolean };
+type CareSource = { api: ApiClient; cache: HistoryCache; animalId: string; isOffline: boolean };
 
 /** `isMissing` marks a month that could be neither fetched nor read from the cache. */
-export type CarePage = ApiSchemas['HistoryPage'] & { isMissing: boolean };
+type CarePage = ApiSchemas['HistoryPage'] & { isMissing: boolean };
 
 /** Returns null when offline or when the request fails. A full disk does not withhold the value. */
 async function fetchAndSave<Value>(

@@ -19,7 +19,7 @@ import { toDeviceLocalTime } from '@/utils/deviceTime';
 import type { HistoryEvent } from './historyEvents';
 import type { CareRun } from './timeline';
 
-export type LabelContext = {
+type LabelContext = {
   records: GroupRecords;
   groupName: string;
   weightUnit: WeightUnit;

@@ -10,7 +10,7 @@ import { UnsentPhotoStore } from '../services/UnsentPhotoStore';
 export const UNSENT_PHOTOS_KEY = ['unsentPhotos'];
 
 /** `error` is that of the last attempt, and null if there was none since the app started. */
-export type PhotoUpload = UnsentPhoto & { isUploading: boolean; error: Error | null };
+type PhotoUpload = UnsentPhoto & { isUploading: boolean; error: Error | null };
 
 /** The unsent photos of all of the user's groups, without those of deleted animals. */
 export function useUnsentPhotos(): PhotoUpload[] {

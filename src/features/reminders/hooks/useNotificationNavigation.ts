@@ -3,12 +3,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useToast } from '@/components/common/ToastContext';
 import { describeError, describeErrorCode } from '@/services/api/errorMessages';
 import { useDevice } from '@/services/device/DeviceContext';
-import type { NotificationTarget } from '@/services/device/notifications';
+import type { TapTarget } from '@/services/device/notifications';
 import { navigationRef } from '@/services/navigationRef';
 import { useOptionalGroup } from '@/services/session/GroupContext';
 import { useAccount, useSession } from '@/services/session/SessionContext';
 
-function navigateToTarget({ shiftId }: NotificationTarget): void {
+function navigateToTarget({ shiftId }: TapTarget): void {
   if (shiftId) navigationRef.navigate('ShiftDetail', { shiftId });
   else navigationRef.navigate('MainTabs', { screen: 'Today' }, { pop: true });
 }
@@ -20,9 +20,9 @@ export function useNotificationNavigation(): void {
   const { memberships } = useAccount();
   const showToast = useToast();
   const selectedGroupId = useOptionalGroup()?.groupId;
-  const [pendingTarget, setPendingTarget] = useState<NotificationTarget | null>(null);
+  const [pendingTarget, setPendingTarget] = useState<TapTarget | null>(null);
 
-  const handleTap = useEffectEvent((target: NotificationTarget) => {
+  const handleTap = useEffectEvent((target: TapTarget) => {
     const { groupId } = target;
     if (!groupId) return;
     if (!memberships.some((own) => own.groupId === groupId && own.status === 'active'))

@@ -18,7 +18,7 @@ const MAX_PENDING_COUNT = 60;
 const PRIORITY_MORNING_DAY_COUNT = 30;
 const PRIORITY_PUSH_COUNT = 20;
 
-export type PlanInput = {
+type PlanInput = {
   groups: ReminderGroup[];
   /** Null when the morning reminder is off. */
   morningTime: TimeOfDay | null;

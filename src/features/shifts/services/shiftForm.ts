@@ -6,10 +6,10 @@ import { LIMITS } from '@domain/limits';
 import type { Shift } from '@domain/records';
 import { SHIFT_LIMITS } from '@domain/shifts';
 import { checklistFormSchema } from '@/components/form/ChecklistEditor';
+import type { LocalDay } from '@/services/device/ClockContext';
 import { toDeviceInstant } from '@/utils/deviceTime';
 import { createTextSchema } from '@/utils/formSchemas';
 
-import type { LocalDay } from './shiftLabels';
 import { getLocalPeriod } from './shiftLabels';
 
 export const MIN_REPEAT_WEEK_COUNT = 2;

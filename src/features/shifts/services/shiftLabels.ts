@@ -1,12 +1,11 @@
-import type { DateString, LocalTime } from '@domain/dates';
+import type { LocalTime } from '@domain/dates';
 import { countDaysBetween } from '@domain/dates';
 import { memoize } from '@domain/memoize';
 import type { Shift } from '@domain/records';
 import { capitalizeText, formatCount } from '@domain/text';
+import type { LocalDay } from '@/services/device/ClockContext';
 import { formatLongWeekday, formatRelativeDay, formatShortWeekday, formatTime } from '@/utils/dateFormat';
 import { toDeviceLocalTime } from '@/utils/deviceTime';
-
-export type LocalDay = { today: DateString; timezone: string };
 
 /** Cached, because time zone conversion is slow on Hermes. */
 export const getLocalPeriod = memoize(

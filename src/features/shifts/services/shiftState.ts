@@ -7,7 +7,7 @@ import { findUserSignup } from './rosters';
 
 /** Who is looking at the shifts, and when. */
 export type ShiftContext = { userId: string; now: Date; canJoin: boolean; canCoordinate: boolean };
-export type StatusBadge = { label: string; tone: Tone };
+type StatusBadge = { label: string; tone: Tone };
 
 export const SIGNUP_BADGES: Record<SignupStatus, StatusBadge> = {
   signedUp: { label: 'Signed up', tone: 'action' },

@@ -3,10 +3,10 @@ import type { DateString } from '@domain/dates';
 import { addDays, MILLISECONDS_PER_DAY } from '@domain/dates';
 import { hasShiftEnded } from '@domain/shifts';
 import type { DayMarker } from '@/components/common/DayCell';
+import type { LocalDay } from '@/services/device/ClockContext';
 
 import type { Roster } from './rosters';
 import { findUserSignup } from './rosters';
-import type { LocalDay } from './shiftLabels';
 import { getLocalPeriod } from './shiftLabels';
 import type { ShiftContext } from './shiftState';
 import { getShiftAction, needsAttendance, needsVolunteers } from './shiftState';
@@ -22,7 +22,7 @@ export const DAY_MARKERS = {
 
 export type ShiftFilter = 'unfilled' | 'own' | 'attendance';
 /** A date is the heading of the rosters that follow it. */
-export type ShiftListRow = DateString | Roster;
+type ShiftListRow = DateString | Roster;
 
 /** Includes cancelled shifts until their end, so that the user learns of the cancellation. */
 function isOwnShift(roster: Roster, context: ShiftContext): boolean {

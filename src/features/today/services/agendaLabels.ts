@@ -3,6 +3,7 @@ import { countDaysBetween, toMinuteOfDay } from '@domain/dates';
 import type { Completion, TimeSlot } from '@domain/records';
 import { formatCount, joinDetails } from '@domain/text';
 import type { Tone } from '@/constants';
+import type { LocalDay } from '@/services/device/ClockContext';
 import { formatDate, formatRelativeDay, formatShortWeekday, formatTime } from '@/utils/dateFormat';
 import { toDeviceLocalTime } from '@/utils/deviceTime';
 import { preventLineBreaks } from '@/utils/preventLineBreaks';
@@ -12,7 +13,6 @@ import type { Occurrence } from './agendaTasks';
 const DAYS_PER_WEEK = 7;
 
 export type Lateness = { label: string; tone: Tone };
-type LocalDay = { today: DateString; timezone: string };
 
 /** "1 day late" for an earlier date, "3 h late" from an hour past today's time, and null otherwise. */
 export function getLateness(occurrence: Occurrence, now: LocalTime): Lateness | null {

@@ -29,7 +29,7 @@ const EMAIL_PATTERN = /[\p{L}\p{N}._%+-]{1,64}@[\p{L}\p{N}.-]{1,255}\.\p{L}{2,}/
 
 const weekdayFormatter = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' });
 
-export type Prompt = ModelRequest & { citableIds: ReadonlySet<string>; hasOmittedRecords: boolean };
+type Prompt = ModelRequest & { citableIds: ReadonlySet<string>; hasOmittedRecords: boolean };
 
 /** A `JSON.stringify` replacer that drops empty fields, removes e-mail addresses and truncates long text. */
 function compactValue(_key: string, value: unknown): unknown {

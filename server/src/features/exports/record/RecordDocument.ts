@@ -1,9 +1,9 @@
 import PDFDocument from 'pdfkit';
 
 import type { TextStyleName } from './theme.ts';
-import { COLORS, FONT_PATHS, PAGE, TEXT_STYLES } from './theme.ts';
+import { FONT_PATHS, PAGE, PDF_PALETTE, TEXT_STYLES } from './theme.ts';
 
-export type TextBox = { x: number; y: number; width: number; align?: 'left' | 'center' | 'right' };
+type TextBox = { x: number; y: number; width: number; align?: 'left' | 'center' | 'right' };
 
 /** Noto Sans has no emoji, which would print as empty boxes. */
 const EMOJI_PATTERN =
@@ -46,7 +46,7 @@ export class RecordDocument extends PDFDocument {
     this.moveTo(startX, y)
       .lineTo(PAGE.left + PAGE.width, y)
       .lineWidth(0.75)
-      .stroke(COLORS.rule);
+      .stroke(PDF_PALETTE.rule);
   }
 
   hasRoomFor(height: number): boolean {
@@ -57,7 +57,7 @@ export class RecordDocument extends PDFDocument {
   drawHeading(title: string, contentHeight: number): void {
     if (!this.hasRoomFor(HEADING_HEIGHT + contentHeight)) this.addPage();
     const y = this.y > PAGE.top ? this.y + 22 : this.y;
-    this.roundedRect(PAGE.left, y + 3, 4, 14, 2).fill(COLORS.action);
+    this.roundedRect(PAGE.left, y + 3, 4, 14, 2).fill(PDF_PALETTE.action);
     this.drawText(title, 'heading', { x: PAGE.left + 12, y, width: PAGE.width - 12 });
     this.y += 6;
   }

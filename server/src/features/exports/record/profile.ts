@@ -8,7 +8,7 @@ import type { AnimalRecord } from './animalRecord.ts';
 import { formatArchiveReason, formatDate } from './labels.ts';
 import type { RecordDocument } from './RecordDocument.ts';
 import { toPrintableText } from './RecordDocument.ts';
-import { COLORS, PAGE } from './theme.ts';
+import { PAGE,PDF_PALETTE } from './theme.ts';
 
 const PHOTO_SIZE = 104;
 const PANEL_PADDING = 16;
@@ -21,7 +21,7 @@ function drawPhoto(document: RecordDocument, { animal, photo }: AnimalRecord): v
   if (photo) document.clip().image(photo, PAGE.left, PAGE.top, { width: PHOTO_SIZE });
   else {
     const [initial = ''] = toPrintableText(animal.name).toUpperCase();
-    document.fill(COLORS.cream);
+    document.fill(PDF_PALETTE.cream);
     document.drawText(initial, 'monogram', {
       x: PAGE.left,
       y: PAGE.top + 24,
@@ -78,7 +78,7 @@ function drawFacts(document: RecordDocument, facts: ReturnType<typeof listFacts>
     PANEL_PADDING + sumBy(rows, ({ height }) => height),
     14,
   );
-  document.fill(COLORS.panel);
+  document.fill(PDF_PALETTE.panel);
 
   let y = panelY + PANEL_PADDING;
   for (const { cells, height } of rows) {

@@ -8,7 +8,7 @@ export const FONT_PATHS = {
   bold: resolvePath('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
 };
 
-export const COLORS = {
+export const PDF_PALETTE = {
   text: '#1A1C26',
   textSecondary: '#5F6475',
   action: '#4560CF',
@@ -20,17 +20,17 @@ export const COLORS = {
 };
 
 export const TEXT_STYLES = {
-  title: { font: 'bold', size: 26, color: COLORS.text },
-  longTitle: { font: 'bold', size: 18, color: COLORS.text },
-  monogram: { font: 'bold', size: 40, color: COLORS.action },
-  subtitle: { font: 'regular', size: 12, color: COLORS.textSecondary },
-  heading: { font: 'bold', size: 14, color: COLORS.text },
-  strong: { font: 'bold', size: 10, color: COLORS.text },
-  body: { font: 'regular', size: 10, color: COLORS.text },
-  detail: { font: 'regular', size: 9.5, color: COLORS.textSecondary },
-  accent: { font: 'bold', size: 9.5, color: COLORS.action },
-  alert: { font: 'bold', size: 9.5, color: COLORS.danger },
-  caption: { font: 'regular', size: 8, color: COLORS.textSecondary },
+  title: { font: 'bold', size: 26, color: PDF_PALETTE.text },
+  longTitle: { font: 'bold', size: 18, color: PDF_PALETTE.text },
+  monogram: { font: 'bold', size: 40, color: PDF_PALETTE.action },
+  subtitle: { font: 'regular', size: 12, color: PDF_PALETTE.textSecondary },
+  heading: { font: 'bold', size: 14, color: PDF_PALETTE.text },
+  strong: { font: 'bold', size: 10, color: PDF_PALETTE.text },
+  body: { font: 'regular', size: 10, color: PDF_PALETTE.text },
+  detail: { font: 'regular', size: 9.5, color: PDF_PALETTE.textSecondary },
+  accent: { font: 'bold', size: 9.5, color: PDF_PALETTE.action },
+  alert: { font: 'bold', size: 9.5, color: PDF_PALETTE.danger },
+  caption: { font: 'regular', size: 8, color: PDF_PALETTE.textSecondary },
 } as const;
 
 export type TextStyleName = keyof typeof TEXT_STYLES;

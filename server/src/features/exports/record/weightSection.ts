@@ -7,7 +7,7 @@ import type { AnimalRecord } from './animalRecord.ts';
 import { formatDate } from './labels.ts';
 import { drawListSection } from './listSection.ts';
 import type { RecordDocument } from './RecordDocument.ts';
-import { COLORS, PAGE } from './theme.ts';
+import { PAGE,PDF_PALETTE } from './theme.ts';
 
 const PLOT = { left: PAGE.left + 64, width: PAGE.width - 88, height: 120 };
 const CHART_HEIGHT = PLOT.height + 40;
@@ -37,9 +37,10 @@ function drawChart(document: RecordDocument, chart: WeightChart): void {
 
   const points = chart.points.map(({ x, y }) => [toPageX(x), toPageY(y)] as const);
   const linePath = `M${points.map(([x, y]) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}`;
-  document.path(linePath).lineWidth(1.5).lineJoin('round').stroke(COLORS.action);
+  document.path(linePath).lineWidth(1.5).lineJoin('round').stroke(PDF_PALETTE.action);
   if (points.length <= MAX_MARKER_COUNT) {
-    for (const [x, y] of points) document.circle(x, y, 2.75).fillAndStroke(COLORS.paper, COLORS.action);
+    for (const [x, y] of points)
+      document.circle(x, y, 2.75).fillAndStroke(PDF_PALETTE.paper, PDF_PALETTE.action);
   }
   document.y = top - 8 + CHART_HEIGHT;
 }
