@@ -4,8 +4,8 @@ import type { RowPosition } from '../sync/recordSource.ts';
 import { buildKeysetFilter, POSITION_ORDER, readSourceRows } from '../sync/recordSource.ts';
 import { RECORD_SOURCES } from '../sync/recordSources.ts';
 
-/** With pages of 1,000, rows survive into the old heap, and a large export exceeds 300 MB. */
-const PAGE_SIZE = 400;
+/** With larger pages, rows survive into the old heap, and a large export peaks near 300 MB. */
+const PAGE_SIZE = 250;
 
 /**
  * Reads all records of one type by keyset pages on the sync index. No connection is held between
