@@ -23,7 +23,7 @@ export const archiveRoutes: Route[] = [
     response: { status: 200, schema: periodBatchResultSchema },
     handle: ({ body }, context) =>
       runGroupWrite(context, { groupId: body.groupId, permission: 'editRecords' }, (access) =>
-        archiveAnimals(access, body, context.dependencies.getNow()),
+        archiveAnimals(context.dependencies, access, body),
       ),
   }),
   defineRoute({

@@ -1,3 +1,6 @@
+import type { Sequelize } from 'sequelize';
+
+import type { Dependencies } from '../../dependencies.ts';
 import type {
   ArchiveChanges,
   ArchiveRequest,
@@ -53,10 +56,21 @@ async function saveEndDates({ groupId }: GroupAccess, changes: ArchiveChanges): 
   );
 }
 
+/** In SQL, because `bulkCreate` builds a model instance per row, which takes longer than the insert. */
+async function insertPeriods(sequelize: Sequelize, groupId: string, periods: ArchivePeriod[]): Promise<void> {
+  await sequelize.query(
+    `INSERT INTO archive_periods (id, group_id, animal_id, start_date, reason, note, created_at, archived_by)
+     SELECT id, $groupId, "animalId", "startDate", reason, note, "createdAt", "archivedBy"
+     FROM json_to_recordset($periods) AS input (id uuid, "animalId" uuid, "startDate" date, reason text,
+       note text, "createdAt" timestamptz, "archivedBy" uuid)`,
+    { bind: { groupId, periods: JSON.stringify(periods) } },
+  );
+}
+
 export async function archiveAnimals(
+  { sequelize, getNow }: Dependencies,
   access: GroupAccess,
   request: ArchiveRequest,
-  now: Date,
 ): Promise<BatchResult> {
   const { groupId, userId, today } = access;
   requireNonFutureDate('date', request.date, today);
@@ -70,12 +84,9 @@ export async function archiveAnimals(
   const openedPeriods = buildOpenedPeriods(
     await loadPeriods(access, [...animalIds]),
     { ...request, periods },
-    { userId, createdAt: now.toISOString() },
+    { userId, createdAt: getNow().toISOString() },
   );
-  await ArchivePeriodModel.bulkCreate(
-    openedPeriods.map((period) => ({ ...period, groupId, createdAt: now })),
-    { returning: false },
-  );
+  await insertPeriods(sequelize, groupId, openedPeriods);
   return buildBatchResult(
     request.periods.map(({ id }) => id),
     openedPeriods,

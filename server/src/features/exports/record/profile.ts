@@ -8,7 +8,7 @@ import type { AnimalRecord } from './animalRecord.ts';
 import { formatArchiveReason, formatDate } from './labels.ts';
 import type { RecordDocument } from './RecordDocument.ts';
 import { toPrintableText } from './RecordDocument.ts';
-import { PAGE,PDF_PALETTE } from './theme.ts';
+import { PAGE, PDF_PALETTE } from './theme.ts';
 
 const PHOTO_SIZE = 104;
 const PANEL_PADDING = 16;

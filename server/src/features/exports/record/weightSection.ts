@@ -7,7 +7,7 @@ import type { AnimalRecord } from './animalRecord.ts';
 import { formatDate } from './labels.ts';
 import { drawListSection } from './listSection.ts';
 import type { RecordDocument } from './RecordDocument.ts';
-import { PAGE,PDF_PALETTE } from './theme.ts';
+import { PAGE, PDF_PALETTE } from './theme.ts';
 
 const PLOT = { left: PAGE.left + 64, width: PAGE.width - 88, height: 120 };
 const CHART_HEIGHT = PLOT.height + 40;
